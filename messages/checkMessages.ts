@@ -1,0 +1,6 @@
+import type { CheckErrorCode } from '../services/errors/checkErrorCodes';
+import type { ErrorMessages } from './errorMessages';
+
+export const CHECK_MESSAGES: ErrorMessages<CheckErrorCode> = {
+  CHECK_TITLE_REQUIRED: 'Say what to check.',
+};

@@ -1,0 +1,1 @@
+export type BackupErrorCode = 'BACKUP_MANIFEST_MISSING';

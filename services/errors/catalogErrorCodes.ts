@@ -1,0 +1,1 @@
+export type CatalogErrorCode = 'STAGE_IN_USE';

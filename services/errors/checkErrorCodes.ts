@@ -1,0 +1,1 @@
+export type CheckErrorCode = 'CHECK_TITLE_REQUIRED';

@@ -1,0 +1,1 @@
+export type ChemistryErrorCode = 'RECIPE_TEXT_EMPTY';

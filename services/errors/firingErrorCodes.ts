@@ -1,0 +1,1 @@
+export type FiringErrorCode = 'FIRING_ALREADY_UNLOADED';

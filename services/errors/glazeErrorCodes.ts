@@ -1,0 +1,1 @@
+export type GlazeErrorCode = 'VERSION_IN_USE';

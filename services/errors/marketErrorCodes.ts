@@ -1,0 +1,1 @@
+export type MarketErrorCode = 'EVENT_CLOSED';

@@ -1,0 +1,1 @@
+export type PieceErrorCode = 'BATCH_SIZE_OUT_OF_RANGE';

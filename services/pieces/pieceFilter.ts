@@ -1,0 +1,47 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { joinConditions } from '../../database/statements';
+import { parseSerialNumber } from '../../domain/serialNumbers';
+import { foldSearchText, splitSearchWords } from '../../utils/text';
+
+export interface PieceFilter {
+  searchText?: string;
+  stageId?: string;
+  tagId?: string;
+  clayBodyId?: string;
+  locationId?: string;
+  /** Matches any version of the recipe. */
+  recipeId?: string;
+}
+
+/** The value of `pieces.searchText`. Write it whenever the name or the notes change. */
+export function createPieceSearchText(piece: { name: string; notes: string }): string {
+  return foldSearchText(`${piece.name}\n${piece.notes}`);
+}
+
+/** A condition on `pieces` that holds for the saved pieces that match `filter`. */
+export function matchPieceFilter(filter: PieceFilter): Sql {
+  const { searchText = '', stageId, tagId, clayBodyId, locationId, recipeId } = filter;
+  return joinConditions([
+    sql`pieces.isDraft = 0`,
+    stageId !== undefined && sql`pieces.stageId = ${stageId}`,
+    clayBodyId !== undefined && sql`pieces.clayBodyId = ${clayBodyId}`,
+    locationId !== undefined && sql`pieces.locationId = ${locationId}`,
+    tagId !== undefined &&
+      sql`EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND tagId = ${tagId})`,
+    recipeId !== undefined &&
+      sql`EXISTS (
+        SELECT 1 FROM pieceGlazes JOIN recipeVersions ON recipeVersions.id = recipeVersionId
+        WHERE pieceId = pieces.id AND recipeId = ${recipeId})`,
+    ...splitSearchWords(searchText).map(matchSearchWord),
+  ]);
+}
+
+/** Uses instr, not LIKE, so that `%` and `_` are text. */
+function matchSearchWord(word: string): Sql {
+  return sql`
+    instr(pieces.searchText, ${word}) > 0
+    OR pieces.serialNumber = ${parseSerialNumber(word)}
+    OR pieces.id IN (
+      SELECT pieceId FROM pieceTags
+      WHERE tagId IN (SELECT id FROM tags WHERE instr(tags.searchText, ${word}) > 0))`;
+}

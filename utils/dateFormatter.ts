@@ -1,0 +1,61 @@
+import { countDaysSince, parseLocalDate, type LocalDate } from './localDate';
+
+/** Epoch milliseconds, or a calendar day. */
+type DateValue = number | LocalDate;
+
+export interface DateFormatter {
+  /** `8 January`, with the year if it is not the current one. */
+  formatDate: (value: DateValue) => string;
+  /** `Tuesday, 12 January`, with the year if it is not the current one. */
+  formatLongDate: (value: DateValue) => string;
+  /** `Yesterday`, `Today`, `Tomorrow`, a weekday within the next six days, or else the date. */
+  formatRelativeDay: (value: DateValue) => string;
+  formatTime: (instant: number) => string;
+  /** Formats with the device's language and any other `options`. */
+  formatWith: (value: DateValue, options: Intl.DateTimeFormatOptions) => string;
+}
+
+const RELATIVE_DAY_NAMES: Record<number, string> = { 1: 'Yesterday', 0: 'Today', [-1]: 'Tomorrow' };
+
+function toDate(value: DateValue): Date {
+  return typeof value === 'number' ? new Date(value) : parseLocalDate(value);
+}
+
+export function createDateFormatter(
+  locale: { languageTag: string; uses24HourClock: boolean },
+  today: LocalDate,
+): DateFormatter {
+  const currentYear = parseLocalDate(today).getFullYear();
+
+  // A cached Intl.DateTimeFormat keeps the time zone in which it was created, so none is cached.
+  function formatWith(value: DateValue, options: Intl.DateTimeFormatOptions): string {
+    return new Intl.DateTimeFormat(locale.languageTag, options).format(toDate(value));
+  }
+
+  function formatDay(value: DateValue, weekday?: 'long'): string {
+    const year = toDate(value).getFullYear() === currentYear ? undefined : 'numeric';
+    return formatWith(value, { weekday, day: 'numeric', month: 'long', year });
+  }
+
+  function formatRelativeDay(value: DateValue): string {
+    const daysSince = countDaysSince(toDate(value), today);
+    const isWithinNextWeek = daysSince < 0 && daysSince > -7;
+    return (
+      RELATIVE_DAY_NAMES[daysSince] ??
+      (isWithinNextWeek ? formatWith(value, { weekday: 'long' }) : formatDay(value))
+    );
+  }
+
+  return {
+    formatDate: value => formatDay(value),
+    formatLongDate: value => formatDay(value, 'long'),
+    formatRelativeDay,
+    formatTime: instant =>
+      formatWith(instant, {
+        hour: 'numeric',
+        minute: '2-digit',
+        hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+      }),
+    formatWith,
+  };
+}
