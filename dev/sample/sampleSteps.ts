@@ -1,0 +1,4 @@
+import type { SampleStudio } from './sampleStudio';
+
+/** The steps run in order, so each can read the records of the earlier ones. */
+export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [];
