@@ -1,0 +1,21 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { TONE_STYLES, type Tone } from './tones';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+}
+
+export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
+  const { fillClass, color } = TONE_STYLES[tone];
+  return (
+    <View className={clsx('max-w-full rounded-full px-2.5 py-1', fillClass)}>
+      <AppText variant="captionStrong" color={color} isNumeric>
+        {label}
+      </AppText>
+    </View>
+  );
+}

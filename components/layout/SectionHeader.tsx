@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TextButton, type TextButtonProps } from '../controls/TextButton';
+import { AppText } from '../display/AppText';
+
+interface SectionHeaderProps {
+  title: string;
+  action?: TextButtonProps;
+}
+
+export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
+  return (
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText variant="heading" role="heading" className="shrink">
+        {title}
+      </AppText>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../display/AppText';
+
+const COMPACT_WIDTH = 370;
+
+interface TabHeaderProps {
+  title: string;
+  /** The small line above the title. */
+  eyebrow: string;
+  /** Icon buttons. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactNode {
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  return (
+    <View className="flex-row items-end gap-1 px-5 pb-3 pt-2">
+      <View className="flex-1">
+        <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-[18px]">
+          {eyebrow}
+        </AppText>
+        <AppText
+          variant={isCompact ? 'title' : 'display'}
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </AppText>
+      </View>
+      <View className={isCompact ? 'flex-row gap-0.5' : 'flex-row gap-2'}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,143 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { QueryState } from '../../hooks/useServiceQuery';
+import { GUTTER } from '../../theme/layout';
+import { matchesSearch, normalizeName } from '../../utils/text';
+import { AppText } from '../display/AppText';
+import { CheckMark } from '../display/CheckMark';
+import { GroupedRow } from '../display/GroupedRow';
+import { Icon } from '../display/Icon';
+import { ListRow } from '../display/ListRow';
+import { RowGroup } from '../display/RowGroup';
+import { SearchField } from '../fields/SearchField';
+import { QueryView } from '../states/QueryView';
+import { Sheet } from './Sheet';
+
+export interface PickerOption<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  leading?: ReactNode;
+}
+
+export interface OptionSource<Value> {
+  title: string;
+  subtitle?: string;
+  /** A fixed list, or the state of a query that loads one. */
+  options: readonly PickerOption<Value>[] | QueryState<readonly PickerOption<Value>[]>;
+  /** Shown if there are no options at all. */
+  emptyMessage?: string;
+}
+
+interface OptionListSheetProps<Value> extends OptionSource<Value> {
+  role: 'radio' | 'checkbox';
+  selectedValues: readonly (Value | undefined)[];
+  onPressOption: (value: Value) => void;
+  /** Offers to add the searched text as a new option. */
+  onCreate?: (name: string) => void;
+  isDirty?: boolean;
+  footer?: ReactNode;
+}
+
+/** A fixed list up to this length is shown whole, with no search. */
+const MAX_UNSEARCHED_OPTIONS = 12;
+
+/** A searchable list of options. For a single choice, use `PickerSheet`. */
+export function OptionListSheet<Value>(props: OptionListSheetProps<Value>): ReactNode {
+  const { title, subtitle, options, role, selectedValues, onCreate, isDirty, footer } = props;
+  const [searchText, setSearchText] = useState('');
+  const sheetProps = { title, subtitle, isDirty, footer };
+
+  function renderOption(option: PickerOption<Value>): ReactNode {
+    const isChecked = selectedValues.includes(option.value);
+    return (
+      <ListRow
+        key={String(option.value)}
+        role={role}
+        isChecked={isChecked}
+        title={option.label}
+        subtitle={option.detail}
+        accessibilityLabel={option.label}
+        leading={option.leading}
+        trailing={isChecked || role === 'checkbox' ? <CheckMark isChecked={isChecked} /> : null}
+        onPress={() => props.onPressOption(option.value)}
+      />
+    );
+  }
+
+  function renderSearchResults(allOptions: readonly PickerOption<Value>[]): ReactNode {
+    const newName = searchText.trim();
+    const matches = allOptions.filter(option =>
+      matchesSearch(`${option.label} ${option.detail ?? ''}`, searchText),
+    );
+    const isNewName =
+      newName !== '' &&
+      !allOptions.some(({ label }) => normalizeName(label) === normalizeName(newName));
+
+    return (
+      <>
+        {onCreate && isNewName ? (
+          <View className="px-5 pb-3">
+            <RowGroup>
+              <ListRow
+                title={`Add “${newName}”`}
+                titleColor="primary"
+                leading={<Icon icon={Plus} color="primary" />}
+                trailing={null}
+                onPress={() => {
+                  onCreate(newName);
+                  setSearchText('');
+                }}
+              />
+            </RowGroup>
+          </View>
+        ) : (
+          matches.length === 0 && (
+            <AppText color="textMuted" className="px-8 py-8 text-center">
+              {newName === '' ? props.emptyMessage : `Nothing matches “${newName}”.`}
+            </AppText>
+          )
+        )}
+        <FlashList
+          data={matches}
+          extraData={selectedValues}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}
+          renderItem={({ item, index }) => (
+            <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
+              {renderOption(item)}
+            </GroupedRow>
+          )}
+        />
+      </>
+    );
+  }
+
+  const isQuery = 'refetch' in options;
+  if (!isQuery && !onCreate && options.length > 0 && options.length <= MAX_UNSEARCHED_OPTIONS) {
+    return (
+      <Sheet {...sheetProps}>
+        <RowGroup>{options.map(renderOption)}</RowGroup>
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet {...sheetProps} layout="list">
+      <SearchField
+        className="px-5 pb-3"
+        placeholder={onCreate ? 'Search or add' : 'Search'}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {isQuery ? (
+        <QueryView query={options}>{renderSearchResults}</QueryView>
+      ) : (
+        renderSearchResults(options)
+      )}
+    </Sheet>
+  );
+}

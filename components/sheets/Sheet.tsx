@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useCurrentSheet } from '../../contexts/SheetContext';
+import { useConfirmDiscard } from '../../hooks/useUnsavedChangesGuard';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
+import { SheetFrame } from './SheetFrame';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** `scroll` fits and scrolls the children. `list` is full height, for a virtualized list. */
+  layout?: 'scroll' | 'list';
+  /** Asks before a dismissal loses typed input. */
+  isDirty?: boolean;
+  /** Stays in view below the children, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The root of whatever `showSheet` renders. */
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, subtitle, layout = 'scroll', isDirty = false, footer, children } = props;
+  const { dismiss } = useCurrentSheet();
+  const confirmDiscard = useConfirmDiscard();
+
+  function requestClose(): void {
+    if (isDirty) void confirmDiscard().then(isConfirmed => isConfirmed && dismiss());
+    else dismiss();
+  }
+
+  const header = (
+    <View className="pb-2 pl-5 pr-2.5 pt-2">
+      <View className="ml-[-10px] h-1 w-9 self-center rounded-full bg-border" />
+      <View className="flex-row items-center gap-3 pt-1">
+        <View className="flex-1">
+          <AppText variant="heading" role="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton icon={X} label="Close" variant="plain" onPress={requestClose} />
+      </View>
+    </View>
+  );
+
+  return (
+    <SheetFrame
+      label={title}
+      header={header}
+      isFullHeight={layout === 'list'}
+      onRequestClose={requestClose}
+    >
+      {layout === 'list' ? (
+        <View className="flex-1">{children}</View>
+      ) : (
+        <ScrollView
+          className="grow-0"
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          <View className="gap-4 px-5 pb-2 pt-1">{children}</View>
+        </ScrollView>
+      )}
+      {!!footer && <View className="gap-2.5 px-5 pt-3">{footer}</View>}
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../controls/Button';
+import { AppText } from '../display/AppText';
+import { Illustration, type IllustrationSubject } from './Illustration';
+
+interface EmptyStateProps {
+  /** Omit it for "no matches" and other states that are not a first visit. */
+  illustration?: IllustrationSubject;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+/** It does not scroll by itself: put it in a `ScreenBody` or a list's `ListEmptyComponent`. */
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center gap-4 px-3 py-8">
+      {illustration && <Illustration subject={illustration} />}
+      <View className="max-w-[320px] gap-1.5">
+        <AppText
+          variant={illustration ? 'title' : 'heading'}
+          role="heading"
+          className="text-center"
+        >
+          {title}
+        </AppText>
+        <AppText color="textMuted" className="text-center">
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}

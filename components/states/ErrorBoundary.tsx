@@ -1,0 +1,38 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { Component, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Screen } from '../layout/Screen';
+import { EmptyState } from './EmptyState';
+
+interface ErrorBoundaryProps {
+  children: ReactNode;
+}
+
+/** Replaces the app with a way back in if a screen throws while rendering. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <View className="flex-1 justify-center px-5">
+          <EmptyState
+            illustration="pots"
+            title="Something went wrong"
+            message="Everything you saved is still here."
+            action={{
+              label: 'Back to the studio',
+              icon: RotateCw,
+              onPress: () => this.setState({ hasError: false }),
+            }}
+          />
+        </View>
+      </Screen>
+    );
+  }
+}

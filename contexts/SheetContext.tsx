@@ -1,0 +1,102 @@
+import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useRequiredContext } from './useRequiredContext';
+
+export const SHEET_ANIMATION_MS = 240;
+
+/**
+ * Shows the element that `render` returns, which contains a `Sheet`, and resolves to the value
+ * passed to `close`, or to undefined if the sheet is dismissed. `render` runs once, so a sheet
+ * keeps its own state and queries.
+ */
+type ShowSheet = <Result = void>(
+  render: (close: (result: Result) => void) => ReactNode,
+) => Promise<Result | undefined>;
+
+interface SheetEntry {
+  id: number;
+  element: ReactNode;
+  isClosing: boolean;
+  dismiss: () => void;
+}
+
+interface SheetActions {
+  showSheet: ShowSheet;
+  dismissAllSheets: () => void;
+}
+
+const SheetActionsContext = createContext<SheetActions | null>(null);
+const CurrentSheetContext = createContext<SheetEntry | null>(null);
+
+/**
+ * Sheets are views above the navigator, not native modals. iOS cannot present a modal while
+ * another is closing, and a dialog, a picker or a second sheet often follows a sheet.
+ */
+export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+  const [sheets, setSheets] = useState<SheetEntry[]>([]);
+  const nextSheetId = useRef(0);
+  const openSheetDismissers = useRef(new Set<() => void>());
+
+  const actions = useMemo<SheetActions>(
+    () => ({
+      showSheet: <Result,>(render: (close: (result: Result) => void) => ReactNode) =>
+        new Promise<Result | undefined>(resolve => {
+          const id = nextSheetId.current++;
+          const dismiss = (): void => close(undefined);
+          function close(result: Result | undefined): void {
+            openSheetDismissers.current.delete(dismiss);
+            Keyboard.dismiss();
+            setSheets(all =>
+              all.map(sheet => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
+            );
+            setTimeout(
+              () => setSheets(all => all.filter(sheet => sheet.id !== id)),
+              SHEET_ANIMATION_MS,
+            );
+            resolve(result);
+          }
+          const element = render(close);
+          openSheetDismissers.current.add(dismiss);
+          Keyboard.dismiss();
+          setSheets(all => [...all, { id, element, isClosing: false, dismiss }]);
+        }),
+      dismissAllSheets: () => openSheetDismissers.current.forEach(dismiss => dismiss()),
+    }),
+    [],
+  );
+
+  const topSheet = sheets.filter(sheet => !sheet.isClosing).at(-1);
+
+  return (
+    <SheetActionsContext value={actions}>
+      <View className="flex-1" aria-hidden={topSheet !== undefined} collapsable={false}>
+        {children}
+      </View>
+      {sheets.map(sheet => (
+        <View
+          key={sheet.id}
+          aria-hidden={sheet !== topSheet}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, sheet.isClosing && styles.inert]}
+        >
+          <CurrentSheetContext value={sheet}>{sheet.element}</CurrentSheetContext>
+        </View>
+      ))}
+    </SheetActionsContext>
+  );
+}
+
+export function useShowSheet(): ShowSheet {
+  return useRequiredContext(SheetActionsContext, 'SheetActionsContext').showSheet;
+}
+
+export function useDismissAllSheets(): () => void {
+  return useRequiredContext(SheetActionsContext, 'SheetActionsContext').dismissAllSheets;
+}
+
+/** The sheet that contains the calling component. */
+export function useCurrentSheet(): Pick<SheetEntry, 'isClosing' | 'dismiss'> {
+  return useRequiredContext(CurrentSheetContext, 'CurrentSheetContext');
+}
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

@@ -1,0 +1,71 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServiceContext } from '../contexts/StudioContext';
+import type { Page } from '../services/page';
+import type { ServiceContext } from '../services/serviceContext';
+
+/** The part of a query result that `QueryView` draws. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+export interface PagedQueryState<Item> extends QueryState<Item[]> {
+  /** For a list's `onEndReached`. */
+  loadNextPage: () => void;
+}
+
+interface ServiceQueryOptions {
+  isEnabled?: boolean;
+  /** Shows the previous result while a changed key loads, as a search or a filter should. */
+  keepsPreviousData?: boolean;
+}
+
+/** `queryKey` is the query's name, then every value that `load` depends on. */
+export function useServiceQuery<Data>(
+  queryKey: QueryKey,
+  load: (context: ServiceContext) => Promise<Data>,
+  { isEnabled = true, keepsPreviousData = false }: ServiceQueryOptions = {},
+): UseQueryResult<Data> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey,
+    queryFn: () => load(context),
+    enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+/** `loadPage` receives a null cursor for the first page. `data` is all loaded pages joined. */
+export function usePagedServiceQuery<Item, Cursor = number>(
+  queryKey: QueryKey,
+  loadPage: (context: ServiceContext, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
+): PagedQueryState<Item> {
+  const context = useServiceContext();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage(context, pageParam as Cursor | null),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+    select: joinPages<Item, Cursor>,
+  });
+
+  return {
+    data: query.data,
+    error: query.error,
+    refetch: query.refetch,
+    loadNextPage: () => void query.fetchNextPage({ cancelRefetch: false }),
+  };
+}
+
+function joinPages<Item, Cursor>(data: InfiniteData<Page<Item, Cursor>>): Item[] {
+  return data.pages.flatMap(page => page.items);
+}
