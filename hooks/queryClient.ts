@@ -13,3 +13,9 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** Cancels first, because invalidation alone lets a first load that began earlier finish stale. */
+export async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
+}

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServiceContext } from '../contexts/StudioContext';
 import { runMaintenance } from '../services/startup/runMaintenance';
+import { refreshQueries } from './queryClient';
 
 /** Leaves the database to the first screen's queries. */
 const LAUNCH_DELAY_MS = 1000;
@@ -14,7 +15,7 @@ export function useMaintenance(): void {
   useEffect(() => {
     async function maintainStudio(): Promise<void> {
       await runMaintenance(context);
-      await queryClient.invalidateQueries();
+      await refreshQueries(queryClient);
     }
     const timer = setTimeout(() => void maintainStudio(), LAUNCH_DELAY_MS);
     const unsubscribe = context.platform.appState.subscribe(visibility => {

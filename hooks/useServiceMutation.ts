@@ -3,6 +3,7 @@ import { useServiceContext } from '../contexts/StudioContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { getErrorMessage } from '../messages/getErrorMessage';
 import type { ServiceContext } from '../services/serviceContext';
+import { refreshQueries } from './queryClient';
 
 export type ServiceMutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
 
@@ -30,6 +31,6 @@ export function useServiceMutation<Input = void, Result = void>(
       }
     },
     // Not awaited: a screen that deletes its record leaves before its own query fails.
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void refreshQueries(queryClient),
   });
 }

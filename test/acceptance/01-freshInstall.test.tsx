@@ -1,0 +1,9 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../renderApp';
+
+test('acceptance 1: a fresh install opens on the empty Today, with no sign-in', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('No checks planned')).toBeOnTheScreen();
+  expect(screen.queryByText(/sign in|log in|account/i)).toBeNull();
+});
