@@ -14,6 +14,7 @@ body {
   overflow: hidden;
   background: var(--background);
   -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
 }
 
 #root {
