@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/states/EmptyState';
+import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen(): ReactNode {
   return (
     <Screen>
-      <TabHeader eyebrow="" title="Studio Today" />
+      <TodayHeader />
       <ScreenBody>
         <EmptyState
           illustration="pots"
