@@ -15,6 +15,7 @@ export interface StageMoveInput {
 
 interface MovedPiece {
   pieceId: string;
+  pieceName: string;
   previousStageId: string;
   previousStageChangedAt: number;
   journalEntryId: string;
@@ -29,7 +30,6 @@ export interface StageMove {
 }
 
 interface MoveCandidate extends Omit<MovedPiece, 'journalEntryId'> {
-  pieceName: string;
   previousStageName: string;
   saleId: string | null;
 }

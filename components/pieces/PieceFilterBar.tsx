@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useShowSheet } from '../../contexts/SheetContext';
+import { useStage } from '../../contexts/StudioSetupContext';
+import { useCatalogName } from '../../hooks/catalog/useCatalogQuery';
+import type { CatalogKind } from '../../services/catalog/catalogItems';
+import type { PieceFilter } from '../../services/pieces/pieceFilter';
+import { CatalogSheet } from '../catalog/CatalogSheet';
+import { ChipRow } from '../controls/ChipRow';
+import { FilterChip } from '../controls/FilterChip';
+import { SearchField } from '../fields/SearchField';
+import { StageSheet } from './StageSheet';
+
+interface PieceFilterBarProps {
+  filter: PieceFilter;
+  onChange: (filter: PieceFilter) => void;
+  hasStageFilter?: boolean;
+}
+
+interface FilterField {
+  key: Exclude<keyof PieceFilter, 'searchText'>;
+  label: string;
+  valueName: string | undefined;
+  renderSheet: (onSelect: (id: string) => void) => ReactNode;
+}
+
+/** The search field and filter chips of a list of pieces. It includes the page gutters. */
+export function PieceFilterBar(props: PieceFilterBarProps): ReactNode {
+  const { filter, onChange, hasStageFilter = true } = props;
+  const showSheet = useShowSheet();
+  const fields = useFilterFields(filter).filter(({ key }) => hasStageFilter || key !== 'stageId');
+
+  async function pickValue({ key, renderSheet }: FilterField): Promise<void> {
+    const id = await showSheet<string>(renderSheet);
+    if (id !== undefined) onChange({ ...filter, [key]: id });
+  }
+
+  return (
+    <View className="gap-2 px-5 pb-2">
+      <SearchField
+        placeholder="Search name, notes or tags"
+        value={filter.searchText ?? ''}
+        onChangeText={searchText => onChange({ ...filter, searchText })}
+      />
+      <ChipRow>
+        {fields.map(field => (
+          <FilterChip
+            key={field.key}
+            label={field.label}
+            // A value that has since been deleted has no name, and must still be clearable.
+            valueLabel={filter[field.key] && (field.valueName ?? field.label)}
+            onOpen={() => void pickValue(field)}
+            onClear={() => onChange({ ...filter, [field.key]: undefined })}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+function createCatalogSheetRenderer(kind: CatalogKind): FilterField['renderSheet'] {
+  return onSelect => <CatalogSheet kind={kind} canCreate={false} onSelect={onSelect} />;
+}
+
+function useFilterFields(filter: PieceFilter): FilterField[] {
+  return [
+    {
+      key: 'stageId',
+      label: 'Stage',
+      valueName: useStage(filter.stageId)?.name,
+      renderSheet: onSelect => <StageSheet title="Stage" onSelect={onSelect} />,
+    },
+    {
+      key: 'tagId',
+      label: 'Tag',
+      valueName: useCatalogName('tags', filter.tagId),
+      renderSheet: createCatalogSheetRenderer('tags'),
+    },
+    {
+      key: 'clayBodyId',
+      label: 'Clay',
+      valueName: useCatalogName('clayBodies', filter.clayBodyId),
+      renderSheet: createCatalogSheetRenderer('clayBodies'),
+    },
+    {
+      key: 'locationId',
+      label: 'Location',
+      valueName: useCatalogName('locations', filter.locationId),
+      renderSheet: createCatalogSheetRenderer('locations'),
+    },
+  ];
+}

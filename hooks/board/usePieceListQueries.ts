@@ -1,0 +1,24 @@
+import { countPieces, listPieces, type PieceSummary } from '../../services/pieces/listPieces';
+import type { PieceFilter } from '../../services/pieces/pieceFilter';
+import {
+  usePagedServiceQuery,
+  useServiceQuery,
+  type PagedQueryState,
+  type QueryState,
+} from '../useServiceQuery';
+
+export function usePiecesQuery(filter: PieceFilter): PagedQueryState<PieceSummary> {
+  return usePagedServiceQuery(['pieceList', filter], ({ database }, cursor) =>
+    listPieces(database, filter, cursor),
+  );
+}
+
+export function usePieceCountQuery(filter: PieceFilter): QueryState<number> {
+  return useServiceQuery(
+    ['pieceListCount', filter],
+    ({ database }) => countPieces(database, filter),
+    {
+      keepsPreviousData: true,
+    },
+  );
+}

@@ -1,0 +1,54 @@
+import sql from 'sql-template-tag';
+import type { SqlExecutor } from '../../database/database';
+import { countRows, selectValues } from '../../database/statements';
+import { createPage, PAGE_SIZE, type Page } from '../page';
+import { COVER_FILE_NAME } from './pieceColumns';
+import { matchPieceFilter, type PieceFilter } from './pieceFilter';
+
+export interface PieceSummary {
+  id: string;
+  serialNumber: number;
+  name: string;
+  stageId: string;
+  price: number | null;
+  coverFileName: string | null;
+}
+
+/** One page of the pieces that match `filter`, newest first. `cursor` is a serial number. */
+export async function listPieces(
+  executor: SqlExecutor,
+  filter: PieceFilter,
+  cursor: number | null,
+): Promise<Page<PieceSummary>> {
+  const pieces = await executor.queryAll<PieceSummary>(sql`
+    SELECT id, serialNumber, name, stageId, price, ${COVER_FILE_NAME} AS coverFileName
+    FROM pieces
+    WHERE ${matchPieceFilter(filter)} AND serialNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
+    ORDER BY serialNumber DESC LIMIT ${PAGE_SIZE}`);
+  return createPage(pieces, piece => piece.serialNumber);
+}
+
+export function countPieces(executor: SqlExecutor, filter: PieceFilter): Promise<number> {
+  return countRows(executor, sql`pieces WHERE ${matchPieceFilter(filter)}`);
+}
+
+/** The id of every piece that matches `filter`. */
+export async function listPieceIds(executor: SqlExecutor, filter: PieceFilter): Promise<string[]> {
+  const rows = await executor.queryAll<{ id: string }>(
+    sql`SELECT id FROM pieces WHERE ${matchPieceFilter(filter)} ORDER BY serialNumber`,
+  );
+  return rows.map(row => row.id);
+}
+
+/** Those of `pieceIds` that have no sale, in serial number order. */
+export async function listUnsoldPieceIds(
+  executor: SqlExecutor,
+  pieceIds: readonly string[],
+): Promise<string[]> {
+  const rows = await executor.queryAll<{ id: string }>(sql`
+    SELECT id FROM pieces
+    WHERE id IN ${selectValues(pieceIds)}
+      AND NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)
+    ORDER BY serialNumber`);
+  return rows.map(row => row.id);
+}
