@@ -4,6 +4,18 @@ export type StageKind = (typeof STAGE_KINDS)[number];
 export const FIRING_ROLES = ['dry', 'bisqued', 'glazed'] as const;
 export type FiringRole = (typeof FIRING_ROLES)[number];
 
+export const STAGE_COLORS = {
+  lilac: '#A79BC4',
+  umber: '#7A5C49',
+  tan: '#B07A52',
+  sand: '#CDBBA3',
+  peach: '#E0A487',
+  blue: '#6E9FB0',
+  green: '#6E9468',
+  gold: '#C9A23C',
+  red: '#B86A64',
+};
+
 interface StageTemplate {
   name: string;
   kind: StageKind;
@@ -12,13 +24,13 @@ interface StageTemplate {
 }
 
 export const DEFAULT_STAGES: readonly StageTemplate[] = [
-  { name: 'Idea', kind: 'active', firingRole: null, color: '#A79BC4' },
-  { name: 'Wet', kind: 'active', firingRole: null, color: '#7A5C49' },
-  { name: 'Leather hard', kind: 'active', firingRole: null, color: '#B07A52' },
-  { name: 'Dry', kind: 'active', firingRole: 'dry', color: '#CDBBA3' },
-  { name: 'Bisqued', kind: 'active', firingRole: 'bisqued', color: '#E0A487' },
-  { name: 'Glazed', kind: 'active', firingRole: 'glazed', color: '#6E9FB0' },
-  { name: 'Finished', kind: 'finished', firingRole: null, color: '#6E9468' },
-  { name: 'Sold', kind: 'sold', firingRole: null, color: '#C9A23C' },
-  { name: 'Failed', kind: 'failed', firingRole: null, color: '#B86A64' },
+  { name: 'Idea', kind: 'active', firingRole: null, color: STAGE_COLORS.lilac },
+  { name: 'Wet', kind: 'active', firingRole: null, color: STAGE_COLORS.umber },
+  { name: 'Leather hard', kind: 'active', firingRole: null, color: STAGE_COLORS.tan },
+  { name: 'Dry', kind: 'active', firingRole: 'dry', color: STAGE_COLORS.sand },
+  { name: 'Bisqued', kind: 'active', firingRole: 'bisqued', color: STAGE_COLORS.peach },
+  { name: 'Glazed', kind: 'active', firingRole: 'glazed', color: STAGE_COLORS.blue },
+  { name: 'Finished', kind: 'finished', firingRole: null, color: STAGE_COLORS.green },
+  { name: 'Sold', kind: 'sold', firingRole: null, color: STAGE_COLORS.gold },
+  { name: 'Failed', kind: 'failed', firingRole: null, color: STAGE_COLORS.red },
 ];

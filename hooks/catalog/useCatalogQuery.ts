@@ -3,6 +3,7 @@ import {
   type CatalogItem,
   type CatalogKind,
 } from '../../services/catalog/catalogItems';
+import { listCatalogEntries, type CatalogEntry } from '../../services/catalog/catalogUsage';
 import { useServiceQuery, type QueryState } from '../useServiceQuery';
 
 export function useCatalogQuery(kind: CatalogKind): QueryState<CatalogItem[]> {
@@ -15,4 +16,8 @@ export function useCatalogName(
   id: string | null | undefined,
 ): string | undefined {
   return useCatalogQuery(kind).data?.find(item => item.id === id)?.name;
+}
+
+export function useCatalogEntriesQuery(kind: CatalogKind): QueryState<CatalogEntry[]> {
+  return useServiceQuery(['catalogEntries', kind], context => listCatalogEntries(context, kind));
 }

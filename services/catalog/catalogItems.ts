@@ -16,13 +16,17 @@ export interface CatalogItem {
 
 const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
-/** Sorted by name, with `Shelf 2` before `Shelf 10`. */
+/** Puts `Shelf 2` before `Shelf 10`. */
+export function compareByName(first: { name: string }, second: { name: string }): number {
+  return NAME_COLLATOR.compare(first.name, second.name);
+}
+
 export async function listCatalogItems(
   executor: SqlExecutor,
   kind: CatalogKind,
 ): Promise<CatalogItem[]> {
   const items = await executor.queryAll<CatalogItem>(sql`SELECT id, name FROM ${raw(kind)}`);
-  return items.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  return items.sort(compareByName);
 }
 
 export async function findCatalogItemByName(
@@ -45,14 +49,18 @@ export async function createCatalogItem(
     if (existingItem) return existingItem;
 
     const item = { id: platform.createId(), name };
-    const rowsByKind = {
-      clayBodies: { ...item, coneRange: null, notes: '' },
-      locations: item,
-      tags: { ...item, ...createTagKeys(name) },
-    };
-    await insertRows(transaction, input.kind, [rowsByKind[input.kind]]);
+    await insertCatalogItem(transaction, input.kind, item);
     return item;
   });
+}
+
+export function insertCatalogItem(transaction: SqlExecutor, kind: CatalogKind, item: CatalogItem): Promise<void> {
+  const rowsByKind = {
+    clayBodies: { ...item, coneRange: null, notes: '' },
+    locations: item,
+    tags: { ...item, ...createTagKeys(item.name) },
+  };
+  return insertRows(transaction, kind, [rowsByKind[kind]]);
 }
 
 export function createTagKeys(name: string): { normalizedName: string; searchText: string } {

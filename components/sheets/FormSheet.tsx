@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../../messages/getErrorMessage';
+import { Button, type ButtonProps } from '../controls/Button';
+import { Banner } from '../display/Banner';
+import { Sheet } from './Sheet';
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  isDirty: boolean;
+  submitButton: ButtonProps;
+  /** The failure of the last save. It shows above the button, and the fields keep their input. */
+  error?: Error | null;
+  children: ReactNode;
+}
+
+/** A short form in a sheet. */
+export function FormSheet({ submitButton, error, ...props }: FormSheetProps): ReactNode {
+  return (
+    <Sheet
+      {...props}
+      footer={
+        <>
+          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+          <Button {...submitButton} />
+        </>
+      }
+    />
+  );
+}

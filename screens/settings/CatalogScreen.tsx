@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { CATALOG_LABELS } from '../../components/catalog/catalogLabels';
+import { Button } from '../../components/controls/Button';
+import { GroupedRow } from '../../components/display/GroupedRow';
+import { ListRow } from '../../components/display/ListRow';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import type { IllustrationSubject } from '../../components/states/Illustration';
+import { QueryView } from '../../components/states/QueryView';
+import { useShowSheet } from '../../contexts/SheetContext';
+import { formatCone } from '../../domain/cones';
+import { useCatalogEntriesQuery } from '../../hooks/catalog/useCatalogQuery';
+import type { RootScreenProps } from '../../navigation/types';
+import type { CatalogKind } from '../../services/catalog/catalogItems';
+import type { CatalogEntry } from '../../services/catalog/catalogUsage';
+import { GUTTER } from '../../theme/layout';
+import { joinDetails } from '../../utils/text';
+import { CatalogEditorSheet } from './CatalogEditorSheet';
+import { describeCatalogUsage } from './describeCatalogUsage';
+
+const EMPTY_STATES: Record<CatalogKind, { illustration: IllustrationSubject; message: string }> = {
+  clayBodies: { illustration: 'pots', message: 'Give a clay its cone range, and you’re warned before you overfire it.' },
+  locations: { illustration: 'crate', message: 'Name your shelves and boxes, and you’ll know where every pot is.' },
+  tags: { illustration: 'tiles', message: 'Tags gather pieces by form, range or order.' },
+};
+
+export function CatalogScreen({ route }: RootScreenProps<'Catalog'>): ReactNode {
+  const { kind } = route.params;
+  const { singular, plural } = CATALOG_LABELS[kind];
+  const entriesQuery = useCatalogEntriesQuery(kind);
+  const showSheet = useShowSheet();
+
+  function openEditor(entry?: CatalogEntry): void {
+    void showSheet(close => <CatalogEditorSheet kind={kind} entry={entry} onDone={close} />);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={plural} />
+      <QueryView query={entriesQuery}>
+        {entries => (
+          <FlashList
+            data={entries}
+            keyExtractor={entry => entry.id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
+            ListEmptyComponent={<EmptyState title={`No ${plural.toLowerCase()} yet`} {...EMPTY_STATES[kind]} />}
+            renderItem={({ item, index }) => (
+              <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
+                <ListRow
+                  title={item.name}
+                  subtitle={joinDetails([
+                    item.coneRange && formatCone(item.coneRange),
+                    describeCatalogUsage(item) || 'Not used yet',
+                  ])}
+                  onPress={() => openEditor(item)}
+                />
+              </GroupedRow>
+            )}
+          />
+        )}
+      </QueryView>
+      <BottomBar>
+        <Button label={`Add a ${singular.toLowerCase()}`} icon={Plus} onPress={openEditor} />
+      </BottomBar>
+    </Screen>
+  );
+}

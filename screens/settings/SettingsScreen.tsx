@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mountain from 'lucide-react-native/icons/mountain';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import Tag from 'lucide-react-native/icons/tag';
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CATALOG_LABELS } from '../../components/catalog/catalogLabels';
+import { IconTile } from '../../components/display/IconTile';
+import { ListRow } from '../../components/display/ListRow';
+import { RowGroup } from '../../components/display/RowGroup';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenBody } from '../../components/layout/ScreenBody';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { useStages } from '../../contexts/StudioSetupContext';
+import type { RootScreenProps } from '../../navigation/types';
+import type { CatalogKind } from '../../services/catalog/catalogItems';
+import { CurrencyRow } from './CurrencyRow';
+
+const CATALOG_ROWS: { kind: CatalogKind; icon: LucideIcon; subtitle: string }[] = [
+  { kind: 'clayBodies', icon: Mountain, subtitle: 'With their cone ranges' },
+  { kind: 'locations', icon: MapPin, subtitle: 'Shelves, boxes and galleries' },
+  { kind: 'tags', icon: Tag, subtitle: 'Rename, merge or delete' },
+];
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
+  const stageCount = useStages().length;
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScreenBody>
+        <View>
+          <SectionHeader title="Studio" />
+          <RowGroup>
+            <ListRow
+              title="Stages"
+              subtitle={`${pluralize('column', stageCount, true)} on the Board`}
+              leading={<IconTile icon={SquareKanban} />}
+              onPress={() => navigation.navigate('Stages')}
+            />
+            {CATALOG_ROWS.map(({ kind, icon, subtitle }) => (
+              <ListRow
+                key={kind}
+                title={CATALOG_LABELS[kind].plural}
+                subtitle={subtitle}
+                leading={<IconTile icon={icon} />}
+                onPress={() => navigation.navigate('Catalog', { kind })}
+              />
+            ))}
+            <CurrencyRow />
+          </RowGroup>
+        </View>
+        <RowGroup>
+          <ListRow
+            title="About Wareboard"
+            subtitle="Privacy, credits and licences"
+            leading={<IconTile icon={Info} tone="neutral" />}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </ScreenBody>
+    </Screen>
+  );
+}
