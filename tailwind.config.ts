@@ -30,8 +30,8 @@ export default {
     },
   },
   plugins: [
-    plugin(({ addBase }) => {
-      addBase({
+    plugin(api => {
+      api.addBase({
         ':root': createColorVariables(LIGHT_COLORS),
         '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(DARK_COLORS) },
       });
