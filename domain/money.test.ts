@@ -61,18 +61,27 @@ describe.each(['.', ','])('parseMoney with the device separator "%s"', decimalSe
 });
 
 test('1,234 is a thousand where the device separator is a point', () => {
-  expect(parseMoney('1,234', { exponent: 2, decimalSeparator: '.' })).toEqual({ ok: true, minorUnits: 123400 });
-});
-
-test.each(['1,234', '1,000'])('%s has too many decimals where the device separator is a comma', text => {
-  expect(parseMoney(text, { exponent: 2, decimalSeparator: ',' })).toEqual({
-    ok: false,
-    errorCode: 'AMOUNT_TOO_MANY_DECIMALS',
+  expect(parseMoney('1,234', { exponent: 2, decimalSeparator: '.' })).toEqual({
+    ok: true,
+    minorUnits: 123400,
   });
 });
 
+test.each(['1,234', '1,000'])(
+  '%s has too many decimals where the device separator is a comma',
+  text => {
+    expect(parseMoney(text, { exponent: 2, decimalSeparator: ',' })).toEqual({
+      ok: false,
+      errorCode: 'AMOUNT_TOO_MANY_DECIMALS',
+    });
+  },
+);
+
 test('a currency with no decimals accepts a zero fraction', () => {
-  expect(parseMoney('1200.00', { exponent: 0, decimalSeparator: '.' })).toEqual({ ok: true, minorUnits: 1200 });
+  expect(parseMoney('1200.00', { exponent: 0, decimalSeparator: '.' })).toEqual({
+    ok: true,
+    minorUnits: 1200,
+  });
 });
 
 test('a currency with no decimals refuses any other fraction', () => {

@@ -14,7 +14,9 @@ const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
 
 /** Joins hard-wrapped lines, so that paragraphs reflow on a narrow screen. */
 function readNoticeText(path) {
-  const paragraphs = readFileSync(path, 'utf8').trim().split(/\s*\n\s*\n\s*/);
+  const paragraphs = readFileSync(path, 'utf8')
+    .trim()
+    .split(/\s*\n\s*\n\s*/);
   return paragraphs.map(paragraph => paragraph.replace(/\s+/g, ' ')).join('\n\n');
 }
 
@@ -22,7 +24,9 @@ function readPackageNotice(name) {
   const directory = `node_modules/${name}`;
   const { license } = readJson(`${directory}/package.json`);
   const fileName = readdirSync(directory).find(entry => /^licen[cs]e/i.test(entry));
-  const text = fileName ? readNoticeText(`${directory}/${fileName}`) : `Released under the ${license} licence.`;
+  const text = fileName
+    ? readNoticeText(`${directory}/${fileName}`)
+    : `Released under the ${license} licence.`;
   return { name, license, text };
 }
 

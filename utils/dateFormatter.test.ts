@@ -21,8 +21,11 @@ test('a date in another year shows the year', () => {
   expect(formatDate('2025-12-31')).toBe('31 December 2025');
 });
 
-test.each(['Pacific/Auckland', 'America/Los_Angeles'])('a calendar day does not shift in %s', timeZone => {
-  setTimeZone(timeZone);
+test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
+  'a calendar day does not shift in %s',
+  timeZone => {
+    setTimeZone(timeZone);
 
-  expect(formatDate('2026-03-01')).toBe('1 March');
-});
+    expect(formatDate('2026-03-01')).toBe('1 March');
+  },
+);

@@ -11,7 +11,8 @@ const LOCATION_NAMES = ['Damp box', 'Shelf A', 'Shelf B', 'Gallery'];
 const TAG_NAMES = ['mugs', 'bowls', 'vases', 'winter range', 'seconds'];
 
 export async function addSampleCatalog({ context }: SampleStudio): Promise<void> {
-  for (const clayBody of CLAY_BODIES) await saveCatalogItem(context, { ...clayBody, kind: 'clayBodies' });
+  for (const clayBody of CLAY_BODIES)
+    await saveCatalogItem(context, { ...clayBody, kind: 'clayBodies' });
   for (const name of LOCATION_NAMES) await createCatalogItem(context, { kind: 'locations', name });
   for (const name of TAG_NAMES) await createCatalogItem(context, { kind: 'tags', name });
 }

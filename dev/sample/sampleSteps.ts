@@ -1,4 +1,5 @@
+import { addSampleCatalog } from './addSampleCatalog';
 import type { SampleStudio } from './sampleStudio';
 
 /** The steps run in order, so each can read the records of the earlier ones. */
-export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [];
+export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [addSampleCatalog];

@@ -3,7 +3,11 @@ import {
   type CatalogItem,
   type CatalogKind,
 } from '../../services/catalog/catalogItems';
-import { deleteCatalogItem, saveCatalogItem, type CatalogSaveInput } from '../../services/catalog/editCatalog';
+import {
+  deleteCatalogItem,
+  saveCatalogItem,
+  type CatalogSaveInput,
+} from '../../services/catalog/editCatalog';
 import { useServiceMutation, type ServiceMutation } from '../useServiceMutation';
 
 export function useCreateCatalogItemMutation(
@@ -12,7 +16,10 @@ export function useCreateCatalogItemMutation(
   return useServiceMutation((context, name) => createCatalogItem(context, { kind, name }));
 }
 
-export function useSaveCatalogItemMutation(): ServiceMutation<CatalogSaveInput, 'saved' | 'merged'> {
+export function useSaveCatalogItemMutation(): ServiceMutation<
+  CatalogSaveInput,
+  'saved' | 'merged'
+> {
   return useServiceMutation(saveCatalogItem, { errorDisplay: 'inline' });
 }
 

@@ -1,5 +1,11 @@
 import { changeCurrency } from '../../services/settings/changeCurrency';
-import { createStage, deleteStage, reorderStage, updateStage, type StageValues } from '../../services/stages/editStages';
+import {
+  createStage,
+  deleteStage,
+  reorderStage,
+  updateStage,
+  type StageValues,
+} from '../../services/stages/editStages';
 import { useServiceMutation, type ServiceMutation } from '../useServiceMutation';
 
 export function useChangeCurrencyMutation(): ServiceMutation<string> {

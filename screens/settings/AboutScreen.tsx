@@ -15,7 +15,10 @@ import { EmptyState } from '../../components/states/EmptyState';
 import type { RootScreenProps } from '../../navigation/types';
 
 const CREDITS = [
-  { title: 'Material analyses and cones', subtitle: 'Aaron Filson’s glazecalc-catalog, with Orton’s cone temperatures' },
+  {
+    title: 'Material analyses and cones',
+    subtitle: 'Aaron Filson’s glazecalc-catalog, with Orton’s cone temperatures',
+  },
   { title: 'Stull chart', subtitle: 'R. T. Stull, 1912, digitized by Derek Au' },
   { title: 'Type and icons', subtitle: 'Fraunces, Plus Jakarta Sans and Lucide' },
 ];
@@ -26,7 +29,11 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode
       <ScreenHeader title="About" />
       <ScreenBody>
         <View className="-my-5">
-          <EmptyState illustration="pots" title="Wareboard" message={`Version ${appManifest.expo.version}`} />
+          <EmptyState
+            illustration="pots"
+            title="Wareboard"
+            message={`Version ${appManifest.expo.version}`}
+          />
         </View>
         <Banner
           tone="success"

@@ -8,7 +8,10 @@ import { FormConeField } from '../../components/firings/FormConeField';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { useConfirm } from '../../contexts/ConfirmationContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import { useDeleteCatalogItemMutation, useSaveCatalogItemMutation } from '../../hooks/catalog/useCatalogMutations';
+import {
+  useDeleteCatalogItemMutation,
+  useSaveCatalogItemMutation,
+} from '../../hooks/catalog/useCatalogMutations';
 import type { CatalogKind } from '../../services/catalog/catalogItems';
 import type { CatalogEntry } from '../../services/catalog/catalogUsage';
 import { catalogValuesSchema } from '../../services/catalog/editCatalog';
@@ -29,7 +32,11 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
   const deleteItem = useDeleteCatalogItemMutation(kind);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(catalogValuesSchema),
-    defaultValues: { name: entry?.name ?? '', coneRange: entry?.coneRange ?? '', notes: entry?.notes ?? '' },
+    defaultValues: {
+      name: entry?.name ?? '',
+      coneRange: entry?.coneRange ?? '',
+      notes: entry?.notes ?? '',
+    },
   });
 
   const submit = handleSubmit(values =>
@@ -48,7 +55,9 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
     const usage = describeCatalogUsage(item);
     const isConfirmed = await confirm({
       title: `Delete “${item.name}”?`,
-      message: usage ? `It will be taken off ${usage}. Nothing else is deleted.` : 'Nothing uses it.',
+      message: usage
+        ? `It will be taken off ${usage}. Nothing else is deleted.`
+        : 'Nothing uses it.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -60,7 +69,11 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
       title={`${entry ? 'Edit' : 'New'} ${noun}`}
       isDirty={formState.isDirty}
       error={saveItem.error}
-      submitButton={{ label: `Save ${noun}`, isBusy: saveItem.isPending, onPress: () => void submit() }}
+      submitButton={{
+        label: `Save ${noun}`,
+        isBusy: saveItem.isPending,
+        onPress: () => void submit(),
+      }}
     >
       <FormTextField
         control={control}
@@ -73,10 +86,22 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
       {kind === 'clayBodies' && (
         <>
           <FormConeField control={control} name="coneRange" label="Cone range" placeholder="5–6" />
-          <FormTextField control={control} name="notes" label="Notes" placeholder="Supplier, shrinkage, how it throws" multiline />
+          <FormTextField
+            control={control}
+            name="notes"
+            label="Notes"
+            placeholder="Supplier, shrinkage, how it throws"
+            multiline
+          />
         </>
       )}
-      {entry && <TextButton label={`Delete ${noun}`} color="danger" onPress={() => void confirmDelete(entry)} />}
+      {entry && (
+        <TextButton
+          label={`Delete ${noun}`}
+          color="danger"
+          onPress={() => void confirmDelete(entry)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -23,8 +23,14 @@ import { CatalogEditorSheet } from './CatalogEditorSheet';
 import { describeCatalogUsage } from './describeCatalogUsage';
 
 const EMPTY_STATES: Record<CatalogKind, { illustration: IllustrationSubject; message: string }> = {
-  clayBodies: { illustration: 'pots', message: 'Give a clay its cone range, and you’re warned before you overfire it.' },
-  locations: { illustration: 'crate', message: 'Name your shelves and boxes, and you’ll know where every pot is.' },
+  clayBodies: {
+    illustration: 'pots',
+    message: 'Give a clay its cone range, and you’re warned before you overfire it.',
+  },
+  locations: {
+    illustration: 'crate',
+    message: 'Name your shelves and boxes, and you’ll know where every pot is.',
+  },
   tags: { illustration: 'tiles', message: 'Tags gather pieces by form, range or order.' },
 };
 
@@ -48,7 +54,9 @@ export function CatalogScreen({ route }: RootScreenProps<'Catalog'>): ReactNode 
             keyExtractor={entry => entry.id}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
-            ListEmptyComponent={<EmptyState title={`No ${plural.toLowerCase()} yet`} {...EMPTY_STATES[kind]} />}
+            ListEmptyComponent={
+              <EmptyState title={`No ${plural.toLowerCase()} yet`} {...EMPTY_STATES[kind]} />
+            }
             renderItem={({ item, index }) => (
               <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
                 <ListRow

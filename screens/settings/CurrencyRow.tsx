@@ -22,7 +22,11 @@ export function CurrencyRow(): ReactNode {
       <PickerSheet
         title="Currency"
         subtitle="Amounts aren’t converted: 38 stays 38."
-        options={[...codes].map(code => ({ value: code, label: CURRENCY_NAMES[code] ?? code, detail: code }))}
+        options={[...codes].map(code => ({
+          value: code,
+          label: CURRENCY_NAMES[code] ?? code,
+          detail: code,
+        }))}
         selectedValue={currencyCode}
         onSelect={close}
       />

@@ -64,7 +64,9 @@ test('a currency that would round a price is refused with the reason', async () 
 
   await user.press(await screen.findByRole('radio', { name: 'Japanese yen' }));
 
-  expect(await screen.findByText(/1 amount in your records would have to be rounded/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/1 amount in your records would have to be rounded/),
+  ).toBeOnTheScreen();
 });
 
 test('a list that failed to load recovers on Retry', async () => {

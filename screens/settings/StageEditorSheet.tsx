@@ -11,7 +11,10 @@ import { FormSheet } from '../../components/sheets/FormSheet';
 import { useConfirm } from '../../contexts/ConfirmationContext';
 import type { StageRow } from '../../database/tables/catalog';
 import { STAGE_COLORS, STAGE_KINDS } from '../../domain/stages';
-import { useDeleteStageMutation, useSaveStageMutation } from '../../hooks/settings/useSettingsMutations';
+import {
+  useDeleteStageMutation,
+  useSaveStageMutation,
+} from '../../hooks/settings/useSettingsMutations';
 import { getCodeMessage } from '../../messages/getErrorMessage';
 import { stageValuesSchema, type StageValues } from '../../services/stages/editStages';
 import { StageColorField } from './StageColorField';
@@ -56,7 +59,11 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
       title={stage ? 'Edit stage' : 'New stage'}
       isDirty={formState.isDirty}
       error={deleteStage.error ?? saveStage.error}
-      submitButton={{ label: 'Save stage', isBusy: saveStage.isPending, onPress: () => void submit() }}
+      submitButton={{
+        label: 'Save stage',
+        isBusy: saveStage.isPending,
+        onPress: () => void submit(),
+      }}
     >
       <FormTextField control={control} name="name" label="Name" placeholder="Trimmed" />
       <StageColorField value={color.value} onChange={color.onChange} />

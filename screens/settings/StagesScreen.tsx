@@ -39,7 +39,10 @@ export function StagesScreen(): ReactNode {
               <View className="flex-1">
                 <ListRow
                   title={stage.name}
-                  subtitle={joinDetails([STAGE_KIND_LABELS[stage.kind].label, stage.firingRole && 'used by firings'])}
+                  subtitle={joinDetails([
+                    STAGE_KIND_LABELS[stage.kind].label,
+                    stage.firingRole && 'used by firings',
+                  ])}
                   accessibilityLabel={`Edit ${stage.name}`}
                   leading={<ColorDot color={stage.color} />}
                   trailing={null}

@@ -15,7 +15,11 @@ beforeEach(async () => {
 
 async function createTag(name, pieceIds = []) {
   const tag = await createCatalogItem(context, { kind: 'tags', name });
-  await insertRows(context.database, 'pieceTags', pieceIds.map(pieceId => ({ pieceId, tagId: tag.id })));
+  await insertRows(
+    context.database,
+    'pieceTags',
+    pieceIds.map(pieceId => ({ pieceId, tagId: tag.id })),
+  );
   return tag;
 }
 
@@ -33,7 +37,8 @@ test.each([
 });
 
 test('items are sorted with numbers in numeric order', async () => {
-  for (const name of ['Shelf 10', 'shelf 2', 'Damp box']) await createCatalogItem(context, { kind: 'locations', name });
+  for (const name of ['Shelf 10', 'shelf 2', 'Damp box'])
+    await createCatalogItem(context, { kind: 'locations', name });
 
   const items = await listCatalogItems(context.database, 'locations');
 
@@ -47,7 +52,9 @@ test('renaming a tag onto another gives that tag the pieces of both', async () =
 
   await saveCatalogItem(context, { ...NO_DETAILS, kind: 'tags', id: cups.id, name: 'Mugs' });
 
-  expect(await listCatalogEntries(context, 'tags')).toMatchObject([{ name: 'mugs', pieceCount: 2 }]);
+  expect(await listCatalogEntries(context, 'tags')).toMatchObject([
+    { name: 'mugs', pieceCount: 2 },
+  ]);
 });
 
 test('a tag can change its own case', async () => {

@@ -54,7 +54,11 @@ export async function createCatalogItem(
   });
 }
 
-export function insertCatalogItem(transaction: SqlExecutor, kind: CatalogKind, item: CatalogItem): Promise<void> {
+export function insertCatalogItem(
+  transaction: SqlExecutor,
+  kind: CatalogKind,
+  item: CatalogItem,
+): Promise<void> {
   const rowsByKind = {
     clayBodies: { ...item, coneRange: null, notes: '' },
     locations: item,

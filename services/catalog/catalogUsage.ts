@@ -24,7 +24,10 @@ const COLUMNS_BY_KIND: Record<CatalogKind, Sql> = {
       WHERE tagId = item.id AND pieceId NOT IN (SELECT id FROM pieces WHERE isDraft = 1)) AS pieceCount`,
 };
 
-export async function listCatalogEntries({ database }: ServiceContext, kind: CatalogKind): Promise<CatalogEntry[]> {
+export async function listCatalogEntries(
+  { database }: ServiceContext,
+  kind: CatalogKind,
+): Promise<CatalogEntry[]> {
   const entries = await database.queryAll<CatalogEntry>(
     sql`SELECT id, name, ${COLUMNS_BY_KIND[kind]} FROM ${raw(kind)} AS item`,
   );

@@ -5,7 +5,12 @@ import { joinAssignments } from '../../database/statements';
 import { nameSchema, notesSchema, optionalNameSchema } from '../../domain/inputSchemas';
 import { parseInput, ServiceError } from '../errors/serviceError';
 import type { ServiceContext } from '../serviceContext';
-import { createTagKeys, findCatalogItemByName, insertCatalogItem, type CatalogKind } from './catalogItems';
+import {
+  createTagKeys,
+  findCatalogItemByName,
+  insertCatalogItem,
+  type CatalogKind,
+} from './catalogItems';
 
 /** Only a clay body stores `coneRange` and `notes`. */
 export const catalogValuesSchema = z.object({
@@ -64,7 +69,11 @@ export function deleteCatalogItem(
   );
 }
 
-async function mergeTag(transaction: SqlExecutor, sourceTagId: string, targetTagId: string): Promise<void> {
+async function mergeTag(
+  transaction: SqlExecutor,
+  sourceTagId: string,
+  targetTagId: string,
+): Promise<void> {
   await transaction.execute(
     sql`UPDATE OR IGNORE pieceTags SET tagId = ${targetTagId} WHERE tagId = ${sourceTagId}`,
   );

@@ -6,7 +6,9 @@ import { createTestContext } from '../../test/testContext';
 import { AMOUNT_COLUMNS, changeCurrency } from './changeCurrency';
 
 function listPrices(context) {
-  return context.database.queryAll(sql`SELECT price, currency FROM pieces, settings ORDER BY serialNumber`);
+  return context.database.queryAll(
+    sql`SELECT price, currency FROM pieces, settings ORDER BY serialNumber`,
+  );
 }
 
 test.each([

@@ -23,7 +23,9 @@ test('a new stage follows the last stage of its kind', async () => {
 });
 
 test('a name that differs from another stage only in case is refused', async () => {
-  await expect(createStage(context, { ...TRIMMED, name: ' WET ' })).rejects.toMatchObject({ code: 'NAME_TAKEN' });
+  await expect(createStage(context, { ...TRIMMED, name: ' WET ' })).rejects.toMatchObject({
+    code: 'NAME_TAKEN',
+  });
 });
 
 test('reordering swaps a stage with its neighbour', async () => {
@@ -33,14 +35,21 @@ test('reordering swaps a stage with its neighbour', async () => {
 });
 
 test('a stage with a firing role can be renamed', async () => {
-  await updateStage(context, { ...TRIMMED, name: 'Bone dry', stageId: await getStageId(context, 'Dry') });
+  await updateStage(context, {
+    ...TRIMMED,
+    name: 'Bone dry',
+    stageId: await getStageId(context, 'Dry'),
+  });
 
   expect(await listStageNames()).toContain('Bone dry');
 });
 
 describe.each([
   ['deleting', stageId => deleteStage(context, stageId)],
-  ['changing the kind of', stageId => updateStage(context, { ...TRIMMED, kind: 'failed', stageId })],
+  [
+    'changing the kind of',
+    stageId => updateStage(context, { ...TRIMMED, kind: 'failed', stageId }),
+  ],
 ])('%s a stage', (_, changeStage) => {
   test('is refused while it holds a piece', async () => {
     await insertPiece(context, { stageName: 'Wet' });
@@ -52,15 +61,23 @@ describe.each([
   });
 
   test('is refused if it is the last of its kind', async () => {
-    await expect(changeStage(await getStageId(context, 'Finished'))).rejects.toMatchObject({ code: 'STAGE_LAST_OF_KIND' });
+    await expect(changeStage(await getStageId(context, 'Finished'))).rejects.toMatchObject({
+      code: 'STAGE_LAST_OF_KIND',
+    });
   });
 
   test('is refused if it has a firing role', async () => {
-    await expect(changeStage(await getStageId(context, 'Bisqued'))).rejects.toMatchObject({ code: 'STAGE_HAS_FIRING_ROLE' });
+    await expect(changeStage(await getStageId(context, 'Bisqued'))).rejects.toMatchObject({
+      code: 'STAGE_HAS_FIRING_ROLE',
+    });
   });
 
   test('moves its drafts to the first stage of the same kind', async () => {
-    const draftId = await insertPiece(context, { stageName: 'Wet', isDraft: 1, serialNumber: null });
+    const draftId = await insertPiece(context, {
+      stageName: 'Wet',
+      isDraft: 1,
+      serialNumber: null,
+    });
 
     await changeStage(await getStageId(context, 'Wet'));
 
@@ -87,7 +104,7 @@ test('a journal entry keeps the name of a deleted stage', async () => {
 
   await deleteStage(context, await getStageId(context, 'Wet'));
 
-  expect(await context.database.queryAll(sql`SELECT fromStage, toStage FROM journalEntries`)).toEqual([
-    { fromStage: 'Wet', toStage: 'Dry' },
-  ]);
+  expect(
+    await context.database.queryAll(sql`SELECT fromStage, toStage FROM journalEntries`),
+  ).toEqual([{ fromStage: 'Wet', toStage: 'Dry' }]);
 });

@@ -88,18 +88,31 @@ function assertNameAvailable(stages: readonly StageRow[], name: string): void {
  */
 async function detachStage(transaction: SqlExecutor, stage: StageRow): Promise<void> {
   if (stage.firingRole !== null) {
-    throw new ServiceError('STAGE_HAS_FIRING_ROLE', `stageId ${stage.id} has firingRole ${stage.firingRole}`);
+    throw new ServiceError(
+      'STAGE_HAS_FIRING_ROLE',
+      `stageId ${stage.id} has firingRole ${stage.firingRole}`,
+    );
   }
   const stages = await listStages(transaction);
   const fallback = stages.find(({ id, kind }) => kind === stage.kind && id !== stage.id);
   if (!fallback) {
-    throw new ServiceError('STAGE_LAST_OF_KIND', `stageId ${stage.id} is the last of kind ${stage.kind}`);
+    throw new ServiceError(
+      'STAGE_LAST_OF_KIND',
+      `stageId ${stage.id} is the last of kind ${stage.kind}`,
+    );
   }
-  const pieceCount = await countRows(transaction, sql`pieces WHERE stageId = ${stage.id} AND isDraft = 0`);
+  const pieceCount = await countRows(
+    transaction,
+    sql`pieces WHERE stageId = ${stage.id} AND isDraft = 0`,
+  );
   if (pieceCount > 0) {
-    throw new ServiceError('STAGE_IN_USE', `stageId ${stage.id} has pieceCount ${pieceCount}`, { pieceCount });
+    throw new ServiceError('STAGE_IN_USE', `stageId ${stage.id} has pieceCount ${pieceCount}`, {
+      pieceCount,
+    });
   }
-  await transaction.execute(sql`UPDATE pieces SET stageId = ${fallback.id} WHERE stageId = ${stage.id}`);
+  await transaction.execute(
+    sql`UPDATE pieces SET stageId = ${fallback.id} WHERE stageId = ${stage.id}`,
+  );
   await transaction.execute(
     sql`UPDATE sales SET previousStageId = ${fallback.id} WHERE previousStageId = ${stage.id}`,
   );
