@@ -16,7 +16,7 @@ interface ErrorViewProps {
 export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
   const isDeleted = hasErrorCode(error, 'RECORD_NOT_FOUND');
   return (
-    <View className="items-center px-5 pt-10">
+    <View className="grow items-center px-5 pt-10">
       <View className="-mb-4">
         <IconTile icon={CircleAlert} tone={isDeleted ? 'neutral' : 'danger'} />
       </View>
