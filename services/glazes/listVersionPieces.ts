@@ -1,0 +1,15 @@
+import sql from 'sql-template-tag';
+import type { SqlExecutor } from '../../database/database';
+import type { Page } from '../page';
+import { listPieceGroupPage, type PieceGroup } from '../pieces/pieceGroups';
+
+/** The saved pieces that have `versionId` in any layer, newest first. */
+export function listVersionPieces(
+  executor: SqlExecutor,
+  versionId: string,
+  cursor: number | null,
+): Promise<Page<PieceGroup>> {
+  const hasVersion = sql`EXISTS (
+    SELECT 1 FROM pieceGlazes WHERE pieceId = pieces.id AND recipeVersionId = ${versionId})`;
+  return listPieceGroupPage(executor, hasVersion, cursor);
+}
