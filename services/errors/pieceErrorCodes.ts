@@ -1,1 +1,5 @@
-export type PieceErrorCode = 'BATCH_SIZE_OUT_OF_RANGE';
+export type PieceErrorCode =
+  | 'BATCH_SIZE_OUT_OF_RANGE'
+  | 'TOO_MANY_PHOTOS'
+  | 'JOURNAL_ENTRY_EMPTY'
+  | 'JOURNAL_ENTRY_READ_ONLY';

@@ -1,8 +1,9 @@
 import sql, { raw } from 'sql-template-tag';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { SqlExecutor } from '../../database/database';
 import { insertRows, selectValues } from '../../database/statements';
 import { photoRowSchema } from '../../database/tables/photos';
+import { MAX_PHOTOS_PER_PIECE } from '../../domain/limits';
 import type { Platform } from '../../platform/platform';
 
 export const photoFileSchema = photoRowSchema.pick({
@@ -14,6 +15,8 @@ export const photoFileSchema = photoRowSchema.pick({
 
 /** A stored image, apart from the record that owns it. Forms hold lists of these. */
 export type PhotoFile = z.infer<typeof photoFileSchema>;
+
+export const photoListSchema = z.array(photoFileSchema).max(MAX_PHOTOS_PER_PIECE, 'TOO_MANY_PHOTOS');
 
 type PhotoOwnerColumn = 'pieceId' | 'journalEntryId' | 'testTileId';
 

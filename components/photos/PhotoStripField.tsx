@@ -1,0 +1,98 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useImportPhotosMutation } from '../../hooks/photos/useImportPhotosMutation';
+import type { PhotoSource } from '../../platform/photos';
+import type { PhotoFile } from '../../services/photos/photoRows';
+import { AppText } from '../display/AppText';
+import { PhotoImportNotice } from './PhotoImportNotice';
+import { AddPhotoTile, PhotoTile } from './PhotoTiles';
+import { usePhotoMenu } from './usePhotoMenu';
+
+const SOURCE_TILES = [
+  { source: 'camera', label: 'Camera', icon: Camera },
+  { source: 'library', label: 'Library', icon: Images },
+] as const;
+
+interface PhotoStripFieldProps {
+  photos: PhotoFile[];
+  onChange: (photos: PhotoFile[]) => void;
+  maxCount: number;
+  /** Marks the first photo as the cover. */
+  hasCover?: boolean;
+  /** Runs before the picker opens, during which the system may kill the app. Must not reject. */
+  onBeforePick?: () => Promise<void>;
+}
+
+/** A form's photos, with tiles that add more. It sits inside the page gutters. */
+export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
+  const { photos, onChange, maxCount, hasCover = false, onBeforePick } = props;
+  const photoImport = useImportPhotosMutation();
+  const showPhotoMenu = usePhotoMenu({ photos, onChange, hasCover });
+  const scrollView = useRef<ScrollView>(null);
+  const shouldScrollToEnd = useRef(false);
+  const remainingCount = maxCount - photos.length;
+
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    Keyboard.dismiss();
+    await onBeforePick?.();
+    photoImport.mutate(
+      { source, selectionLimit: remainingCount },
+      {
+        onSuccess: result => {
+          if (result.status !== 'imported') return;
+          shouldScrollToEnd.current = true;
+          onChange([...photos, ...result.photos]);
+        },
+      },
+    );
+  }
+
+  function revealAddedPhotos(): void {
+    if (shouldScrollToEnd.current) scrollView.current?.scrollToEnd();
+    shouldScrollToEnd.current = false;
+  }
+
+  return (
+    <View className="gap-3">
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={revealAddedPhotos}
+        className="-mx-5 shrink-0 grow-0"
+        contentContainerClassName="gap-2 px-5"
+      >
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.fileName}
+            fileName={photo.fileName}
+            label={`Photo ${index + 1} of ${photos.length}`}
+            isCover={hasCover && index === 0}
+            isDisabled={photoImport.isPending}
+            onPress={() => showPhotoMenu(index)}
+          />
+        ))}
+        {remainingCount > 0 &&
+          SOURCE_TILES.map(({ source, label, icon }) => (
+            <AddPhotoTile
+              key={source}
+              label={label}
+              icon={icon}
+              isBusy={photoImport.isPending && photoImport.variables.source === source}
+              isDisabled={photoImport.isPending}
+              onPress={() => void pickPhotos(source)}
+            />
+          ))}
+      </ScrollView>
+      {remainingCount <= 0 && maxCount > 1 && (
+        <AppText variant="caption" color="textMuted">
+          {maxCount} photos is the limit. Remove one to add another.
+        </AppText>
+      )}
+      <PhotoImportNotice photoImport={photoImport} />
+    </View>
+  );
+}

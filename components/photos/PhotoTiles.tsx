@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useThemeColors } from '../../theme/useThemeColors';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Photo } from '../display/Photo';
+
+interface TileProps {
+  label: string;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function PhotoTile(props: TileProps & { fileName: string; isCover: boolean }): ReactNode {
+  const { fileName, label, isCover, isDisabled, onPress } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-label={isCover ? `${label}, cover` : label}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="active:opacity-70"
+    >
+      <Photo fileName={fileName} className="h-[104px] w-[104px] rounded-2xl">
+        {isCover && (
+          <View className="absolute bottom-1.5 left-1.5 rounded-full bg-surface px-2.5 py-0.5">
+            <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+              Cover
+            </AppText>
+          </View>
+        )}
+      </Photo>
+    </Pressable>
+  );
+}
+
+export function AddPhotoTile(props: TileProps & { icon: LucideIcon; isBusy: boolean }): ReactNode {
+  const { label, icon, isBusy, isDisabled, onPress } = props;
+  const colors = useThemeColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="h-[104px] min-w-[104px] items-center justify-center gap-1 rounded-2xl bg-primarySubtle px-3 active:opacity-70"
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon icon={icon} color="primary" size={22} />
+      )}
+      <AppText variant="captionStrong" color="primary">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
