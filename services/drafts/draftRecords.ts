@@ -31,7 +31,12 @@ interface DraftInput {
   editedFields: PieceField[];
 }
 
-const EMPTY_DRAFT_JSON: DraftJson = { price: '', quantity: '1', editedFields: [], sourceStage: null };
+const EMPTY_DRAFT_JSON: DraftJson = {
+  price: '',
+  quantity: '1',
+  editedFields: [],
+  sourceStage: null,
+};
 
 /** Stores `values` without validating them, in place of any earlier version of the draft. */
 export function writeDraft(

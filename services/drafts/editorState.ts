@@ -92,5 +92,7 @@ async function loadEditState(
 }
 
 function findDraft(executor: SqlExecutor, condition: Sql): Promise<PieceRow | undefined> {
-  return executor.queryFirst<PieceRow>(sql`SELECT * FROM pieces WHERE isDraft = 1 AND ${condition}`);
+  return executor.queryFirst<PieceRow>(
+    sql`SELECT * FROM pieces WHERE isDraft = 1 AND ${condition}`,
+  );
 }

@@ -16,7 +16,9 @@ export const photoFileSchema = photoRowSchema.pick({
 /** A stored image, apart from the record that owns it. Forms hold lists of these. */
 export type PhotoFile = z.infer<typeof photoFileSchema>;
 
-export const photoListSchema = z.array(photoFileSchema).max(MAX_PHOTOS_PER_PIECE, 'TOO_MANY_PHOTOS');
+export const photoListSchema = z
+  .array(photoFileSchema)
+  .max(MAX_PHOTOS_PER_PIECE, 'TOO_MANY_PHOTOS');
 
 type PhotoOwnerColumn = 'pieceId' | 'journalEntryId' | 'testTileId';
 

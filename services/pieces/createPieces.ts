@@ -49,6 +49,8 @@ export async function getBlankPieceValues(executor: SqlExecutor): Promise<PieceV
 /** Returns the first of `count` consecutive numbers. A number is never given out twice. */
 async function reserveSerialNumbers(transaction: SqlExecutor, count: number): Promise<number> {
   const { lastSerialNumber } = await getSettings(transaction);
-  await transaction.execute(sql`UPDATE settings SET lastSerialNumber = ${lastSerialNumber + count}`);
+  await transaction.execute(
+    sql`UPDATE settings SET lastSerialNumber = ${lastSerialNumber + count}`,
+  );
   return lastSerialNumber + 1;
 }
