@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { EVENT_STATUSES } from '../../domain/marketEvents';
+import { PAYMENT_METHODS } from '../../domain/sales';
 import { amountColumn, idColumn, instantColumn, localDateColumn } from './columns';
 
 export const marketEventRowSchema = z.strictObject({
@@ -9,7 +11,7 @@ export const marketEventRowSchema = z.strictObject({
   venue: z.string(),
   stallFee: amountColumn,
   openingFloat: amountColumn,
-  status: z.enum(['planned', 'open', 'closed']),
+  status: z.enum(EVENT_STATUSES),
   countedCash: amountColumn.nullable(),
   cardTotal: amountColumn.nullable(),
   closedAt: instantColumn.nullable(),
@@ -31,7 +33,7 @@ export const saleRowSchema = z.strictObject({
   basketId: idColumn.nullable(),
   description: z.string(),
   price: amountColumn,
-  method: z.enum(['cash', 'card', 'other']),
+  method: z.enum(PAYMENT_METHODS),
   previousStageId: idColumn.nullable(),
   occurredAt: instantColumn,
   localDate: localDateColumn,

@@ -1,1 +1,8 @@
-export type MarketErrorCode = 'EVENT_CLOSED';
+export type MarketErrorCode =
+  | 'EVENT_CLOSED'
+  | 'EVENT_ENDS_BEFORE_START'
+  | 'BASKET_EMPTY'
+  | 'BASKET_REPEATS_PIECE'
+  | 'PIECE_ALREADY_SOLD'
+  | 'PIECE_AT_OTHER_EVENT'
+  | 'PIECE_NOT_FINISHED';

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
+import { useDateFormatter, useToday } from '../../contexts/TodayContext';
+import { formatSerialNumber } from '../../domain/serialNumbers';
+import type { SaleSummary } from '../../services/sales/saleQueries';
+import { toLocalDate } from '../../utils/localDate';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../display/AppText';
+import { IconTile } from '../display/IconTile';
+import { ListRow } from '../display/ListRow';
+import { Photo } from '../display/Photo';
+import { PAYMENT_METHOD_DISPLAY } from './paymentMethods';
+
+interface SaleRowProps {
+  sale: SaleSummary;
+  /** Names the event in place of the piece's number, for a list that spans events. */
+  showsEvent?: boolean;
+  onPress: () => void;
+}
+
+export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): ReactNode {
+  const { formatDate, formatTime } = useDateFormatter();
+  const today = useToday();
+  const priceText = useMoneyFormatter().formatAmount(sale.price);
+  const method = PAYMENT_METHOD_DISPLAY[sale.method];
+  // `occurredAt` is the time of entry, which says nothing about a backdated sale.
+  const showsTime =
+    !showsEvent && sale.localDate === today && toLocalDate(sale.occurredAt) === today;
+  const subtitle = joinDetails([
+    showsTime ? formatTime(sale.occurredAt) : formatDate(sale.localDate),
+    method.label,
+    showsEvent
+      ? sale.eventName
+      : sale.serialNumber !== null && formatSerialNumber(sale.serialNumber),
+  ]);
+
+  return (
+    <ListRow
+      title={sale.description}
+      subtitle={subtitle}
+      accessibilityLabel={`${sale.description}, ${priceText}, ${subtitle}`}
+      leading={
+        sale.pieceId === null ? (
+          <IconTile icon={method.icon} tone="neutral" />
+        ) : (
+          <Photo fileName={sale.coverFileName} className="h-11 w-11 rounded-xl" />
+        )
+      }
+      trailing={
+        <AppText variant="bodyStrong" isNumeric className="max-w-[45%] text-right">
+          {priceText}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}
