@@ -87,7 +87,10 @@ export function createReminderScheduler(): ReminderScheduler {
   }
 
   notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(async event => handleEvent(event));
+  notifee.onBackgroundEvent(event => {
+    handleEvent(event);
+    return Promise.resolve();
+  });
 
   return {
     getPermission,
