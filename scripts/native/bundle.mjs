@@ -6,6 +6,8 @@ import { findUnsupportedBuiltIns } from './hermesBuiltIns.mjs';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test|e2e|bench)\/|^(?!node_modules\/).*\.test\.tsx?$/;
+/** Libraries that test for the built-in first, and have a fallback. */
+const GUARDED_USES = [{ directory: 'node_modules/react-hook-form/', name: 'crypto.randomUUID' }];
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -50,9 +52,13 @@ function listDevelopmentSources(sourceMap) {
 }
 
 function listUnsupportedUses(code, sourceMap) {
-  return findUnsupportedBuiltIns(code).map(({ name, line, column }) => {
+  return findUnsupportedBuiltIns(code).flatMap(({ name, line, column }) => {
     const { originalSource, originalLine } = sourceMap.findEntry(line - 1, column);
-    return `${normalizeSource(originalSource)}:${originalLine + 1} uses ${name}, which Hermes lacks`;
+    const source = normalizeSource(originalSource);
+    const isGuarded = GUARDED_USES.some(
+      use => use.name === name && source.startsWith(use.directory),
+    );
+    return isGuarded ? [] : `${source}:${originalLine + 1} uses ${name}, which Hermes lacks`;
   });
 }
 
