@@ -1,9 +1,4 @@
-import {
-  pickDirectory,
-  releaseLongTermAccess,
-  releaseSecureAccess,
-} from '@react-native-documents/picker';
-import { CANCELLATION } from '../../test/native/documentPickerMock';
+import { CANCELLATION, documentPickerMock } from '../../test/native/documentPickerMock';
 import { describeOn, describeOnBothSystems } from '../../test/native/operatingSystems';
 import { backupDirectory } from './backupDirectory';
 
@@ -35,6 +30,8 @@ jest.mock('expo-file-system', () => {
   }
   return { Directory, File };
 });
+
+const { pickDirectory, releaseLongTermAccess, releaseSecureAccess } = documentPickerMock;
 
 const SOURCE_PATH = '/app/cache/backup.zip';
 const TREE_URI = 'content://com.android.externalstorage.documents/tree/primary%3APots';

@@ -1,6 +1,5 @@
-import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { addFile, files, resetFiles } from '../../test/native/blobUtilMock';
-import { CANCELLATION } from '../../test/native/documentPickerMock';
+import { CANCELLATION, documentPickerMock } from '../../test/native/documentPickerMock';
 import { describeOn, describeOnBothSystems } from '../../test/native/operatingSystems';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
@@ -13,6 +12,8 @@ jest.mock(
   '@react-native-documents/picker',
   () => jest.requireActual('../../test/native/documentPickerMock').documentPickerMock,
 );
+
+const { keepLocalCopy, pick, saveDocuments } = documentPickerMock;
 
 const DESTINATION_PATH = '/app/cache/restore.zip';
 
