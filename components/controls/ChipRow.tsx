@@ -1,10 +1,16 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
+interface ChipRowProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** One scrolling line of chips. It sits inside the page gutters and scrolls to the screen's edges. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({ ref, children }: ChipRowProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View, type TextInput } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 import type { FieldFrameProps } from './FieldFrame';
 import { TextField } from './TextField';
@@ -12,6 +12,7 @@ interface StepperFieldProps extends FieldFrameProps {
   onChangeText: (text: string) => void;
   min: number;
   max: number;
+  ref?: Ref<TextInput>;
 }
 
 /** A whole number that can be typed or stepped. */
