@@ -66,6 +66,7 @@ export const PIECE_STATEMENTS = [
     CHECK (isDraft OR sourcePieceId IS NULL)
   ) STRICT`,
   `CREATE INDEX piecesByStage ON pieces (stageId, isDraft, groupNumber)`,
+  `CREATE INDEX piecesByStageAndSerialNumber ON pieces (stageId, isDraft, serialNumber)`,
   `CREATE INDEX piecesByGroup ON pieces (groupNumber)`,
   `CREATE INDEX piecesByClayBody ON pieces (clayBodyId, serialNumber)`,
   `CREATE INDEX piecesByLocation ON pieces (locationId, serialNumber)`,

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { z } from 'zod';
 import type { SqlExecutor } from '../../database/database';
 import { insertRows } from '../../database/statements';
 import type { PieceRow } from '../../database/tables/pieces';
@@ -10,7 +11,7 @@ import {
   loadPieceValues,
   replacePieceLists,
 } from '../pieces/pieceRecords';
-import type { PieceField, PieceValues } from '../pieces/pieceValues';
+import { PIECE_FIELDS, type PieceField, type PieceValues } from '../pieces/pieceValues';
 import type { EditSource } from '../pieces/updatePiece';
 import type { ServiceContext } from '../serviceContext';
 
@@ -18,11 +19,15 @@ import type { ServiceContext } from '../serviceContext';
  * The content of `draftValuesJson`. References are never stored here: they are in the draft's own
  * columns and rows, so that deletions and merges reach them.
  */
-interface DraftJson extends Pick<PieceValues, 'price' | 'quantity'> {
-  editedFields: PieceField[];
+export const draftJsonSchema = z.object({
+  price: z.string(),
+  quantity: z.string(),
+  editedFields: z.array(z.enum(PIECE_FIELDS)),
   /** For an edit draft: where its piece stood when the edit began. */
-  sourceStage: Omit<EditSource, 'id'> | null;
-}
+  sourceStage: z.object({ stageId: z.string(), stageChangedAt: z.int() }).nullable(),
+});
+
+type DraftJson = z.infer<typeof draftJsonSchema>;
 
 interface DraftInput {
   draftId: string;
@@ -72,7 +77,7 @@ export async function readDraftValues(
 ): Promise<Pick<DraftJson, 'editedFields' | 'sourceStage'> & { values: PieceValues }> {
   const { price, quantity, editedFields, sourceStage } = {
     ...EMPTY_DRAFT_JSON,
-    ...(JSON.parse(draft.draftValuesJson ?? '{}') as Partial<DraftJson>),
+    ...draftJsonSchema.partial().parse(JSON.parse(draft.draftValuesJson ?? '{}')),
   };
   const values = { ...(await loadPieceValues(executor, platform, draft)), price, quantity };
   return { values, editedFields, sourceStage };

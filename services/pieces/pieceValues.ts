@@ -22,7 +22,9 @@ export interface PieceValues {
 
 export type PieceField = keyof PieceValues;
 
-export interface ParsedPieceValues extends Omit<PieceValues, 'price' | 'quantity'> {
+export const PIECE_FIELDS = Object.keys(createBlankPieceValues('')) as PieceField[];
+
+interface ParsedPieceValues extends Omit<PieceValues, 'price' | 'quantity'> {
   price: number | null;
   quantity: number;
 }
@@ -69,7 +71,7 @@ export function createBlankPieceValues(stageId: string): PieceValues {
 export function listEditedFields(values: PieceValues, baseValues: PieceValues): PieceField[] {
   const keys = createComparisonKeys(values);
   const baseKeys = createComparisonKeys(baseValues);
-  return (Object.keys(keys) as PieceField[]).filter(field => keys[field] !== baseKeys[field]);
+  return PIECE_FIELDS.filter(field => keys[field] !== baseKeys[field]);
 }
 
 export function pickFields<Values>(
