@@ -35,7 +35,7 @@ export function createPercentSchema(separator: DecimalSeparator): z.ZodType<numb
 export function createGramsSchema(separator: DecimalSeparator): z.ZodType<number, string> {
   return z
     .string()
-    .overwrite(text => text.replace(/(?<=[\d\s])g\s*$/i, ''))
+    .overwrite(text => text.replace(/g\s*$/i, ''))
     .pipe(createDecimalSchema(separator, MAX_GRAMS_DECIMALS, 'GRAMS_TOO_MANY_DECIMALS'));
 }
 

@@ -5,7 +5,10 @@ import { createPercentSchema, quantitySchema, type RecipeNumberErrorCode } from 
 import { calculateTotal, isTotalValid, type RecipeFormula, type RecipeRow } from './recipes';
 
 export type RecipeInputErrorCode =
-  RecipeNumberErrorCode | 'MATERIAL_REQUIRED' | 'RECIPE_TOO_MANY_ROWS' | 'RECIPE_TOTAL_OUT_OF_RANGE';
+  | RecipeNumberErrorCode
+  | 'MATERIAL_REQUIRED'
+  | 'RECIPE_TOO_MANY_ROWS'
+  | 'RECIPE_TOTAL_OUT_OF_RANGE';
 
 export type RecipeKind = 'mixed' | 'commercial';
 
@@ -55,10 +58,13 @@ export const recipeSchema: z.ZodType<RecipeValues, RecipeValues> = recipeFieldsS
       ? { ...values, ingredients: [], additions: [] }
       : { ...values, brand: '' },
   )
-  .refine(values => values.kind === 'commercial' || isTotalValid(calculateTotal(values.ingredients)), {
-    path: ['ingredients'],
-    error: 'RECIPE_TOTAL_OUT_OF_RANGE',
-  });
+  .refine(
+    values => values.kind === 'commercial' || isTotalValid(calculateTotal(values.ingredients)),
+    {
+      path: ['ingredients'],
+      error: 'RECIPE_TOTAL_OUT_OF_RANGE',
+    },
+  );
 
 /** `recipeSchema` for the editor, whose percentages are text and whose blank rows are dropped. */
 export function createTypedRecipeSchema(
@@ -74,7 +80,9 @@ export function isBlankRow(row: TypedRow): boolean {
   return row.material.trim() === '' && row.percent.trim() === '';
 }
 
-function createTypedRowsSchema(separator: DecimalSeparator): z.ZodType<RecipeRow[], TypedRow[]> {
+export function createTypedRowsSchema(
+  separator: DecimalSeparator,
+): z.ZodType<RecipeRow[], TypedRow[]> {
   const rowSchema = z.object({ material: materialSchema, percent: createPercentSchema(separator) });
   return z
     .array(

@@ -16,9 +16,12 @@ const UNITS_PER_PERCENT = 10 ** MAX_PERCENT_DECIMALS;
 const MIN_TOTAL = 99.5;
 const MAX_TOTAL = 100.5;
 
+function toUnits(percent: number): number {
+  return Math.round(percent * UNITS_PER_PERCENT);
+}
+
 export function sumPercents(percents: readonly number[]): number {
-  const units = percents.reduce((sum, percent) => sum + Math.round(percent * UNITS_PER_PERCENT), 0);
-  return units / UNITS_PER_PERCENT;
+  return percents.reduce((sum, percent) => sum + toUnits(percent), 0) / UNITS_PER_PERCENT;
 }
 
 export function calculateTotal(rows: readonly RecipeRow[]): number {
@@ -60,7 +63,21 @@ function roundPercent(percent: number): number {
   return Number(percent.toFixed(percent < 1 ? MAX_PERCENT_DECIMALS : 2));
 }
 
-/** The weight of a row in a batch whose base weighs `batchGrams`. */
-export function calculateRowGrams(row: RecipeRow, batchGrams: number): number {
-  return (row.percent * batchGrams) / 100;
+export interface BatchRow extends RecipeRow {
+  /** Changes with the material or its weight, so a tick never carries over to a different weight. */
+  key: string;
+  grams: number;
+}
+
+/** The base weighs `batchGrams`, and the additions go on top. */
+export function calculateBatch(
+  formula: RecipeFormula,
+  batchGrams: number,
+): Record<keyof RecipeFormula, BatchRow[]> {
+  const weighRows = (section: keyof RecipeFormula): BatchRow[] =>
+    formula[section].map((row, index) => {
+      const grams = (toUnits(row.percent) * batchGrams) / (100 * UNITS_PER_PERCENT);
+      return { ...row, grams, key: `${section}:${index}:${row.material}:${grams}` };
+    });
+  return { ingredients: weighRows('ingredients'), additions: weighRows('additions') };
 }

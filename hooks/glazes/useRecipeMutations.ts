@@ -1,4 +1,4 @@
-import type { RecipeDetails, RecipeValues } from '../../domain/recipeSchemas';
+import type { RecipeDetails, RecipeKind, RecipeValues } from '../../domain/recipeSchemas';
 import { deleteRecipe, setRecipeArchived } from '../../services/glazes/removeRecipe';
 import {
   createRecipe,
@@ -12,7 +12,7 @@ import { useServiceMutation, type ServiceMutation } from '../useServiceMutation'
 
 /** What the recipe editor saves to. */
 export type RecipeTarget =
-  | { mode: 'create' }
+  | { mode: 'create'; kind: RecipeKind }
   | { mode: 'newVersion'; recipeId: string }
   | { mode: 'edit'; recipeId: string; versionId: string };
 
@@ -56,4 +56,14 @@ export function useSaveWeighingMutation(versionId: string): ServiceMutation<Weig
   return useServiceMutation((context, weighing) => saveWeighing(context, { versionId, weighing }), {
     failureMessage: 'Your ticks couldn’t be saved. They will be lost if you leave this recipe.',
   });
+}
+
+export function useCreateCommercialGlazeMutation(): ServiceMutation<
+  RecipeDetails,
+  VersionReference
+> {
+  return useServiceMutation(
+    (context, details) => createRecipe(context, { ...details, kind: 'commercial' }),
+    { errorDisplay: 'inline' },
+  );
 }

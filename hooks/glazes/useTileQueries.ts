@@ -1,5 +1,6 @@
 import { getNextTileCode } from '../../services/glazes/saveTile';
 import {
+  findBestTile,
   getTile,
   listTiles,
   type Tile,
@@ -26,4 +27,10 @@ export function useTileQuery(tileId: string): QueryState<Tile> {
 
 export function useNextTileCodeQuery(): QueryState<string> {
   return useServiceQuery(['nextTileCode'], ({ database }) => getNextTileCode(database));
+}
+
+export function useBestTileQuery(versionId: string): QueryState<TileSummary | null> {
+  return useServiceQuery(['bestTile', versionId], ({ database }) =>
+    findBestTile(database, versionId),
+  );
 }

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import type { GlazeRecipeRow, RecipeVersionRow } from '../../database/tables/glazes';
 import type { RecipeFormula, RecipeRow } from '../../domain/recipes';
+import type { RecipeValues } from '../../domain/recipeSchemas';
 import { requireRow, ServiceError } from '../errors/serviceError';
 import { getVersionUsage, isInUse, type VersionUsage } from './versionUsage';
 
@@ -47,6 +48,11 @@ export async function getRecipe(executor: SqlExecutor, recipeId: string): Promis
   };
 }
 
+/** The version `versionId` of `recipe`, or else its latest version. */
+export function selectVersion(recipe: Recipe, versionId: string | undefined): RecipeVersion {
+  return recipe.versions.find(({ id }) => id === versionId) ?? recipe.latestVersion;
+}
+
 /**
  * The reason why `version` is immutable, or undefined if it can be edited. A commercial glaze has
  * no formula to preserve, so it is always editable.
@@ -72,4 +78,19 @@ export function findEditRefusal(recipe: Recipe, version: RecipeVersion): Service
 export function findDeleteRefusal({ id, usage }: Recipe): ServiceError | undefined {
   if (!isInUse(usage)) return undefined;
   return new ServiceError('RECIPE_IN_USE', `recipeId ${id} has referenced versions`, { ...usage });
+}
+
+/** The values of `version` as the save functions take them. */
+export function toRecipeValues(recipe: Recipe, version: RecipeVersion): RecipeValues {
+  const { name, kind, brand, coneRange } = recipe;
+  const { ingredients, additions, notes } = version;
+  return {
+    name,
+    kind,
+    brand: brand ?? '',
+    coneRange: coneRange ?? '',
+    ingredients,
+    additions,
+    notes,
+  };
 }

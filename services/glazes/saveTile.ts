@@ -12,8 +12,9 @@ import { assertVersionsExist } from './versionUsage';
 
 export const MAX_PHOTOS_PER_TILE = 10;
 
-const ratingSchema = z.literal([1, 2, 3, 4, 5], 'TILE_RATING_OUT_OF_RANGE');
-const optionalRatingSchema = z.number().pipe(ratingSchema).nullable();
+export const TILE_RATINGS = [1, 2, 3, 4, 5];
+
+const ratingSchema = z.literal(TILE_RATINGS, 'TILE_RATING_OUT_OF_RANGE').nullable();
 
 export const tileSchema = z.object({
   /** A blank code becomes the next in the sequence T1, T2, T3. */
@@ -21,7 +22,7 @@ export const tileSchema = z.object({
   recipeVersionId: z.string().min(1, 'TILE_VERSION_REQUIRED'),
   clayBodyId: z.string().nullable(),
   firingId: z.string().nullable(),
-  rating: optionalRatingSchema,
+  rating: ratingSchema,
   result: notesSchema,
   photos: z.array(photoFileSchema),
 });
@@ -60,7 +61,11 @@ export async function saveTile(
     } else {
       await updateTileRow(transaction, id, columns);
     }
-    await replacePhotos(transaction, platform, { ownerColumn: 'testTileId', ownerIds: [id], photos });
+    await replacePhotos(transaction, platform, {
+      ownerColumn: 'testTileId',
+      ownerIds: [id],
+      photos,
+    });
   });
   await removeUnreferencedPhotoFiles(context);
   return id;
@@ -70,7 +75,7 @@ export async function rateTile(
   { database }: ServiceContext,
   { tileId, rating }: { tileId: string; rating: number | null },
 ): Promise<void> {
-  await updateTileRow(database, tileId, { rating: parseInput(optionalRatingSchema, rating) });
+  await updateTileRow(database, tileId, { rating: parseInput(ratingSchema, rating) });
 }
 
 export async function deleteTile(context: ServiceContext, tileId: string): Promise<void> {

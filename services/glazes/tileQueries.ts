@@ -67,3 +67,14 @@ export async function getTile(executor: SqlExecutor, tileId: string): Promise<Ti
     photos: await listPhotos(executor, 'testTileId', tileId),
   };
 }
+
+/** The highest-rated tile of a version, preferring one with a photo. Null if it has no tiles. */
+export async function findBestTile(
+  executor: SqlExecutor,
+  versionId: string,
+): Promise<TileSummary | null> {
+  const tile = await executor.queryFirst<TileSummary>(sql`
+    ${SELECT_TILES} WHERE recipeVersionId = ${versionId}
+    ORDER BY coverFileName IS NULL, rating DESC, testTiles.createdAt DESC LIMIT 1`);
+  return tile ?? null;
+}

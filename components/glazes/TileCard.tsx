@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import type { TileSummary } from '../../services/glazes/tileQueries';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../display/AppText';
+import { describeRating } from './RatingBadge';
+import { TilePhoto } from './TilePhoto';
+
+/** A tile's photo, rating and name. It fills the width of its parent and opens the tile. */
+export function TileCard({ tile }: { tile: TileSummary }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Tile ${tile.tileCode}, ${tile.versionLabel}, ${describeRating(tile.rating)}`}
+      onPress={() => navigation.navigate('TileDetail', { tileId: tile.id })}
+      className="active:opacity-70"
+    >
+      <TilePhoto
+        fileName={tile.coverFileName}
+        rating={tile.rating}
+        className="mb-1.5 aspect-square w-full rounded-card"
+      />
+      <AppText variant="captionStrong" numberOfLines={1}>
+        {tile.versionLabel}
+      </AppText>
+      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        {joinDetails([tile.tileCode, tile.clayBodyName])}
+      </AppText>
+    </Pressable>
+  );
+}

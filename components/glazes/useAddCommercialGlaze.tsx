@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useShowSheet } from '../../contexts/SheetContext';
+import { useCreateCommercialGlazeMutation } from '../../hooks/glazes/useRecipeMutations';
+import { RecipeDetailsSheet } from './RecipeDetailsSheet';
+
+/** Returns a function that asks for the details of a new commercial glaze, starting from `name`. */
+export function useAddCommercialGlaze(
+  onAdded: (versionId: string) => void,
+): (name: string) => void {
+  const showSheet = useShowSheet();
+
+  async function addGlaze(name: string): Promise<void> {
+    const versionId = await showSheet<string>(close => (
+      <CommercialGlazeSheet name={name} onAdded={close} />
+    ));
+    if (versionId !== undefined) onAdded(versionId);
+  }
+
+  return name => void addGlaze(name);
+}
+
+interface CommercialGlazeSheetProps {
+  name: string;
+  onAdded: (versionId: string) => void;
+}
+
+function CommercialGlazeSheet({ name, onAdded }: CommercialGlazeSheetProps): ReactNode {
+  return (
+    <RecipeDetailsSheet
+      title="New commercial glaze"
+      subtitle="For one you mix yourself, use the Glaze Lab"
+      submitLabel="Add glaze"
+      initialDetails={{ name, brand: '', coneRange: '' }}
+      hasBrand
+      mutation={useCreateCommercialGlazeMutation()}
+      onSaved={({ versionId }) => onAdded(versionId)}
+    />
+  );
+}
