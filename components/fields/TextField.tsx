@@ -6,6 +6,8 @@ import { useThemeColors } from '../../theme/useThemeColors';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
+  /** Marks the field where its error is shown elsewhere. */
+  isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -20,6 +22,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     className,
     leading,
     trailing,
+    isInvalid = error !== undefined,
     textAlign,
     ...inputProps
   } = props;
@@ -32,7 +35,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       <View
         className={clsx(
           'flex-row items-center gap-2 rounded-input border-[1.5px] bg-surface px-3.5',
-          error === undefined ? idleBorderClass : 'border-danger',
+          isInvalid ? 'border-danger' : idleBorderClass,
         )}
       >
         {leading}

@@ -21,7 +21,13 @@ export function toRecipeRows(percents: PercentsByMaterial = {}): RecipeRow[] {
 
 /** Bernard Leach's 4-3-2-1 base. */
 const LEACH_BASE = { 'Potash feldspar': 40, Silica: 30, Whiting: 20, Kaolin: 10 };
-const CONE_SIX_BASE = { 'Potash feldspar': 20, Silica: 20, Wollastonite: 20, 'Ferro Frit 3134': 20, Kaolin: 20 };
+const CONE_SIX_BASE = {
+  'Potash feldspar': 20,
+  Silica: 20,
+  Wollastonite: 20,
+  'Ferro Frit 3134': 20,
+  Kaolin: 20,
+};
 
 export const SAMPLE_RECIPES: SampleRecipe[] = [
   {
@@ -52,7 +58,12 @@ export const SAMPLE_RECIPES: SampleRecipe[] = [
     name: 'Celadon',
     coneRange: '9-10',
     versions: [
-      { daysAgo: 300, ingredients: LEACH_BASE, additions: { 'Red iron oxide': 2 }, notes: 'Olive on the buff clay, and it crazes.' },
+      {
+        daysAgo: 300,
+        ingredients: LEACH_BASE,
+        additions: { 'Red iron oxide': 2 },
+        notes: 'Olive on the buff clay, and it crazes.',
+      },
       {
         daysAgo: 250,
         ingredients: { 'Potash feldspar': 36, Silica: 34, Whiting: 19, Kaolin: 11 },
@@ -67,7 +78,12 @@ export const SAMPLE_RECIPES: SampleRecipe[] = [
     versions: [
       {
         daysAgo: 290,
-        ingredients: { 'Nepheline syenite': 47.3, 'Gerstley borate': 27, Silica: 20.3, Kaolin: 5.4 },
+        ingredients: {
+          'Nepheline syenite': 47.3,
+          'Gerstley borate': 27,
+          Silica: 20.3,
+          Kaolin: 5.4,
+        },
         additions: { Rutile: 4, 'Red iron oxide': 2, 'Cobalt oxide': 1, Bentonite: 1 },
         notes: 'Needs three coats to float. Goes muddy green where it is thin.',
       },
@@ -91,7 +107,13 @@ export const SAMPLE_RECIPES: SampleRecipe[] = [
     versions: [
       {
         daysAgo: 270,
-        ingredients: { 'Nepheline syenite': 52, Spodumene: 18, 'Ball clay': 16, Kaolin: 10, 'Soda ash': 4 },
+        ingredients: {
+          'Nepheline syenite': 52,
+          Spodumene: 18,
+          'Ball clay': 16,
+          Kaolin: 10,
+          'Soda ash': 4,
+        },
         notes: 'Always the first layer. Dry it slowly for carbon trapping.',
       },
     ],
@@ -102,7 +124,13 @@ export const SAMPLE_RECIPES: SampleRecipe[] = [
     versions: [
       {
         daysAgo: 260,
-        ingredients: { 'Potash feldspar': 50, Silica: 22, Whiting: 14, 'Ferro Frit 3134': 11, Kaolin: 3 },
+        ingredients: {
+          'Potash feldspar': 50,
+          Silica: 22,
+          Whiting: 14,
+          'Ferro Frit 3134': 11,
+          Kaolin: 3,
+        },
         additions: { 'Tin oxide': 1, 'Copper carbonate': 0.35 },
         notes: 'Start reduction early. It runs, so leave the foot bare.',
       },
@@ -124,7 +152,12 @@ export const SAMPLE_RECIPES: SampleRecipe[] = [
     name: 'Honey amber',
     coneRange: '5-6',
     versions: [
-      { daysAgo: 250, ingredients: CONE_SIX_BASE, additions: { 'Red iron oxide': 4, Rutile: 1.5 }, notes: 'Pools well in carving.' },
+      {
+        daysAgo: 250,
+        ingredients: CONE_SIX_BASE,
+        additions: { 'Red iron oxide': 4, Rutile: 1.5 },
+        notes: 'Pools well in carving.',
+      },
     ],
   },
   {

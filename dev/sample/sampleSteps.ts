@@ -1,9 +1,11 @@
 import { addSampleCatalog } from './addSampleCatalog';
+import { addSampleGlazes } from './addSampleGlazes';
 import { addSamplePieces } from './addSamplePieces';
 import type { SampleStudio } from './sampleStudio';
 
 /** The steps run in order, so each can read the records of the earlier ones. */
 export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [
   addSampleCatalog,
+  addSampleGlazes,
   addSamplePieces,
 ];

@@ -1,6 +1,10 @@
 import type { RecipeValues } from '../../domain/recipeSchemas';
 import { replacePieceGlazes } from '../../services/glazes/pieceGlazes';
-import { createRecipe, EMPTY_RECIPE, type VersionReference } from '../../services/glazes/saveRecipe';
+import {
+  createRecipe,
+  EMPTY_RECIPE,
+  type VersionReference,
+} from '../../services/glazes/saveRecipe';
 import { EMPTY_TILE, saveTile, type TileValues } from '../../services/glazes/saveTile';
 import type { ServiceContext } from '../../services/serviceContext';
 
