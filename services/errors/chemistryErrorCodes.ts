@@ -1,1 +1,3 @@
-export type ChemistryErrorCode = 'RECIPE_TEXT_EMPTY';
+import type { RecipeTextErrorCode } from '../../domain/recipeTextParser/recipeTextError';
+
+export type ChemistryErrorCode = RecipeTextErrorCode;

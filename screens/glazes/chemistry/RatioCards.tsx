@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/display/Card';
+import { calculateRatios } from '../../../domain/glazeChemistry';
+import type { OxideAmounts } from '../../../domain/materials/oxides';
+import { useFormatFixed } from './useFormatFixed';
+
+export function RatioCards({ molesByOxide }: { molesByOxide: OxideAmounts }): ReactNode {
+  const formatFixed = useFormatFixed();
+  const { silicaToAlumina, alkaliMoles, divalentMoles } = calculateRatios(molesByOxide);
+
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <RatioCard
+        formula="SiO₂ : Al₂O₃"
+        value={silicaToAlumina === null ? 'No alumina' : `${formatFixed(silicaToAlumina, 1)} : 1`}
+        name="Silica to alumina"
+      />
+      <RatioCard
+        formula="R₂O : RO"
+        value={`${formatFixed(alkaliMoles, 2)} : ${formatFixed(divalentMoles, 2)}`}
+        name="Flux ratio"
+      />
+    </View>
+  );
+}
+
+interface RatioCardProps {
+  formula: string;
+  value: string;
+  name: string;
+}
+
+function RatioCard({ formula, value, name }: RatioCardProps): ReactNode {
+  return (
+    <Card accessible role="group" aria-label={`${name}, ${value}`} className="grow gap-0.5 p-4">
+      <AppText variant="captionStrong" color="primary">
+        {formula}
+      </AppText>
+      <AppText variant="title" isNumeric>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {name}
+      </AppText>
+    </Card>
+  );
+}

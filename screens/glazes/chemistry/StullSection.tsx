@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
+import { ListRow } from '../../../components/display/ListRow';
+import { RowGroup } from '../../../components/display/RowGroup';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { joinDetails } from '../../../utils/text';
+import { describeStullPoint } from './chemistryLabels';
+import { StullChart, type PlottedVersion } from './StullChart';
+import { useFormatFixed } from './useFormatFixed';
+
+/** The chart, and below it each version's values as text. `versions` is oldest first. */
+export function StullSection({ versions }: { versions: readonly PlottedVersion[] }): ReactNode {
+  const formatFixed = useFormatFixed();
+  return (
+    <View>
+      <SectionHeader title="Stull chart" />
+      <RowGroup>
+        <View className="gap-2 py-3.5">
+          <StullChart versions={versions} />
+          <AppText variant="caption" color="textMuted">
+            Stull mapped glazes fired to cone 11 with 0.3 K₂O and 0.7 CaO. At other cones and with
+            other fluxes it’s only a guide, so fire a tile.
+          </AppText>
+        </View>
+        {[...versions].reverse().map(({ versionNumber, point, isSelected }) => (
+          <ListRow
+            key={versionNumber}
+            leading={
+              <Badge label={`v${versionNumber}`} tone={isSelected ? 'primary' : 'neutral'} />
+            }
+            title={describeStullPoint(point)}
+            subtitle={joinDetails([
+              `SiO₂ ${formatFixed(point[0], 2)}`,
+              `Al₂O₃ ${formatFixed(point[1], 2)}`,
+            ])}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { STULL_BOUNDS, type StullPoint } from '../../../domain/stullRegions';
+
+/** In the units of the SVG view box. The margins hold the axes. */
+export const CHART_SIZE = { width: 330, height: 280 };
+export const PLOT = { left: 28, top: 22, right: 324, bottom: 244 };
+
+export interface ChartPosition {
+  x: number;
+  y: number;
+}
+
+function interpolate(value: number, min: number, max: number): number {
+  return Math.min(1, Math.max(0, (value - min) / (max - min)));
+}
+
+/** A point outside the chart is placed on the nearest edge. */
+export function projectPoint([silica, alumina]: StullPoint): ChartPosition {
+  const { minSilica, maxSilica, minAlumina, maxAlumina } = STULL_BOUNDS;
+  return {
+    x: PLOT.left + interpolate(silica, minSilica, maxSilica) * (PLOT.right - PLOT.left),
+    y: PLOT.bottom - interpolate(alumina, minAlumina, maxAlumina) * (PLOT.bottom - PLOT.top),
+  };
+}
+
+/** The `points` attribute of a polygon or a polyline. */
+export function formatPoints(points: readonly StullPoint[]): string {
+  return points
+    .map(projectPoint)
+    .map(({ x, y }) => `${x},${y}`)
+    .join(' ');
+}
