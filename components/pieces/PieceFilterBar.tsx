@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useStage } from '../../contexts/StudioSetupContext';
 import { useCatalogName } from '../../hooks/catalog/useCatalogQuery';
+import { useRecipeName } from '../../hooks/glazes/useRecipeName';
 import type { CatalogKind } from '../../services/catalog/catalogItems';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import { CatalogSheet } from '../catalog/CatalogSheet';
 import { ChipRow } from '../controls/ChipRow';
 import { FilterChip } from '../controls/FilterChip';
 import { SearchField } from '../fields/SearchField';
+import { RecipeSheet } from '../glazes/RecipeSheet';
 import { StageSheet } from './StageSheet';
 
 interface PieceFilterBarProps {
@@ -87,6 +89,12 @@ function useFilterFields(filter: PieceFilter): FilterField[] {
       label: 'Location',
       valueName: useCatalogName('locations', filter.locationId),
       renderSheet: createCatalogSheetRenderer('locations'),
+    },
+    {
+      key: 'recipeId',
+      label: 'Glaze',
+      valueName: useRecipeName(filter.recipeId),
+      renderSheet: onSelect => <RecipeSheet onSelect={onSelect} />,
     },
   ];
 }

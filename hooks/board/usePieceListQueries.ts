@@ -1,4 +1,4 @@
-import { countPieces, listPieces, type PieceSummary } from '../../services/pieces/listPieces';
+import { countPieces, listPieces, listPiecesById, type PieceSummary } from '../../services/pieces/listPieces';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import {
   usePagedServiceQuery,
@@ -20,5 +20,11 @@ export function usePieceCountQuery(filter: PieceFilter): QueryState<number> {
     {
       keepsPreviousData: true,
     },
+  );
+}
+
+export function usePiecesByIdQuery(pieceIds: readonly string[]): QueryState<PieceSummary[]> {
+  return useServiceQuery(['pieceListById', pieceIds], ({ database }) =>
+    listPiecesById(database, pieceIds),
   );
 }

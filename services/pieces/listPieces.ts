@@ -14,6 +14,8 @@ export interface PieceSummary {
   coverFileName: string | null;
 }
 
+const SUMMARY_COLUMNS = sql`id, serialNumber, name, stageId, price, ${COVER_FILE_NAME} AS coverFileName`;
+
 /** One page of the pieces that match `filter`, newest first. `cursor` is a serial number. */
 export async function listPieces(
   executor: SqlExecutor,
@@ -21,11 +23,19 @@ export async function listPieces(
   cursor: number | null,
 ): Promise<Page<PieceSummary>> {
   const pieces = await executor.queryAll<PieceSummary>(sql`
-    SELECT id, serialNumber, name, stageId, price, ${COVER_FILE_NAME} AS coverFileName
-    FROM pieces
+    SELECT ${SUMMARY_COLUMNS} FROM pieces
     WHERE ${matchPieceFilter(filter)} AND serialNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
     ORDER BY serialNumber DESC LIMIT ${PAGE_SIZE}`);
   return createPage(pieces, piece => piece.serialNumber);
+}
+
+export function listPiecesById(
+  executor: SqlExecutor,
+  pieceIds: readonly string[],
+): Promise<PieceSummary[]> {
+  return executor.queryAll<PieceSummary>(sql`
+    SELECT ${SUMMARY_COLUMNS} FROM pieces WHERE id IN ${selectValues(pieceIds)}
+    ORDER BY serialNumber`);
 }
 
 export function countPieces(executor: SqlExecutor, filter: PieceFilter): Promise<number> {

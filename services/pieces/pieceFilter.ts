@@ -13,6 +13,9 @@ export interface PieceFilter {
   recipeId?: string;
 }
 
+/** Lets a number be typed as the app shows it, as in `No. 142`. */
+const SERIAL_NUMBER_PREFIX = /\bno\.\s*(?=\d)/gi;
+
 /** The value of `pieces.searchText`. Write it whenever the name or the notes change. */
 export function createPieceSearchText(piece: { name: string; notes: string }): string {
   return foldSearchText(`${piece.name}\n${piece.notes}`);
@@ -30,9 +33,9 @@ export function matchPieceFilter(filter: PieceFilter): Sql {
       sql`EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND tagId = ${tagId})`,
     recipeId !== undefined &&
       sql`EXISTS (
-        SELECT 1 FROM pieceGlazes JOIN recipeVersions ON recipeVersions.id = recipeVersionId
-        WHERE pieceId = pieces.id AND recipeId = ${recipeId})`,
-    ...splitSearchWords(searchText).map(matchSearchWord),
+        SELECT 1 FROM pieceGlazes WHERE pieceId = pieces.id
+          AND recipeVersionId IN (SELECT id FROM recipeVersions WHERE recipeId = ${recipeId}))`,
+    ...splitSearchWords(searchText.replace(SERIAL_NUMBER_PREFIX, '')).map(matchSearchWord),
   ]);
 }
 

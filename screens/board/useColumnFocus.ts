@@ -1,0 +1,63 @@
+import {
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStages } from '../../contexts/StudioSetupContext';
+import type { TabParamList } from '../../navigation/types';
+import type { DropRow } from './drag/useDropRow';
+
+interface ColumnFocus {
+  /** The column that the Board is scrolled to. */
+  index: number;
+  scrollToColumn: (index: number) => void;
+  /** Returns to the focused column after the columns are laid out or resized. */
+  restoreScrollOffset: () => void;
+}
+
+/** Starts at the first stage that has pieces, and follows the route's `stageId` and scrolling. */
+export function useColumnFocus(
+  { scrollRef, scrollOffset }: DropRow,
+  scrollInterval: number,
+  pieceCounts: Record<string, number>,
+): ColumnFocus {
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Board'>>();
+  const requestedStageId = useRoute<RouteProp<TabParamList, 'Board'>>().params?.stageId;
+  const stages = useStages();
+  const [index, setIndex] = useState(() =>
+    Math.max(0, stages.findIndex(stage => pieceCounts[stage.id])),
+  );
+
+  const scrollToColumn = useCallback(
+    (columnIndex: number, animated = true) => {
+      setIndex(columnIndex);
+      scrollRef.current?.scrollTo({ x: columnIndex * scrollInterval, animated });
+    },
+    [scrollRef, scrollInterval],
+  );
+
+  useAnimatedReaction(
+    () => (scrollInterval > 0 ? Math.round(scrollOffset.get() / scrollInterval) : 0),
+    (scrolledIndex, previousIndex) => {
+      if (previousIndex !== null && scrolledIndex !== previousIndex) {
+        scheduleOnRN(setIndex, scrolledIndex);
+      }
+    },
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      const requestedIndex = stages.findIndex(stage => stage.id === requestedStageId);
+      if (requestedIndex === -1) return;
+      scrollToColumn(requestedIndex, false);
+      navigation.setParams({ stageId: undefined });
+    }, [navigation, requestedStageId, stages, scrollToColumn]),
+  );
+
+  return { index, scrollToColumn, restoreScrollOffset: () => scrollToColumn(index, false) };
+}
