@@ -31,6 +31,6 @@ export function useUndoPieceEditMutation(): ServiceMutation<PieceEditSnapshot> {
   return useServiceMutation(undoPieceEdit);
 }
 
-export function useDeleteSelectionMutation(): ServiceMutation<string[]> {
+export function useDeleteSelectionMutation(): ServiceMutation<readonly string[]> {
   return useServiceMutation(deletePieces);
 }

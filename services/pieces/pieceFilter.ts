@@ -29,12 +29,12 @@ export function matchPieceFilter(filter: PieceFilter): Sql {
     stageId !== undefined && sql`pieces.stageId = ${stageId}`,
     clayBodyId !== undefined && sql`pieces.clayBodyId = ${clayBodyId}`,
     locationId !== undefined && sql`pieces.locationId = ${locationId}`,
-    tagId !== undefined &&
-      sql`EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND tagId = ${tagId})`,
+    // The unary plus keeps a list in index order, where the planner would sort every match.
+    tagId !== undefined && sql`+pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId = ${tagId})`,
     recipeId !== undefined &&
-      sql`EXISTS (
-        SELECT 1 FROM pieceGlazes WHERE pieceId = pieces.id
-          AND recipeVersionId IN (SELECT id FROM recipeVersions WHERE recipeId = ${recipeId}))`,
+      sql`+pieces.id IN (
+        SELECT pieceId FROM pieceGlazes
+        WHERE recipeVersionId IN (SELECT id FROM recipeVersions WHERE recipeId = ${recipeId}))`,
     ...splitSearchWords(searchText.replace(SERIAL_NUMBER_PREFIX, '')).map(matchSearchWord),
   ]);
 }

@@ -32,9 +32,14 @@ export interface EditPiecesInput {
 
 type LinkTableName = (TagsEdit | GlazesEdit)['field'];
 
+interface ColumnValueRow {
+  id: string;
+  value: ColumnEdit['value'];
+}
+
 /** The edited field of each piece as it was before, which is all that `undoPieceEdit` needs. */
 export type PieceEditSnapshot = { pieceIds: string[] } & (
-  | { columnName: ColumnEdit['field']; rows: { id: string; value: ColumnEdit['value'] }[] }
+  | { columnName: ColumnEdit['field']; rows: ColumnValueRow[] }
   | { tableName: LinkTableName; rows: TableRow<LinkTableName>[] }
 );
 
@@ -77,10 +82,10 @@ async function takeSnapshot(
   const ids = selectValues(pieceIds);
   if (field === 'pieceTags' || field === 'pieceGlazes') {
     const statement = sql`SELECT * FROM ${raw(field)} WHERE pieceId IN ${ids}`;
-    return { pieceIds, tableName: field, rows: await transaction.queryAll(statement) };
+    return { pieceIds, tableName: field, rows: await transaction.queryAll<TableRow<LinkTableName>>(statement) };
   }
   const statement = sql`SELECT id, ${raw(field)} AS value FROM pieces WHERE id IN ${ids}`;
-  return { pieceIds, columnName: field, rows: await transaction.queryAll(statement) };
+  return { pieceIds, columnName: field, rows: await transaction.queryAll<ColumnValueRow>(statement) };
 }
 
 async function applyEdit(transaction: SqlExecutor, pieceIds: string[], edit: PieceEdit): Promise<void> {

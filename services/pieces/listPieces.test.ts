@@ -1,0 +1,47 @@
+import { insertDraftRow, insertSaleRow } from '../../test/builders/board';
+import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { createTestContext, type TestContext } from '../../test/testContext';
+import { PAGE_SIZE } from '../page';
+import { countPieces, listPieces, listUnsoldPieceIds } from './listPieces';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+test('lists every piece once across pages, newest first', async () => {
+  const pieceIds = await insertBatch(context, PAGE_SIZE + 3);
+
+  const firstPage = await listPieces(context.database, {}, null);
+  const lastPage = await listPieces(context.database, {}, firstPage.nextCursor);
+
+  expect([...firstPage.items, ...lastPage.items].map(piece => piece.id)).toEqual(pieceIds.reverse());
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+test('a piece added between two pages does not shift the second', async () => {
+  const [oldestId] = await insertBatch(context, PAGE_SIZE + 1);
+  const firstPage = await listPieces(context.database, {}, null);
+  await insertPiece(context);
+
+  const lastPage = await listPieces(context.database, {}, firstPage.nextCursor);
+
+  expect(lastPage.items).toMatchObject([{ id: oldestId }]);
+});
+
+test('counts the saved pieces that match', async () => {
+  await insertBatch(context, 3, { name: 'Mug' });
+  await insertPiece(context, { name: 'Jar' });
+  await insertDraftRow(context);
+
+  expect(await countPieces(context.database, { searchText: 'mug' })).toBe(3);
+});
+
+test('leaves pieces with a sale out of the unsold ids', async () => {
+  const soldId = await insertPiece(context);
+  const unsoldId = await insertPiece(context);
+  await insertSaleRow(context, soldId);
+
+  expect(await listUnsoldPieceIds(context.database, [soldId, unsoldId])).toEqual([unsoldId]);
+});
