@@ -20,7 +20,10 @@ export async function explainStatements(
   for (const statement of await recordStatements(context, operation)) {
     const parts = `EXPLAIN QUERY PLAN ${statement}`.split('?');
     const rows = await context.database.queryAll<{ detail: string }>(
-      new Sql(parts, parts.slice(1).map(() => null)),
+      new Sql(
+        parts,
+        parts.slice(1).map(() => null),
+      ),
     );
     steps.push(...rows.map(row => row.detail));
   }

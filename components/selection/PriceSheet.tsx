@@ -34,7 +34,13 @@ export function PriceSheet({ pieceIds, onSaved }: PriceSheetProps): ReactNode {
       error={error}
       submitButton={{ label: 'Set price', isBusy: isSaving, onPress: submit }}
     >
-      <FormAmountField control={control} name="price" label="Price of each" autoFocus onSubmitEditing={submit} />
+      <FormAmountField
+        control={control}
+        name="price"
+        label="Price of each"
+        autoFocus
+        onSubmitEditing={submit}
+      />
       <TextButton label="Remove the price" onPress={() => savePrice(null)} />
     </FormSheet>
   );

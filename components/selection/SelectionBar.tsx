@@ -52,7 +52,12 @@ export function SelectionBar({ selection }: { selection: PieceSelection }): Reac
           )}
         >
           <Icon icon={icon} color={color} />
-          <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.4} numberOfLines={1}>
+          <AppText
+            variant="captionStrong"
+            color={color}
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}
+          >
             {label}
           </AppText>
         </Pressable>

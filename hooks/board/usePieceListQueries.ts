@@ -1,4 +1,9 @@
-import { countPieces, listPieces, listPiecesById, type PieceSummary } from '../../services/pieces/listPieces';
+import {
+  countPieces,
+  listPieces,
+  listPiecesById,
+  type PieceSummary,
+} from '../../services/pieces/listPieces';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import {
   usePagedServiceQuery,

@@ -9,7 +9,12 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { GUTTER } from '../../theme/layout';
 import { BoardColumn } from './BoardColumn';
 import { BoardContext } from './BoardContext';
-import { calculateBoardLayout, calculateRightEdges, COLUMN_GAP, COLUMN_PADDING } from './boardLayout';
+import {
+  calculateBoardLayout,
+  calculateRightEdges,
+  COLUMN_GAP,
+  COLUMN_PADDING,
+} from './boardLayout';
 import { DragPreview } from './drag/DragPreview';
 import { useBoardDrag } from './drag/useBoardDrag';
 import { StageChips } from './StageChips';
@@ -81,7 +86,11 @@ export function Board({ pieceCounts, selection }: BoardProps): ReactNode {
         </Animated.ScrollView>
       </View>
       {liftedGroup && (
-        <DragPreview drag={drag} group={liftedGroup} width={layout.columnWidth - 2 * COLUMN_PADDING} />
+        <DragPreview
+          drag={drag}
+          group={liftedGroup}
+          width={layout.columnWidth - 2 * COLUMN_PADDING}
+        />
       )}
     </BoardContext>
   );

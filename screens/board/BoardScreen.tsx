@@ -37,7 +37,9 @@ export function BoardScreen(): ReactNode {
           eyebrow={hasPieces ? `${pluralize('piece', activeCount, true)} in progress` : ''}
         >
           <IconButton icon={Flame} label="Firings" onPress={() => navigation.navigate('Firings')} />
-          {hasPieces && <IconButton icon={ListChecks} label="Select pieces" onPress={selection.start} />}
+          {hasPieces && (
+            <IconButton icon={ListChecks} label="Select pieces" onPress={selection.start} />
+          )}
         </TabHeader>
       )}
       <QueryView query={countsQuery}>

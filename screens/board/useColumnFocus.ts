@@ -30,7 +30,10 @@ export function useColumnFocus(
   const requestedStageId = useRoute<RouteProp<TabParamList, 'Board'>>().params?.stageId;
   const stages = useStages();
   const [index, setIndex] = useState(() =>
-    Math.max(0, stages.findIndex(stage => pieceCounts[stage.id])),
+    Math.max(
+      0,
+      stages.findIndex(stage => pieceCounts[stage.id]),
+    ),
   );
 
   const scrollToColumn = useCallback(

@@ -42,10 +42,17 @@ test('a page of a column reads only the groups on that page', async () => {
 });
 
 test.each<[string, (pieceIds: string[]) => Promise<void>]>([
-  ['a move', async pieceIds => undoStageMove(context, await moveToStageNamed(context, pieceIds, 'Wet'))],
+  [
+    'a move',
+    async pieceIds => undoStageMove(context, await moveToStageNamed(context, pieceIds, 'Wet')),
+  ],
   [
     'an edit',
-    async pieceIds => undoPieceEdit(context, await editPieces(context, { pieceIds, edit: { field: 'price', value: 1 } })),
+    async pieceIds =>
+      undoPieceEdit(
+        context,
+        await editPieces(context, { pieceIds, edit: { field: 'price', value: 1 } }),
+      ),
   ],
 ])('%s and its undo find pieces by id only', async (_description, changeAndUndo) => {
   const pieceIds = await insertBatch(context, 2);

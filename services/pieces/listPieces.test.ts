@@ -16,7 +16,9 @@ test('lists every piece once across pages, newest first', async () => {
   const firstPage = await listPieces(context.database, {}, null);
   const lastPage = await listPieces(context.database, {}, firstPage.nextCursor);
 
-  expect([...firstPage.items, ...lastPage.items].map(piece => piece.id)).toEqual(pieceIds.reverse());
+  expect([...firstPage.items, ...lastPage.items].map(piece => piece.id)).toEqual(
+    pieceIds.reverse(),
+  );
   expect(lastPage.nextCursor).toBeNull();
 });
 

@@ -17,8 +17,8 @@ function listMatches(filter: PieceFilter) {
 
 describe('search', () => {
   beforeEach(async () => {
- await insertPiece(context, { name: 'Plate' });
-});
+    await insertPiece(context, { name: 'Plate' });
+  });
 
   test.each([
     ['in any letter case', 'Moon JAR', 'MOON jar'],
@@ -37,12 +37,15 @@ describe('search', () => {
     expect(await listMatches({ searchText })).toEqual([pieceId]);
   });
 
-  test.each(['77', '#77', 'No. 77', 'no.77'])('finds a serial number typed as %s', async searchText => {
-    const pieceId = await insertPiece(context, { serialNumber: 77 });
-    await insertPiece(context, { serialNumber: 770 });
+  test.each(['77', '#77', 'No. 77', 'no.77'])(
+    'finds a serial number typed as %s',
+    async searchText => {
+      const pieceId = await insertPiece(context, { serialNumber: 77 });
+      await insertPiece(context, { serialNumber: 770 });
 
-    expect(await listMatches({ searchText })).toEqual([pieceId]);
-  });
+      expect(await listMatches({ searchText })).toEqual([pieceId]);
+    },
+  );
 
   test('finds words spread over the name, the notes and a tag', async () => {
     const pieceId = await insertPiece(context, { name: 'Mug', notes: 'Pulled handle' });
@@ -68,8 +71,8 @@ describe('search', () => {
 
 describe('filters', () => {
   beforeEach(async () => {
- await insertPiece(context, { name: 'Plate' });
-});
+    await insertPiece(context, { name: 'Plate' });
+  });
 
   test('by stage', async () => {
     const pieceId = await insertPiece(context, { stageName: 'Dry' });

@@ -30,7 +30,8 @@ export function matchPieceFilter(filter: PieceFilter): Sql {
     clayBodyId !== undefined && sql`pieces.clayBodyId = ${clayBodyId}`,
     locationId !== undefined && sql`pieces.locationId = ${locationId}`,
     // The unary plus keeps a list in index order, where the planner would sort every match.
-    tagId !== undefined && sql`+pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId = ${tagId})`,
+    tagId !== undefined &&
+      sql`+pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId = ${tagId})`,
     recipeId !== undefined &&
       sql`+pieces.id IN (
         SELECT pieceId FROM pieceGlazes

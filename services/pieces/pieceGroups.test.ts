@@ -43,7 +43,9 @@ test('leaves out drafts', async () => {
 test('holds only the pieces that meet the condition', async () => {
   const pieceIds = await insertBatch(context, 3);
 
-  expect(await listGroupedIds(sql`serialNumber = 1 OR serialNumber = 3`)).toEqual([[pieceIds[0], pieceIds[2]]]);
+  expect(await listGroupedIds(sql`serialNumber = 1 OR serialNumber = 3`)).toEqual([
+    [pieceIds[0], pieceIds[2]],
+  ]);
 });
 
 describe('a piece leaves its batch’s group', () => {
@@ -90,7 +92,9 @@ test('pieces that rejoin a group count from the earliest arrival', async () => {
   await moveToStageNamed(context, pieceIds.slice(1), 'Dry');
   await moveToStageNamed(context, pieceIds.slice(1), 'Wet');
 
-  expect(await listPieceGroups(context.database, EVERY_PIECE)).toMatchObject([{ pieceIds, stageChangedAt: 5 }]);
+  expect(await listPieceGroups(context.database, EVERY_PIECE)).toMatchObject([
+    { pieceIds, stageChangedAt: 5 },
+  ]);
 });
 
 test('a page never splits a batch, and the next page continues after it', async () => {

@@ -1,4 +1,10 @@
-import { getPieceRow, insertCatalogItem, insertDraftRow, listTagNames, tagPieces } from '../../test/builders/board';
+import {
+  getPieceRow,
+  insertCatalogItem,
+  insertDraftRow,
+  listTagNames,
+  tagPieces,
+} from '../../test/builders/board';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
 import { recordStatements } from '../../test/sqlStatements';
@@ -49,7 +55,10 @@ test('adds and removes tags, and keeps the others', async () => {
   await tagPieces(context, [pieceId], 'winter');
   const giftsId = await insertCatalogItem(context, 'tags', 'gifts');
 
-  await editPieces(context, { pieceIds: [pieceId], edit: buildTagsEdit([mugsId, giftsId], [secondsId]) });
+  await editPieces(context, {
+    pieceIds: [pieceId],
+    edit: buildTagsEdit([mugsId, giftsId], [secondsId]),
+  });
 
   expect(await listTagNames(context, pieceId)).toEqual(['gifts', 'mugs', 'winter']);
 });
@@ -61,7 +70,9 @@ test('replaces glazes', async () => {
 
   await editPieces(context, { pieceIds: [pieceId], edit: buildGlazesEdit(shino.versionId) });
 
-  expect(await listPieceGlazes(context.database, pieceId)).toMatchObject([{ label: 'Shino v1', applicationNotes: 'Dipped' }]);
+  expect(await listPieceGlazes(context.database, pieceId)).toMatchObject([
+    { label: 'Shino v1', applicationNotes: 'Dipped' },
+  ]);
 });
 
 test('skips drafts and deleted pieces', async () => {
@@ -102,7 +113,10 @@ describe('undo', () => {
   test('gives each piece its own price back', async () => {
     const pricedId = await insertPiece(context, { price: 9_999_999_900 });
     const unpricedId = await insertPiece(context);
-    const snapshot = await editPieces(context, { pieceIds: [pricedId, unpricedId], edit: { field: 'price', value: 100 } });
+    const snapshot = await editPieces(context, {
+      pieceIds: [pricedId, unpricedId],
+      edit: { field: 'price', value: 100 },
+    });
 
     await undoPieceEdit(context, snapshot);
 
@@ -130,6 +144,8 @@ describe('undo', () => {
 
     await undoPieceEdit(context, snapshot);
 
-    expect(await listPieceGlazes(context.database, pieceId)).toMatchObject([{ label: 'Tenmoku v1' }]);
+    expect(await listPieceGlazes(context.database, pieceId)).toMatchObject([
+      { label: 'Tenmoku v1' },
+    ]);
   });
 });

@@ -26,6 +26,8 @@ export async function getSharedValues(
     GROUP BY layer, recipeVersionId, applicationNotes ORDER BY layer`);
   return {
     tagIds: tags.map(tag => tag.tagId),
-    layers: layers.every(layer => layer.isShared) ? layers.map(({ isShared, ...layer }) => layer) : [],
+    layers: layers.every(layer => layer.isShared)
+      ? layers.map(({ isShared, ...layer }) => layer)
+      : [],
   };
 }

@@ -1,4 +1,12 @@
-import { getPieceRow, getStockOutcome, insertDraftRow, insertPendingStock, insertSaleRow, listJournalRows, moveToStageNamed } from '../../test/builders/board';
+import {
+  getPieceRow,
+  getStockOutcome,
+  insertDraftRow,
+  insertPendingStock,
+  insertSaleRow,
+  listJournalRows,
+  moveToStageNamed,
+} from '../../test/builders/board';
 import { getStageId, getStageName, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext, type TestContext } from '../../test/testContext';
@@ -28,7 +36,9 @@ test('journals each piece with the stage that it came from', async () => {
 
   await moveToStageNamed(context, [wetId, dryId], 'Bisqued');
 
-  expect(await listJournalRows(context, wetId)).toMatchObject([{ kind: 'stage', fromStage: 'Wet', toStage: 'Bisqued' }]);
+  expect(await listJournalRows(context, wetId)).toMatchObject([
+    { kind: 'stage', fromStage: 'Wet', toStage: 'Bisqued' },
+  ]);
   expect(await listJournalRows(context, dryId)).toMatchObject([{ fromStage: 'Dry' }]);
 });
 
@@ -50,7 +60,11 @@ test('moves a piece once if its id is repeated', async () => {
 });
 
 test('skips a piece that is already in the stage, a draft and a deleted piece', async () => {
-  const pieceIds = [await insertPiece(context, { stageName: 'Dry' }), await insertDraftRow(context), 'deleted'];
+  const pieceIds = [
+    await insertPiece(context, { stageName: 'Dry' }),
+    await insertDraftRow(context),
+    'deleted',
+  ];
 
   const move = await moveToStageNamed(context, pieceIds, 'Dry');
 
@@ -60,7 +74,9 @@ test('skips a piece that is already in the stage, a draft and a deleted piece', 
 test('refuses a stage that does not exist', async () => {
   const pieceIds = [await insertPiece(context)];
 
-  await expect(movePieces(context, { pieceIds, stageId: 'deleted' })).rejects.toMatchObject({ code: 'RECORD_NOT_FOUND' });
+  await expect(movePieces(context, { pieceIds, stageId: 'deleted' })).rejects.toMatchObject({
+    code: 'RECORD_NOT_FOUND',
+  });
 });
 
 test('moves nothing if one piece has a sale, and names that piece', async () => {
@@ -94,7 +110,9 @@ test('returns pending stock that stops being finished', async () => {
 
 test('keeps the stage if the journal entry cannot be written', async () => {
   const pieceId = await insertPiece(context, { stageName: 'Wet' });
-  context.platform.appProcess.failCalls(call => String(call.args[0]).includes('INSERT INTO journalEntries'));
+  context.platform.appProcess.failCalls(call =>
+    String(call.args[0]).includes('INSERT INTO journalEntries'),
+  );
 
   await expect(moveToStageNamed(context, [pieceId], 'Dry')).rejects.toThrow();
 
@@ -105,8 +123,12 @@ test('moves 500 pieces with as many statements as one', async () => {
   const singleIds = await insertBatch(context, 1);
   const batchIds = await insertBatch(context, 500);
 
-  const singleStatements = await recordStatements(context, () => moveToStageNamed(context, singleIds, 'Wet'));
-  const batchStatements = await recordStatements(context, () => moveToStageNamed(context, batchIds, 'Wet'));
+  const singleStatements = await recordStatements(context, () =>
+    moveToStageNamed(context, singleIds, 'Wet'),
+  );
+  const batchStatements = await recordStatements(context, () =>
+    moveToStageNamed(context, batchIds, 'Wet'),
+  );
 
   expect(batchStatements).toEqual(singleStatements);
 });

@@ -1,5 +1,12 @@
 import sql from 'sql-template-tag';
-import { getPieceRow, getStockOutcome, insertPendingStock, insertSaleRow, listJournalRows, moveToStageNamed } from '../../test/builders/board';
+import {
+  getPieceRow,
+  getStockOutcome,
+  insertPendingStock,
+  insertSaleRow,
+  listJournalRows,
+  moveToStageNamed,
+} from '../../test/builders/board';
 import { getStageName, insertPiece } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { deletePieces } from '../pieces/deletePieces';

@@ -22,7 +22,11 @@ export async function tagPieces(
   name: string,
 ): Promise<string> {
   const tagId = await insertCatalogItem(context, 'tags', name);
-  await insertRows(context.database, 'pieceTags', pieceIds.map(pieceId => ({ pieceId, tagId })));
+  await insertRows(
+    context.database,
+    'pieceTags',
+    pieceIds.map(pieceId => ({ pieceId, tagId })),
+  );
   return tagId;
 }
 
@@ -38,22 +42,36 @@ export async function moveToStageNamed(
   return movePieces(context, { pieceIds, stageId: await getStageId(context, stageName) });
 }
 
-export async function getPieceRow({ database }: ServiceContext, pieceId: string): Promise<PieceRow> {
+export async function getPieceRow(
+  { database }: ServiceContext,
+  pieceId: string,
+): Promise<PieceRow> {
   const row = await database.queryFirst<PieceRow>(sql`SELECT * FROM pieces WHERE id = ${pieceId}`);
   return requireRow(row, `pieceId ${pieceId}`);
 }
 
-export function listJournalRows({ database }: ServiceContext, pieceId: string): Promise<JournalEntryRow[]> {
-  return database.queryAll(sql`SELECT * FROM journalEntries WHERE pieceId = ${pieceId} ORDER BY rowid`);
+export function listJournalRows(
+  { database }: ServiceContext,
+  pieceId: string,
+): Promise<JournalEntryRow[]> {
+  return database.queryAll(
+    sql`SELECT * FROM journalEntries WHERE pieceId = ${pieceId} ORDER BY rowid`,
+  );
 }
 
-export async function listTagNames({ database }: ServiceContext, pieceId: string): Promise<string[]> {
+export async function listTagNames(
+  { database }: ServiceContext,
+  pieceId: string,
+): Promise<string[]> {
   const rows = await database.queryAll<{ name: string }>(sql`
     SELECT name FROM tags JOIN pieceTags ON tagId = id WHERE pieceId = ${pieceId} ORDER BY name`);
   return rows.map(row => row.name);
 }
 
-export function insertSaleRow({ database, platform }: ServiceContext, pieceId: string): Promise<void> {
+export function insertSaleRow(
+  { database, platform }: ServiceContext,
+  pieceId: string,
+): Promise<void> {
   return database.execute(sql`
     INSERT INTO sales (id, pieceId, description, price, method, occurredAt, localDate)
     VALUES (${platform.createId()}, ${pieceId}, 'Mug', 3800, 'cash', 0, '2026-03-10')`);
@@ -75,7 +93,10 @@ export async function insertPendingStock(
 }
 
 /** The outcome of the one piece that `insertPendingStock` added to the event. */
-export async function getStockOutcome({ database }: ServiceContext, eventId: string): Promise<string> {
+export async function getStockOutcome(
+  { database }: ServiceContext,
+  eventId: string,
+): Promise<string> {
   const row = await database.queryFirst<{ outcome: string }>(
     sql`SELECT outcome FROM eventStock WHERE eventId = ${eventId}`,
   );

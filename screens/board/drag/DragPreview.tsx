@@ -54,7 +54,11 @@ export function DragPreview({ drag, group, width }: DragPreviewProps): ReactNode
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.preview, { width }, followStyle]}>
+    <Animated.View
+      testID="board-drag-preview"
+      aria-hidden
+      style={[styles.preview, { width }, followStyle]}
+    >
       <View className="rounded-2xl border border-border bg-surface pr-2" style={FLOATING_SHADOW}>
         <CardSummary group={group} />
       </View>

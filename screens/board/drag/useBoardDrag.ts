@@ -1,9 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import {
-  useFrameCallback,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import { calculateScrollVelocity, findItemIndex, type Point } from './dragGeometry';

@@ -63,7 +63,11 @@ export const PieceGrid = memo(function PieceGrid(props: PieceGridProps): ReactNo
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: GUTTER - TILE_MARGIN, paddingTop: 4, paddingBottom }}
+          contentContainerStyle={{
+            paddingHorizontal: GUTTER - TILE_MARGIN,
+            paddingTop: 4,
+            paddingBottom,
+          }}
           ListEmptyComponent={
             <EmptyState
               title="No pieces match"

@@ -36,7 +36,9 @@ export function PieceTile({ piece, isSelected, onPress, onLongPress }: PieceTile
       style={{ marginHorizontal: TILE_MARGIN }}
     >
       <PiecePhoto piece={piece} className="aspect-[9/10] rounded-card">
-        {isSelected && <View className="absolute inset-0 rounded-card border-[3px] border-primary" />}
+        {isSelected && (
+          <View className="absolute inset-0 rounded-card border-[3px] border-primary" />
+        )}
         {isSelected !== undefined && (
           <View className="absolute right-2.5 top-2.5 rounded-full bg-surface p-0.5">
             <CheckMark isChecked={isSelected} />

@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test';
+import { getCard, getCenter, getChip, getColumn, TouchDrag } from '../support/boardDrag';
+import { test } from '../support/test';
+
+test.beforeEach(async ({ app, page }) => {
+  await app.open({ sample: true });
+  await page.getByRole('tab', { name: 'Board' }).tap();
+  await getChip(page, 'Leather hard').tap();
+  await expect(getColumn(page, 'Leather hard')).toBeInViewport({ ratio: 1 });
+});
+
+test('acceptance 4: a touch drag carries a piece to a column that starts off screen', async ({
+  page,
+}) => {
+  const bisquedColumn = getColumn(page, 'Bisqued');
+  await expect(bisquedColumn).not.toBeInViewport();
+
+  const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
+  await drag.moveTo({ x: 350, y: 450 });
+  await expect
+    .poll(async () => (await getCenter(bisquedColumn)).x, { intervals: [20] })
+    .toBeLessThan(350);
+  await drag.moveTo({ x: 250, y: 450 });
+  await drag.release();
+
+  await getCard(page, 'Bisqued', 'Salad bowl').tap();
+  await expect(page.getByText(/Leather hard.*Bisqued/)).toBeVisible();
+});
+
+test('a stage chip takes a drop', async ({ page }) => {
+  const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
+  await drag.moveTo(await getCenter(getChip(page, 'Dry')));
+  await drag.release();
+
+  await expect(page.getByText('Salad bowl moved to Dry')).toBeVisible();
+});
+
+test('the chips scroll under a card held at their edge', async ({ page }) => {
+  const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
+  const { y } = await getCenter(getChip(page, 'Dry'));
+  await drag.moveTo({ x: 200, y });
+  await drag.moveTo({ x: 385, y });
+  await expect(getChip(page, 'Failed')).toBeInViewport({ ratio: 1 });
+  await drag.release();
+
+  await expect(page.getByText('Salad bowl moved to Failed')).toBeVisible();
+});
+
+test('a card released above the chips stays where it was', async ({ page }) => {
+  const card = getCard(page, 'Leather hard', 'Salad bowl');
+  const drag = await TouchDrag.liftCard(page, card);
+  await drag.moveTo({ x: 200, y: 70 });
+  await drag.moveTo({ x: 380, y: 70 });
+  await drag.release();
+
+  await expect(page.getByTestId('board-drag-preview')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+  await expect(card).toBeInViewport();
+});
+
+test('a drag with a mouse moves the card without opening it', async ({ page }) => {
+  await getCard(page, 'Leather hard', 'Salad bowl').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('board-drag-preview')).toBeVisible();
+  const { x, y } = await getCenter(getChip(page, 'Dry'));
+  await page.mouse.move(x, y, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByText('Salad bowl moved to Dry')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Work Board' })).toBeVisible();
+});

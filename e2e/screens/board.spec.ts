@@ -1,0 +1,97 @@
+import { expect } from '@playwright/test';
+import { getCard, getCenter, getChip, getColumn, TouchDrag } from '../support/boardDrag';
+import { test } from '../support/test';
+
+test('empty and failed', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await page.getByRole('tab', { name: 'Pieces' }).click();
+  await expect(page.getByText('No pieces yet')).toBeVisible();
+  await captureScreen('grid-empty');
+
+  await app.setFault('failReads');
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('board-failed');
+
+  await app.setFault('failReads', false);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Nothing on the board')).toBeVisible();
+  await captureScreen('board-empty');
+});
+
+test('grid and selection', async ({ app, page, captureScreen }) => {
+  const press = (name: string): Promise<void> =>
+    page.getByRole('button', { name, exact: true }).click();
+  const searchField = page.getByLabel('Search name, notes or tags');
+  await app.open({ sample: true });
+  await page.getByRole('tab', { name: 'Pieces' }).click();
+  await expect(page.getByRole('button', { name: /^Tenmoku mug, No/ })).toBeVisible();
+  await captureScreen('grid-all');
+
+  await searchField.fill('casserole');
+  await expect(page.getByText('No pieces match')).toBeVisible();
+  await captureScreen('grid-no-matches');
+
+  await press('Show all pieces');
+  await press('Filter by stage');
+  await captureScreen('grid-stage-filter');
+  await page.getByRole('radio', { name: 'Finished' }).click();
+  await press('Select pieces');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen('grid-selection');
+
+  await press('Select all');
+  await press('Edit');
+  await captureScreen('grid-selection-edit');
+  await press('Price');
+  await page.getByLabel('Price of each').fill('12.3.4');
+  await press('Set price');
+  await captureScreen('grid-selection-price');
+  await page.getByLabel('Price of each').fill('99999999');
+  await press('Set price');
+  await expect(page.getByText(/Price changed on/)).toBeVisible();
+  await captureScreen('grid-large-prices');
+
+  await press('Glaze');
+  await captureScreen('grid-selection-glaze');
+  await press('Close');
+  await press('Delete');
+  await captureScreen('grid-selection-delete');
+});
+
+test('board', async ({ app, page, captureScreen }) => {
+  const press = (name: string | RegExp): Promise<void> =>
+    page.getByRole('button', { name, exact: true }).click();
+  await app.open({ sample: true });
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await getChip(page, 'Leather hard').click();
+  await expect(getColumn(page, 'Leather hard')).toBeInViewport({ ratio: 1 });
+  await captureScreen('board-columns');
+
+  await getCard(page, 'Leather hard', 'Soup mug').click();
+  await captureScreen('board-batch-pieces');
+  await press('Close');
+  await press(/^Actions for Soup mug/);
+  await captureScreen('board-menu');
+  await press('Move to Dry');
+  await captureScreen('board-batch-count');
+  await press('Move 2');
+  await expect(page.getByText('2 pieces moved to Dry')).toBeVisible();
+  await captureScreen('board-undo');
+  await press('Undo');
+
+  const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
+  await drag.moveTo(await getCenter(getChip(page, 'Leather hard')));
+  await captureScreen('board-drag-chip');
+  await drag.moveTo({ x: 120, y: 400 });
+  await captureScreen('board-drag');
+  await drag.moveTo({ x: 120, y: 10 });
+  await drag.release();
+
+  await press('Select pieces');
+  await page.getByRole('checkbox', { name: /^Soup mug/ }).click();
+  await captureScreen('board-selection');
+  await press('Move');
+  await page.getByRole('radio', { name: 'Sold', exact: true }).click();
+  await captureScreen('board-record-sale');
+});

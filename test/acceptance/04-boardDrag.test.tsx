@@ -1,0 +1,19 @@
+import { dragCard, findColumn, launchOnTab } from '../boardInteractions';
+import { listJournalRows } from '../builders/board';
+import { getStageName, insertPiece } from '../builders/pieces';
+import { createTestContext } from '../testContext';
+
+test('acceptance 4: dragging a piece from Leather hard to Bisqued changes its stage and journals it', async () => {
+  const context = await createTestContext();
+  const pieceId = await insertPiece(context, { name: 'Tall mug', stageName: 'Leather hard' });
+  await launchOnTab(context, 'Board');
+  await (await findColumn('Leather hard')).findByText('Tall mug');
+
+  await dragCard(pieceId, 'Bisqued');
+
+  expect(await (await findColumn('Bisqued')).findByText('Tall mug')).toBeOnTheScreen();
+  expect(await getStageName(context, pieceId)).toBe('Bisqued');
+  expect(await listJournalRows(context, pieceId)).toMatchObject([
+    { kind: 'stage', fromStage: 'Leather hard', toStage: 'Bisqued' },
+  ]);
+});
