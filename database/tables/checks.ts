@@ -7,6 +7,7 @@ export const checkRowSchema = z.strictObject({
   dueAt: instantColumn,
   pieceId: idColumn.nullable(),
   hasReminder: flagColumn,
+  /** Set while this device holds the reminder, scheduled or delivered. */
   notificationId: z.string().nullable(),
   doneAt: instantColumn.nullable(),
 });
@@ -22,6 +23,8 @@ export const CHECK_STATEMENTS = [
     notificationId TEXT,
     doneAt INTEGER
   ) STRICT`,
-  `CREATE INDEX openChecksByDueTime ON checks (dueAt) WHERE doneAt IS NULL`,
+  `CREATE INDEX openChecksByDueTime ON checks (dueAt, id) WHERE doneAt IS NULL`,
+  `CREATE INDEX doneChecksByDoneTime ON checks (doneAt, id) WHERE doneAt IS NOT NULL`,
+  `CREATE INDEX checksByNotification ON checks (notificationId) WHERE notificationId IS NOT NULL`,
   `CREATE INDEX checksByPiece ON checks (pieceId)`,
 ];

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { FIRING_OUTCOMES, FIRING_TYPES } from '../../domain/firings';
 import { idColumn, instantColumn, localDateColumn } from './columns';
 
 export const firingRowSchema = z.strictObject({
   id: idColumn,
   date: localDateColumn,
-  type: z.enum(['bisque', 'glaze', 'other']),
+  type: z.enum(FIRING_TYPES),
   cone: z.string(),
   atmosphere: z.string().nullable(),
   notes: z.string(),
@@ -17,7 +18,7 @@ export const firingPieceRowSchema = z.strictObject({
   firingId: idColumn,
   pieceId: idColumn,
   /** Null until the firing is unloaded. */
-  outcome: z.enum(['passed', 'refire', 'failed']).nullable(),
+  outcome: z.enum(FIRING_OUTCOMES).nullable(),
   failureReason: z.string().nullable(),
 });
 export type FiringPieceRow = z.infer<typeof firingPieceRowSchema>;
@@ -33,7 +34,8 @@ export const FIRING_STATEMENTS = [
     unloadedAt INTEGER,
     createdAt INTEGER NOT NULL
   ) STRICT`,
-  `CREATE INDEX firingsByDate ON firings (date, createdAt)`,
+  `CREATE INDEX firingsByDate ON firings (date, createdAt, id)`,
+  `CREATE INDEX loadedFiringsByDate ON firings (date, createdAt, id) WHERE unloadedAt IS NULL`,
   `CREATE TABLE firingPieces (
     firingId TEXT NOT NULL REFERENCES firings (id) ON DELETE CASCADE,
     pieceId TEXT NOT NULL REFERENCES pieces (id) ON DELETE CASCADE,

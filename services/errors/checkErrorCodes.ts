@@ -1,1 +1,1 @@
-export type CheckErrorCode = 'CHECK_TITLE_REQUIRED';
+export type CheckErrorCode = 'CHECK_TITLE_REQUIRED' | 'CHECK_PIECE_DELETED';

@@ -1,1 +1,1 @@
-export type FiringErrorCode = 'FIRING_ALREADY_UNLOADED';
+export type FiringErrorCode = 'FIRING_ALREADY_UNLOADED' | 'PIECE_ALREADY_IN_FIRING' | 'PIECE_IN_OTHER_FIRING';
