@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import { formatCone, parseConeRange } from './cones';
 import { localDateSchema, notesSchema, optionalNameSchema } from './inputSchemas';
+import type { FiringRole, StageKind } from './stages';
 
 export const FIRING_TYPES = ['bisque', 'glaze', 'other'] as const;
 export type FiringType = (typeof FIRING_TYPES)[number];
 
 export const FIRING_OUTCOMES = ['passed', 'refire', 'failed'] as const;
 export type FiringOutcome = (typeof FIRING_OUTCOMES)[number];
+
+/** The role of the stage in which pieces wait for each type of firing. */
+export const WAITING_ROLES: Record<FiringType, FiringRole | null> = {
+  bisque: 'dry',
+  glaze: 'glazed',
+  other: null,
+};
 
 export const firingInputSchema = z.object({
   date: localDateSchema,
@@ -28,7 +36,7 @@ export type ResultsByPieceId = Partial<Record<string, PieceResult>>;
 
 export const PASSED_RESULT: PieceResult = { outcome: 'passed', failureReason: null };
 
-const FIRING_NAMES: Record<FiringType, string> = {
+export const FIRING_NAMES: Record<FiringType, string> = {
   bisque: 'Bisque firing',
   glaze: 'Glaze firing',
   other: 'Firing',
@@ -38,6 +46,15 @@ const FIRING_NAMES: Record<FiringType, string> = {
 export function describeFiring({ type, cone }: { type: FiringType; cone: string }): string {
   const coneText = parseConeRange(cone) ? formatCone(cone).toLowerCase() : cone;
   return coneText === '' ? FIRING_NAMES[type] : `${FIRING_NAMES[type]}, ${coneText}`;
+}
+
+/** Where good pieces go, given `stages` in board order. They stay put after an `other` firing. */
+export function findPassedStage<Stage extends { kind: StageKind; firingRole: FiringRole | null }>(
+  stages: readonly Stage[],
+  type: FiringType,
+): Stage | undefined {
+  if (type === 'bisque') return stages.find(stage => stage.firingRole === 'bisqued');
+  return type === 'glaze' ? stages.find(stage => stage.kind === 'finished') : undefined;
 }
 
 interface NumberedPieces {

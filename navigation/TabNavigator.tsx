@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useReminderNavigation } from '../hooks/checks/useReminderNavigation';
 import { useMaintenance } from '../hooks/useMaintenance';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { GlazeLabScreen } from '../screens/glazes/GlazeLabScreen';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   useMaintenance();
+  useReminderNavigation();
 
   return (
     <Tabs.Navigator

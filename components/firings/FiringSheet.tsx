@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useFiringsQuery } from '../../hooks/firings/useFiringQueries';
-import { GUTTER } from '../../theme/layout';
 import { Button } from '../controls/Button';
 import { CheckMark } from '../display/CheckMark';
-import { GroupedRow } from '../display/GroupedRow';
+import { GroupedList } from '../display/GroupedList';
 import { Sheet } from '../sheets/Sheet';
 import { EmptyState } from '../states/EmptyState';
 import { QueryView } from '../states/QueryView';
 import { FiringListRow } from './FiringListRow';
+import { FiringStatusBadge } from './FiringStatusBadge';
 
 interface FiringSheetProps {
   selectedId?: string | null;
@@ -33,29 +32,30 @@ export function FiringSheet({
     <Sheet title="Choose a firing" layout="list" footer={footer ?? clearButton}>
       <QueryView query={query}>
         {firings => (
-          <FlashList
-            data={firings}
-            keyExtractor={firing => firing.id}
+          <GroupedList
+            items={firings}
             onEndReached={query.loadNextPage}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}
-            ListEmptyComponent={
+            emptyState={
               <EmptyState
                 illustration="kiln"
                 title="No firings yet"
                 message="Firings you record are listed here."
               />
             }
-            renderItem={({ item, index }) => (
-              <GroupedRow isFirst={index === 0} isLast={index === firings.length - 1}>
-                <FiringListRow
-                  firing={item}
-                  role="radio"
-                  isChecked={item.id === selectedId}
-                  trailing={item.id === selectedId ? <CheckMark isChecked /> : null}
-                  onPress={() => onSelect(item.id)}
-                />
-              </GroupedRow>
+            renderRow={firing => (
+              <FiringListRow
+                firing={firing}
+                role="radio"
+                isChecked={firing.id === selectedId}
+                trailing={
+                  firing.id === selectedId ? (
+                    <CheckMark isChecked />
+                  ) : (
+                    <FiringStatusBadge firing={firing} />
+                  )
+                }
+                onPress={() => onSelect(firing.id)}
+              />
             )}
           />
         )}

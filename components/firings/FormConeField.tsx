@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { formatCone, formatConeTemperature, parseConeRange } from '../../domain/cones';
-import { Chip } from '../controls/Chip';
-import { ChipRow } from '../controls/ChipRow';
-import { FormTextField, type FormTextFieldProps } from '../fields/FormTextField';
+import { FormSuggestionField } from '../fields/FormSuggestionField';
+import type { FormTextFieldProps } from '../fields/FormTextField';
 
 const RANGE_SUGGESTIONS = ['06–04', '5–6', '6', '6–10', '9–10', '10'];
 
@@ -27,34 +25,18 @@ function describeTemperature(text: string): string | undefined {
 /** A cone or a range of cones as text, with its temperature and one-tap suggestions. */
 export function FormConeField<Values extends FieldValues, Output>({
   suggestions = RANGE_SUGGESTIONS,
-  className,
   ...props
 }: FormConeFieldProps<Values, Output>): ReactNode {
-  const { field } = useController({ control: props.control, name: props.name });
-  const text: string = field.value;
-
+  const text = useWatch({ control: props.control, name: props.name });
   return (
-    <View className={className}>
-      <FormTextField
-        autoCapitalize="none"
-        autoCorrect={false}
-        placeholder="Such as 6, 04 or 5–6"
-        {...props}
-        hint={describeTemperature(text) ?? props.hint}
-      />
-      <View className="pt-1.5">
-        <ChipRow>
-          {suggestions.map(suggestion => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              accessibilityLabel={formatCone(suggestion)}
-              isSelected={formatCone(suggestion) === formatCone(text)}
-              onPress={() => field.onChange(suggestion)}
-            />
-          ))}
-        </ChipRow>
-      </View>
-    </View>
+    <FormSuggestionField
+      autoCapitalize="none"
+      autoCorrect={false}
+      placeholder="Such as 6, 04 or 5–6"
+      {...props}
+      hint={describeTemperature(text) ?? props.hint}
+      suggestions={suggestions}
+      formatValue={formatCone}
+    />
   );
 }

@@ -1,20 +1,29 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { EmptyState } from '../../components/states/EmptyState';
+import { QueryView } from '../../components/states/QueryView';
+import { useTodayQuery } from '../../hooks/today/useTodayQuery';
+import { ActivePiecesSection } from './ActivePiecesSection';
+import { FirstStepsCard } from './FirstStepsCard';
+import { LoadedKilnsSection } from './LoadedKilnsSection';
+import { TodayChecks } from './TodayChecks';
 import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen(): ReactNode {
+  const query = useTodayQuery();
   return (
     <Screen>
       <TodayHeader />
-      <ScreenBody>
-        <EmptyState
-          illustration="pots"
-          title="No checks planned"
-          message="Plan a check and it shows here when it’s time to trim, turn or unload."
-        />
-      </ScreenBody>
+      <QueryView query={query}>
+        {overview => (
+          <ScreenBody>
+            <TodayChecks overview={overview} />
+            <LoadedKilnsSection firings={overview.loadedFirings} />
+            <ActivePiecesSection groups={overview.activeGroups} />
+            {!overview.hasPieces && <FirstStepsCard />}
+          </ScreenBody>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -49,7 +49,10 @@ export async function listChecks(
   return createPage(checks, ({ id, dueAt, doneAt }) => ({ id, dueAt, doneAt }));
 }
 
-function listDoneChecks(executor: SqlExecutor, cursor: CheckCursor | null): Promise<CheckSummary[]> {
+function listDoneChecks(
+  executor: SqlExecutor,
+  cursor: CheckCursor | null,
+): Promise<CheckSummary[]> {
   const condition = cursor ? sql`(doneAt, checks.id) < (${cursor.doneAt}, ${cursor.id})` : sql`1`;
   return executor.queryAll<CheckSummary>(sql`
     ${SELECT_CHECKS} WHERE doneAt IS NOT NULL AND ${condition}

@@ -23,7 +23,10 @@ export interface FiringEditorState {
   isUnloaded: boolean;
 }
 
-export async function getFiringDetail(executor: SqlExecutor, firingId: string): Promise<FiringDetail> {
+export async function getFiringDetail(
+  executor: SqlExecutor,
+  firingId: string,
+): Promise<FiringDetail> {
   const firing = await getFiring(executor, firingId);
   const rows = await listFiringPieces(executor, firingId);
   const pieceIds = rows.map(row => row.pieceId);
@@ -48,7 +51,10 @@ export async function getFiringEditorState(
   if (firingId === undefined) {
     const date = toLocalDate(platform.clock.now());
     const type = await suggestFiringType(database, pieceIds);
-    return { values: { date, type, cone: '', atmosphere: '', notes: '', pieceIds }, isUnloaded: false };
+    return {
+      values: { date, type, cone: '', atmosphere: '', notes: '', pieceIds },
+      isUnloaded: false,
+    };
   }
   const { date, type, cone, atmosphere, notes, unloadedAt } = await getFiring(database, firingId);
   const linkedIds = await listFiringPieceIds(database, firingId);

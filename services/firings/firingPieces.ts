@@ -7,13 +7,19 @@ import type { Platform } from '../../platform/platform';
 import { parseLocalDate, toLocalDate, type LocalDate } from '../../utils/localDate';
 import { ServiceError } from '../errors/serviceError';
 
-export function listFiringPieces(executor: SqlExecutor, firingId: string): Promise<FiringPieceRow[]> {
+export function listFiringPieces(
+  executor: SqlExecutor,
+  firingId: string,
+): Promise<FiringPieceRow[]> {
   return executor.queryAll<FiringPieceRow>(
     sql`SELECT * FROM firingPieces WHERE firingId = ${firingId}`,
   );
 }
 
-export async function listFiringPieceIds(executor: SqlExecutor, firingId: string): Promise<string[]> {
+export async function listFiringPieceIds(
+  executor: SqlExecutor,
+  firingId: string,
+): Promise<string[]> {
   return (await listFiringPieces(executor, firingId)).map(row => row.pieceId);
 }
 
@@ -63,7 +69,10 @@ export async function removeFiringPieces(
 }
 
 /** Rewrites the text of the firing's journal entries from the firing and each piece's outcome. */
-export async function updateFiringEntries(transaction: SqlExecutor, firing: FiringRow): Promise<void> {
+export async function updateFiringEntries(
+  transaction: SqlExecutor,
+  firing: FiringRow,
+): Promise<void> {
   await transaction.execute(sql`
     UPDATE journalEntries SET text = ${describeFiring(firing)} ||
       CASE (

@@ -12,7 +12,9 @@ export interface FiringSummary extends FiringRow {
 
 export type FiringCursor = Pick<FiringRow, 'date' | 'createdAt' | 'id'>;
 
-function selectFirings(condition: Sql): Sql {
+const MAX_LOADED_FIRINGS = 5;
+
+function selectFirings(condition: Sql, limit = PAGE_SIZE): Sql {
   return sql`
     SELECT
       firings.*,
@@ -22,7 +24,7 @@ function selectFirings(condition: Sql): Sql {
       (SELECT count(*) FROM firingPieces WHERE firingId = firings.id AND outcome = 'refire')
         AS refireCount
     FROM firings WHERE ${condition}
-    ORDER BY date DESC, createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`;
+    ORDER BY date DESC, createdAt DESC, id DESC LIMIT ${limit}`;
 }
 
 export async function getFiring(executor: SqlExecutor, firingId: string): Promise<FiringSummary> {
@@ -45,7 +47,10 @@ export async function listFirings(
 /** The latest firings that are not yet unloaded and hold at least one piece. */
 export function listLoadedFirings(executor: SqlExecutor): Promise<FiringSummary[]> {
   return executor.queryAll<FiringSummary>(
-    selectFirings(sql`
-      unloadedAt IS NULL AND EXISTS (SELECT 1 FROM firingPieces WHERE firingId = firings.id)`),
+    selectFirings(
+      sql`
+      unloadedAt IS NULL AND EXISTS (SELECT 1 FROM firingPieces WHERE firingId = firings.id)`,
+      MAX_LOADED_FIRINGS,
+    ),
   );
 }

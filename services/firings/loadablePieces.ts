@@ -1,22 +1,17 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { selectValues } from '../../database/statements';
-import type { FiringType } from '../../domain/firings';
+import { WAITING_ROLES, type FiringType } from '../../domain/firings';
 import { FIRING_ROLES, type FiringRole } from '../../domain/stages';
 import type { Page } from '../page';
 import { matchPieceFilter } from '../pieces/pieceFilter';
 import { listPieceGroupPage, listPieceGroups, type PieceGroup } from '../pieces/pieceGroups';
 
-/** The role of the stage in which pieces wait for each type of firing. */
-export const WAITING_ROLES: Record<FiringType, FiringRole | null> = {
-  bisque: 'dry',
-  glaze: 'glazed',
-  other: null,
-};
-
 export interface LoadablePiecesFilter {
   /** Null for a firing that is not saved yet. */
   firingId: string | null;
+  /** An unloaded firing is offered only `includedIds`. */
+  isUnloaded: boolean;
   /** Offered whatever their stage, so that they can be taken out. */
   includedIds: readonly string[];
   searchText: string;
@@ -35,11 +30,11 @@ function matchLoadable(roles: readonly FiringRole[], firingId: string | null): S
 /** Dry, bisqued and glazed pieces, newest first. */
 export function listLoadableGroups(
   executor: SqlExecutor,
-  { firingId, includedIds, searchText }: LoadablePiecesFilter,
+  { firingId, isUnloaded, includedIds, searchText }: LoadablePiecesFilter,
   cursor: number | null,
 ): Promise<Page<PieceGroup>> {
   const condition = sql`
-    ((${matchLoadable(FIRING_ROLES, firingId)}) OR pieces.id IN ${selectValues(includedIds)})
+    ((${matchLoadable(isUnloaded ? [] : FIRING_ROLES, firingId)}) OR pieces.id IN ${selectValues(includedIds)})
     AND ${matchPieceFilter({ searchText })}`;
   return listPieceGroupPage(executor, condition, cursor);
 }

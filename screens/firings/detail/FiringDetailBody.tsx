@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Plus from 'lucide-react-native/icons/plus';
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { AppText } from '../../../components/display/AppText';
+import { GroupedList } from '../../../components/display/GroupedList';
+import { FiringTilesSection } from '../../../components/glazes/FiringTilesSection';
+import { BottomBar } from '../../../components/layout/BottomBar';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { countOutcomes, FIRING_OUTCOMES, splitGroupsByResult } from '../../../domain/firings';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import type { FiringDetail } from '../../../services/firings/firingDetail';
+import { ConeWarningBanner } from '../ConeWarningBanner';
+import { LoadRow } from '../LoadRow';
+import { OutcomeTotals } from '../OutcomeTotals';
+import { FiringFactsCard } from './FiringFactsCard';
+
+export function FiringDetailBody({ detail }: { detail: FiringDetail }): ReactNode {
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const { firing, warnings } = detail;
+  const firingId = firing.id;
+  const isUnloaded = firing.unloadedAt !== null;
+  const hasPieces = firing.pieceCount > 0;
+  // Losses and refires come first.
+  const groups = splitGroupsByResult(detail.groups, detail.results).sort(
+    (first, second) =>
+      FIRING_OUTCOMES.indexOf(second.outcome) - FIRING_OUTCOMES.indexOf(first.outcome),
+  );
+
+  return (
+    <>
+      <GroupedList
+        items={groups}
+        paddingBottom={isUnloaded ? bottomInset : undefined}
+        header={
+          <View className="gap-4 pt-1">
+            <FiringFactsCard firing={firing} />
+            <ConeWarningBanner warnings={warnings} />
+            {isUnloaded && hasPieces && <OutcomeTotals counts={countOutcomes(groups)} />}
+            <SectionHeader
+              title={hasPieces ? pluralize('piece', firing.pieceCount, true) : 'Pieces'}
+            />
+          </View>
+        }
+        renderRow={group => (
+          <LoadRow
+            group={group}
+            showsOutcome={isUnloaded}
+            onPress={() => navigation.navigate('PieceDetail', { pieceId: group.id })}
+          />
+        )}
+        emptyState={<AppText color="textMuted">No pieces in this firing.</AppText>}
+        footer={
+          <View className="pt-4">
+            <FiringTilesSection firingId={firingId} />
+          </View>
+        }
+      />
+      {!isUnloaded && (
+        <BottomBar>
+          {hasPieces ? (
+            <Button
+              icon={PackageOpen}
+              label="Unload the kiln"
+              onPress={() => navigation.navigate('Unload', { firingId })}
+            />
+          ) : (
+            <Button
+              icon={Plus}
+              label="Add pieces"
+              onPress={() => navigation.navigate('FiringEditor', { firingId })}
+            />
+          )}
+        </BottomBar>
+      )}
+    </>
+  );
+}

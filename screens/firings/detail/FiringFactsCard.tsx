@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { RowGroup } from '../../../components/display/RowGroup';
+import { ValueRow } from '../../../components/display/ValueRow';
+import { FiringStatusBadge } from '../../../components/firings/FiringStatusBadge';
+import { FiringTypeTile } from '../../../components/firings/FiringTypeTile';
+import { useDateFormatter } from '../../../contexts/TodayContext';
+import { formatCone, formatConeTemperature, parseConeRange } from '../../../domain/cones';
+import type { FiringSummary } from '../../../services/firings/listFirings';
+
+export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNode {
+  const { formatLongDate } = useDateFormatter();
+  const coneRange = parseConeRange(firing.cone);
+
+  return (
+    <RowGroup>
+      <View className="flex-row flex-wrap items-center gap-3 py-4">
+        <FiringTypeTile type={firing.type} />
+        <View className="min-w-[120px] flex-1">
+          <AppText variant={coneRange ? 'title' : 'heading'}>
+            {formatCone(firing.cone) || 'No cone noted'}
+          </AppText>
+          {coneRange && (
+            <AppText variant="caption" color="textMuted" isNumeric>
+              {formatConeTemperature(coneRange)}
+            </AppText>
+          )}
+        </View>
+        <FiringStatusBadge firing={firing} />
+      </View>
+      {firing.atmosphere !== null && <ValueRow label="Atmosphere" value={firing.atmosphere} />}
+      {firing.unloadedAt !== null && (
+        <ValueRow label="Unloaded" value={formatLongDate(firing.unloadedAt)} />
+      )}
+      {firing.notes !== '' && (
+        <AppText selectable className="py-3.5">
+          {firing.notes}
+        </AppText>
+      )}
+    </RowGroup>
+  );
+}

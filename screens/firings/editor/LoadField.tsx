@@ -1,0 +1,81 @@
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/display/Card';
+import { ListRow } from '../../../components/display/ListRow';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
+import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
+import { useShowSheet } from '../../../contexts/SheetContext';
+import { useLoadGroupsQuery } from '../../../hooks/firings/useFiringQueries';
+import { AddAllButton, type LoadProps } from './AddAllButton';
+import { LoadPickerSheet } from './LoadPickerSheet';
+
+const MAX_THUMBNAILS = 9;
+
+interface LoadFieldProps extends LoadProps {
+  /** The pieces of an unloaded firing can be taken out, but no others are offered. */
+  isUnloaded: boolean;
+  savedPieceIds: string[];
+}
+
+export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNode {
+  const { pieceIds, isUnloaded, onChange } = props;
+  const showSheet = useShowSheet();
+  const groups = useLoadGroupsQuery(pieceIds).data ?? [];
+  const hiddenCount = groups.slice(MAX_THUMBNAILS).flatMap(group => group.pieceIds).length;
+
+  async function choosePieces(): Promise<void> {
+    const chosenIds = await showSheet<string[]>(close => (
+      <LoadPickerSheet {...props} includedIds={[...savedPieceIds, ...pieceIds]} onChange={close} />
+    ));
+    if (chosenIds) onChange(chosenIds);
+  }
+
+  return (
+    <FieldFrame label="Pieces">
+      <View className="gap-2.5">
+        <Card className="px-4">
+          <ListRow
+            title={
+              pieceIds.length === 0 ? 'Choose pieces' : pluralize('piece', pieceIds.length, true)
+            }
+            subtitle={
+              isUnloaded
+                ? 'Take out any that weren’t in this firing'
+                : 'Pick from dry, bisqued and glazed work'
+            }
+            onPress={() => void choosePieces()}
+          />
+          {groups.length > 0 && (
+            <View aria-hidden className="flex-row flex-wrap gap-2 pb-4">
+              {groups.slice(0, MAX_THUMBNAILS).map(group => (
+                <PiecePhoto key={group.id} piece={group} className="h-14 w-14 rounded-xl">
+                  {group.pieceIds.length > 1 && (
+                    <View className="absolute bottom-1 right-1 rounded-full bg-surface px-1.5">
+                      <AppText
+                        variant="overline"
+                        className="normal-case"
+                        maxFontSizeMultiplier={1.3}
+                      >
+                        ×{group.pieceIds.length}
+                      </AppText>
+                    </View>
+                  )}
+                </PiecePhoto>
+              ))}
+              {hiddenCount > 0 && (
+                <View className="h-14 min-w-14 items-center justify-center rounded-xl bg-surfaceMuted px-1">
+                  <AppText variant="captionStrong" color="textMuted">
+                    +{hiddenCount}
+                  </AppText>
+                </View>
+              )}
+            </View>
+          )}
+        </Card>
+        {!isUnloaded && <AddAllButton {...props} />}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RowGroup } from '../../components/display/RowGroup';
+import { FiringListRow } from '../../components/firings/FiringListRow';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import type { FiringSummary } from '../../services/firings/listFirings';
+
+/** The firings that are waiting to be unloaded. */
+export function LoadedKilnsSection({ firings }: { firings: FiringSummary[] }): ReactNode {
+  const navigation = useNavigation();
+  if (firings.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeader
+        title="In the kiln"
+        action={{ label: 'All firings', onPress: () => navigation.navigate('Firings') }}
+      />
+      <RowGroup>
+        {firings.map(firing => (
+          <FiringListRow
+            key={firing.id}
+            firing={firing}
+            onPress={() => navigation.navigate('FiringDetail', { firingId: firing.id })}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
