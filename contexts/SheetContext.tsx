@@ -18,11 +18,13 @@ interface SheetEntry {
   element: ReactNode;
   isClosing: boolean;
   dismiss: () => void;
+  /** Records whether the sheet holds unsaved input. */
+  setIsDirty: (isDirty: boolean) => void;
 }
 
 interface SheetActions {
   showSheet: ShowSheet;
-  dismissAllSheets: () => void;
+  dismissAllSheets: () => boolean;
 }
 
 const SheetActionsContext = createContext<SheetActions | null>(null);
@@ -36,6 +38,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
   const [sheets, setSheets] = useState<SheetEntry[]>([]);
   const nextSheetId = useRef(0);
   const openSheetDismissers = useRef(new Set<() => void>());
+  const dirtySheetIds = useRef(new Set<number>());
 
   const actions = useMemo<SheetActions>(
     () => ({
@@ -55,12 +58,20 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
             );
             resolve(result);
           }
+          function setIsDirty(isDirty: boolean): void {
+            if (isDirty) dirtySheetIds.current.add(id);
+            else dirtySheetIds.current.delete(id);
+          }
           const element = render(close);
           openSheetDismissers.current.add(dismiss);
           Keyboard.dismiss();
-          setSheets(all => [...all, { id, element, isClosing: false, dismiss }]);
+          setSheets(all => [...all, { id, element, isClosing: false, dismiss, setIsDirty }]);
         }),
-      dismissAllSheets: () => openSheetDismissers.current.forEach(dismiss => dismiss()),
+      dismissAllSheets: () => {
+        if (dirtySheetIds.current.size > 0) return false;
+        openSheetDismissers.current.forEach(dismiss => dismiss());
+        return true;
+      },
     }),
     [],
   );
@@ -90,12 +101,13 @@ export function useShowSheet(): ShowSheet {
   return useRequiredContext(SheetActionsContext, 'SheetActionsContext').showSheet;
 }
 
-export function useDismissAllSheets(): () => void {
+/** The function dismisses nothing, and returns false, if any sheet holds unsaved input. */
+export function useDismissAllSheets(): () => boolean {
   return useRequiredContext(SheetActionsContext, 'SheetActionsContext').dismissAllSheets;
 }
 
 /** The sheet that contains the calling component. */
-export function useCurrentSheet(): Pick<SheetEntry, 'isClosing' | 'dismiss'> {
+export function useCurrentSheet(): Pick<SheetEntry, 'isClosing' | 'dismiss' | 'setIsDirty'> {
   return useRequiredContext(CurrentSheetContext, 'CurrentSheetContext');
 }
 

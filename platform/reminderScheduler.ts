@@ -19,6 +19,8 @@ export interface ReminderScheduler {
   openExactAlarmSettings(): Promise<void>;
   /** Ids of the reminders that are scheduled and not yet delivered. */
   listScheduledIds(): Promise<string[]>;
+  /** Ids of the reminders that are on display in the notification list. */
+  listDeliveredIds(): Promise<string[]>;
   /** Replaces a scheduled reminder that has the same id. */
   scheduleReminder(reminder: Reminder): Promise<void>;
   /** Removes a scheduled or delivered reminder. Resolves if `id` is unknown. */

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useCurrentSheet } from '../../contexts/SheetContext';
 import { useConfirmDiscard } from '../../hooks/useUnsavedChangesGuard';
@@ -22,8 +22,13 @@ interface SheetProps {
 /** The root of whatever `showSheet` renders. */
 export function Sheet(props: SheetProps): ReactNode {
   const { title, subtitle, layout = 'scroll', isDirty = false, footer, children } = props;
-  const { dismiss } = useCurrentSheet();
+  const { dismiss, setIsDirty } = useCurrentSheet();
   const confirmDiscard = useConfirmDiscard();
+
+  useEffect(() => {
+    setIsDirty(isDirty);
+    return () => setIsDirty(false);
+  }, [isDirty, setIsDirty]);
 
   function requestClose(): void {
     if (isDirty) void confirmDiscard().then(isConfirmed => isConfirmed && dismiss());

@@ -16,6 +16,7 @@ jest.mock('@notifee/react-native', () => ({
     cancelNotification: jest.fn(),
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
+    getDisplayedNotifications: jest.fn(),
     getInitialNotification: jest.fn(),
     getNotificationSettings: jest.fn(),
     onBackgroundEvent: jest.fn(),
@@ -61,6 +62,12 @@ describeOnBothSystems(() => {
     mockSettings({ authorizationStatus });
 
     expect(await scheduler.getPermission()).toEqual({ status, canScheduleExactly: true });
+  });
+
+  test('lists the ids of displayed notifications', async () => {
+    notifee.getDisplayedNotifications.mockResolvedValue([{ id: REMINDER.id }, {}]);
+
+    expect(await scheduler.listDeliveredIds()).toEqual([REMINDER.id]);
   });
 
   test('schedules a reminder under its id, at its due time', async () => {

@@ -97,6 +97,8 @@ export function createReminderScheduler(): ReminderScheduler {
     requestPermission: async () => convertSettings(await notifee.requestPermission()),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
+    listDeliveredIds: async () =>
+      (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
     cancelReminder: id => notifee.cancelNotification(id),
 
     async scheduleReminder(reminder) {

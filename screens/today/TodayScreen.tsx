@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DraftsSection } from '../../components/drafts/DraftsSection';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { QueryView } from '../../components/states/QueryView';
@@ -20,6 +21,7 @@ export function TodayScreen(): ReactNode {
             <TodayChecks overview={overview} />
             <LoadedKilnsSection firings={overview.loadedFirings} />
             <ActivePiecesSection groups={overview.activeGroups} />
+            <DraftsSection />
             {!overview.hasPieces && <FirstStepsCard />}
           </ScreenBody>
         )}

@@ -10,6 +10,8 @@ export class FakeReminderScheduler implements ReminderScheduler {
   permission: ReminderPermission = { status: 'undetermined', canScheduleExactly: true };
   /** The user's answer to the system prompt, which appears only while `undetermined`. */
   promptAnswer: 'granted' | 'denied' = 'granted';
+  /** How long after its `dueAt` a reminder arrives, as an inexact alarm may. */
+  deliveryDelayMs = 0;
   exactAlarmSettingsOpenCount = 0;
   readonly cancelledIds: string[] = [];
 
@@ -38,6 +40,10 @@ export class FakeReminderScheduler implements ReminderScheduler {
     return this.listScheduled().map(reminder => reminder.id);
   }
 
+  async listDeliveredIds(): Promise<string[]> {
+    return this.listDelivered().map(reminder => reminder.id);
+  }
+
   async scheduleReminder(reminder: Reminder): Promise<void> {
     if (reminder.dueAt <= this.clock.now()) {
       throw new Error(`dueAt ${reminder.dueAt} is not in the future`);
@@ -58,12 +64,12 @@ export class FakeReminderScheduler implements ReminderScheduler {
   }
 
   listScheduled(): Reminder[] {
-    return [...this.reminders.values()].filter(reminder => reminder.dueAt > this.clock.now());
+    return [...this.reminders.values()].filter(reminder => !this.hasFired(reminder));
   }
 
   listDelivered(): Reminder[] {
     if (this.permission.status !== 'granted') return [];
-    return [...this.reminders.values()].filter(reminder => reminder.dueAt <= this.clock.now());
+    return [...this.reminders.values()].filter(reminder => this.hasFired(reminder));
   }
 
   /** Taps a delivered notification. While the app is not running, the tap launches it. */
@@ -74,5 +80,9 @@ export class FakeReminderScheduler implements ReminderScheduler {
     this.reminders.delete(id);
     if (this.pressListeners.size === 0) this.launchReminderId = id;
     for (const listener of this.pressListeners) listener(id);
+  }
+
+  private hasFired(reminder: Reminder): boolean {
+    return reminder.dueAt + this.deliveryDelayMs <= this.clock.now();
   }
 }
