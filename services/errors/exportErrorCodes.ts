@@ -1,1 +1,1 @@
-export type ExportErrorCode = 'DOCUMENT_FAILED';
+export type ExportErrorCode = 'DOCUMENT_HAS_NO_STOCK';

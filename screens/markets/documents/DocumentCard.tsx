@@ -1,0 +1,51 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { AppText } from '../../../components/display/AppText';
+import { Banner } from '../../../components/display/Banner';
+import { Card } from '../../../components/display/Card';
+
+export interface DocumentCardState {
+  title: string;
+  isBusy: boolean;
+  isDisabled: boolean;
+  errorMessage: string | null;
+  onShare: () => void;
+}
+
+interface DocumentCardProps extends DocumentCardState {
+  description: string;
+  detail: string;
+  miniature: ReactNode;
+}
+
+export function DocumentCard(props: DocumentCardProps): ReactNode {
+  const { title, isBusy, errorMessage } = props;
+  return (
+    <Card className="gap-4 p-4">
+      <View className="flex-row items-center gap-4">
+        <View aria-hidden className="rounded-input bg-surfaceMuted p-3">
+          {props.miniature}
+        </View>
+        <View className="flex-1 gap-1.5">
+          <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {props.description}
+          </AppText>
+          <AppText variant="captionStrong">{props.detail}</AppText>
+        </View>
+      </View>
+      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      <Button
+        label={isBusy ? 'Making the PDF…' : `Share ${title.toLowerCase()}`}
+        icon={Share}
+        isBusy={isBusy}
+        isDisabled={props.isDisabled}
+        onPress={props.onShare}
+      />
+    </Card>
+  );
+}
