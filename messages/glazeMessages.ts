@@ -23,8 +23,8 @@ export const GLAZE_MESSAGES: ErrorMessages<GlazeErrorCode> = {
   PERCENT_TOO_MANY_DECIMALS: `Use at most ${MAX_PERCENT_DECIMALS} decimals.`,
   GRAMS_TOO_MANY_DECIMALS: 'Use at most 2 decimals. For thousands, leave the mark out, as in 1250.',
   MATERIAL_REQUIRED: 'Name the material.',
-  RECIPE_TOO_MANY_ROWS: `A recipe holds up to ${MAX_RECIPE_ROWS} materials and ${MAX_RECIPE_ROWS} additions.`,
-  RECIPE_TOTAL_OUT_OF_RANGE: 'The base materials must add up to 100, give or take 0.5.',
+  RECIPE_TOO_MANY_ROWS: `A recipe holds up to ${MAX_RECIPE_ROWS} ingredients and ${MAX_RECIPE_ROWS} additions.`,
+  RECIPE_TOTAL_OUT_OF_RANGE: 'The ingredients must add up to 100, give or take 0.5.',
   VERSION_IN_USE: details =>
     `Version ${details.versionNumber} is used by ${describeUsage(details)}, so it stays as it was mixed. Make a new version to change it.`,
   VERSION_NOT_LATEST: ({ versionNumber }) =>

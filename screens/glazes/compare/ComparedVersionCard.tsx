@@ -1,0 +1,53 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/display/Card';
+import { Icon } from '../../../components/display/Icon';
+import { TilePhoto } from '../../../components/glazes/TilePhoto';
+import { VersionSheet } from '../../../components/glazes/VersionSheet';
+import { useShowSheet } from '../../../contexts/SheetContext';
+import { useBestTileQuery } from '../../../hooks/glazes/useTileQueries';
+import type { RecipeVersion } from '../../../services/glazes/getRecipe';
+
+interface ComparedVersionCardProps {
+  label: 'From' | 'To';
+  recipeId: string;
+  version: RecipeVersion;
+  onChange: (versionId: string) => void;
+}
+
+/** One side of a comparison, pictured by its best tile. Pressing it picks another version. */
+export function ComparedVersionCard(props: ComparedVersionCardProps): ReactNode {
+  const { label, recipeId, version, onChange } = props;
+  const showSheet = useShowSheet();
+  const tile = useBestTileQuery(version.id).data;
+
+  async function pickVersion(): Promise<void> {
+    const versionId = await showSheet<string>(close => (
+      <VersionSheet recipeId={recipeId} selectedId={version.id} onSelect={close} />
+    ));
+    if (versionId !== undefined) onChange(versionId);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label} version ${version.versionNumber}`}
+      onPress={() => void pickVersion()}
+      className="flex-1 active:opacity-70"
+    >
+      <Card className="p-1.5">
+        <TilePhoto
+          fileName={tile?.coverFileName ?? null}
+          rating={tile?.rating ?? null}
+          className="aspect-[6/5] w-full rounded-input"
+        />
+        <View className="flex-row items-center justify-between px-2 pb-1 pt-2">
+          <AppText variant="heading">v{version.versionNumber}</AppText>
+          <Icon icon={ChevronDown} color="textMuted" size={18} />
+        </View>
+      </Card>
+    </Pressable>
+  );
+}

@@ -1,0 +1,90 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../../components/controls/IconButton';
+import { AppText } from '../../../components/display/AppText';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
+import { TextField } from '../../../components/fields/TextField';
+import { getCodeMessage } from '../../../messages/getErrorMessage';
+import { useRecipeFormContext, type RowPath } from './formRows';
+
+const PERCENT_FIELD_WIDTH = 96;
+
+interface RowFieldProps {
+  rowPath: RowPath;
+  /** Such as `Material 2`. */
+  label: string;
+  onActiveRowChange: (rowPath: RowPath | null) => void;
+  onRemove: () => void;
+}
+
+/** A material and its percentage. Their error spans the row, because the percent field is narrow. */
+export function RowField({
+  rowPath,
+  label,
+  onActiveRowChange,
+  onRemove,
+}: RowFieldProps): ReactNode {
+  const { control, setFocus } = useRecipeFormContext();
+  const { fontScale } = useWindowDimensions();
+  const {
+    field: { ref: materialRef, value: material, onChange: setMaterial },
+    fieldState: { error: materialError },
+  } = useController({ control, name: `${rowPath}.material` });
+  const {
+    field: { ref: percentRef, value: percent, onChange: setPercent },
+    fieldState: { error: percentError },
+  } = useController({ control, name: `${rowPath}.percent` });
+  const errorCode = (materialError ?? percentError)?.message;
+
+  return (
+    <FieldFrame label={label} isLabelHidden error={errorCode && getCodeMessage(errorCode)}>
+      <View className="-mr-3 flex-row items-center">
+        <TextField
+          ref={materialRef}
+          label={label}
+          isLabelHidden
+          isInvalid={materialError !== undefined}
+          placeholder="Material"
+          className="mr-2 flex-1"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          value={material}
+          onChangeText={text => {
+            setMaterial(text);
+            onActiveRowChange(rowPath);
+          }}
+          onFocus={() => onActiveRowChange(null)}
+          onSubmitEditing={() => setFocus(`${rowPath}.percent`)}
+        />
+        <View style={{ width: PERCENT_FIELD_WIDTH * Math.min(fontScale, 1.4) }}>
+          <TextField
+            ref={percentRef}
+            label={`${label} percent`}
+            isLabelHidden
+            isInvalid={percentError !== undefined}
+            inputMode="decimal"
+            textAlign="right"
+            selectTextOnFocus
+            trailing={
+              <AppText color="textMuted" className="-ml-1" maxFontSizeMultiplier={1}>
+                %
+              </AppText>
+            }
+            value={percent}
+            onChangeText={setPercent}
+            onFocus={() => onActiveRowChange(null)}
+          />
+        </View>
+        <IconButton
+          icon={X}
+          variant="plain"
+          label={`Remove ${label.toLowerCase()}`}
+          onPress={onRemove}
+        />
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipRow';
+import { GroupedRow } from '../../../components/display/GroupedRow';
+import { SearchField } from '../../../components/fields/SearchField';
+import { describeRecipe } from '../../../components/glazes/describeRecipe';
+import { ScreenBody } from '../../../components/layout/ScreenBody';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import type { RecipeSummary } from '../../../services/glazes/listRecipes';
+import { GUTTER } from '../../../theme/layout';
+import { matchesSearch } from '../../../utils/text';
+import { RecipeListRow } from './RecipeListRow';
+
+interface RecipeCategory {
+  label: string;
+  includes: (recipe: RecipeSummary) => boolean;
+  emptyMessage: string;
+}
+
+const ALL_RECIPES: RecipeCategory = {
+  label: 'All',
+  includes: recipe => !recipe.isArchived,
+  emptyMessage: 'All your glazes are archived. Tap Archived to see them.',
+};
+
+const CATEGORIES: RecipeCategory[] = [
+  ALL_RECIPES,
+  {
+    label: 'Mixed',
+    includes: recipe => !recipe.isArchived && recipe.kind === 'mixed',
+    emptyMessage: 'Tap + to write down a glaze you mix yourself.',
+  },
+  {
+    label: 'Commercial',
+    includes: recipe => !recipe.isArchived && recipe.kind === 'commercial',
+    emptyMessage: 'Tap + to add a glaze you buy ready mixed.',
+  },
+  {
+    label: 'Archived',
+    includes: recipe => recipe.isArchived === 1,
+    emptyMessage: 'Archive a glaze you no longer use, and it’s kept here.',
+  },
+];
+
+interface RecipeListProps {
+  recipes: readonly RecipeSummary[];
+  onAdd: () => void;
+}
+
+export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState(ALL_RECIPES);
+  const paddingBottom = useBottomInset();
+
+  if (recipes.length === 0) {
+    return (
+      <ScreenBody>
+        <EmptyState
+          illustration="glazeJars"
+          title="No glazes yet"
+          message="Keep each recipe with its versions, batch weights and test tiles."
+          action={{ label: 'Add a recipe', icon: Plus, onPress: onAdd }}
+        />
+      </ScreenBody>
+    );
+  }
+
+  const matches = recipes
+    .filter(category.includes)
+    .filter(recipe =>
+      matchesSearch(`${recipe.name} ${describeRecipe(recipe)} ${recipe.materialNames}`, searchText),
+    );
+
+  return (
+    <>
+      <View className="gap-2 px-5 pb-2">
+        <SearchField
+          placeholder="Search name or material"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <ChipRow>
+          {CATEGORIES.map(option => (
+            <Chip
+              key={option.label}
+              label={option.label}
+              isSelected={option === category}
+              onPress={() => setCategory(option)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={recipe => recipe.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        ListEmptyComponent={
+          searchText.trim() === '' ? (
+            <EmptyState title="Nothing here" message={category.emptyMessage} />
+          ) : (
+            <EmptyState
+              title="No glazes match"
+              message="Try another name, brand, cone or material."
+            />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
+            <RecipeListRow recipe={item} />
+          </GroupedRow>
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../../components/display/ListRow';
+import { Photo } from '../../../components/display/Photo';
+import { describeRecipe } from '../../../components/glazes/describeRecipe';
+import { describeRating, RatingBadge } from '../../../components/glazes/RatingBadge';
+import type { RecipeSummary } from '../../../services/glazes/listRecipes';
+import { joinDetails } from '../../../utils/text';
+
+export function RecipeListRow({ recipe }: { recipe: RecipeSummary }): ReactNode {
+  const navigation = useNavigation();
+  const { id, name, tileCount, bestRating, coverFileName } = recipe;
+  const subtitle = joinDetails([
+    describeRecipe(recipe),
+    tileCount > 0 && pluralize('tile', tileCount, true),
+  ]);
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle}
+      accessibilityLabel={`${name}, ${subtitle}, ${describeRating(bestRating)}`}
+      leading={
+        <Photo fileName={coverFileName} silhouette="tile" className="h-16 w-16 rounded-input" />
+      }
+      trailing={bestRating === null ? null : <RatingBadge rating={bestRating} />}
+      onPress={() => navigation.navigate('RecipeDetail', { recipeId: id })}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../components/controls/Chip';
+import { AppText } from '../../../components/display/AppText';
+import { useShowSheet } from '../../../contexts/SheetContext';
+import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
+import { BatchSizeSheet } from './BatchSizeSheet';
+
+const PRESET_SIZES = [
+  { label: '100 g', grams: 100 },
+  { label: '1 kg', grams: 1000 },
+  { label: '5 kg', grams: 5000 },
+];
+
+interface BatchSizeChipsProps {
+  batchGrams: number;
+  onChange: (batchGrams: number) => void;
+}
+
+export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): ReactNode {
+  const showSheet = useShowSheet();
+  const weight = useRecipeFormatter().formatWeight(batchGrams);
+  const isCustom = PRESET_SIZES.every(({ grams }) => grams !== batchGrams);
+
+  async function enterSize(): Promise<void> {
+    const grams = await showSheet<number>(close => (
+      <BatchSizeSheet initialGrams={batchGrams} onDone={close} />
+    ));
+    if (grams !== undefined) onChange(grams);
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1">
+      <AppText variant="overline" color="textMuted" className="py-1">
+        Batch
+      </AppText>
+      <View className="shrink flex-row flex-wrap gap-x-1.5">
+        {PRESET_SIZES.map(({ label, grams }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={grams === batchGrams}
+            onPress={() => onChange(grams)}
+          />
+        ))}
+        <Chip
+          role="button"
+          label={isCustom ? weight : 'Other'}
+          accessibilityLabel={isCustom ? `Other batch size, ${weight}` : 'Other batch size'}
+          leadingIcon={isCustom ? Pencil : undefined}
+          isSelected={isCustom}
+          onPress={() => void enterSize()}
+        />
+      </View>
+    </View>
+  );
+}

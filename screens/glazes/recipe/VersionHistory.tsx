@@ -1,0 +1,40 @@
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CheckMark } from '../../../components/display/CheckMark';
+import { ListRow } from '../../../components/display/ListRow';
+import { RowGroup } from '../../../components/display/RowGroup';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { useDateFormatter } from '../../../contexts/TodayContext';
+import { joinDetails } from '../../../utils/text';
+import type { VersionSelectionProps } from './VersionChips';
+
+export function VersionHistory({
+  recipe,
+  version,
+  onSelectVersion,
+}: VersionSelectionProps): ReactNode {
+  const { formatDate } = useDateFormatter();
+  return (
+    <View>
+      <SectionHeader title="Version history" />
+      <RowGroup>
+        {recipe.versions.map(({ id, versionNumber, createdAt, usage }) => (
+          <ListRow
+            key={id}
+            role="radio"
+            isChecked={id === version.id}
+            title={`Version ${versionNumber}`}
+            subtitle={joinDetails([
+              formatDate(createdAt),
+              usage.pieceCount > 0 && pluralize('piece', usage.pieceCount, true),
+              usage.tileCount > 0 && pluralize('tile', usage.tileCount, true),
+            ])}
+            trailing={id === version.id ? <CheckMark isChecked /> : undefined}
+            onPress={() => onSelectVersion(id)}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}

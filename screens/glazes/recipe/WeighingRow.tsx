@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { CheckMark } from '../../../components/display/CheckMark';
+import type { BatchRow } from '../../../domain/recipes';
+import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
+
+interface WeighingRowProps {
+  row: BatchRow;
+  isWeighed: boolean;
+  onPress: () => void;
+}
+
+export function WeighingRow({ row, isWeighed, onPress }: WeighingRowProps): ReactNode {
+  const { formatPercent, formatWeight } = useRecipeFormatter();
+  const percent = formatPercent(row.percent);
+  const weight = formatWeight(row.grams);
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={`${row.material}, ${percent}, ${weight}`}
+      aria-checked={isWeighed}
+      onPress={onPress}
+      className="min-h-[50px] flex-row items-center gap-3 border-b border-border py-2 active:opacity-60"
+    >
+      <CheckMark isChecked={isWeighed} tone="success" />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText color={isWeighed ? 'textMuted' : 'text'} className="shrink">
+          {row.material}
+        </AppText>
+        <View className="grow flex-row items-center justify-end gap-2">
+          <AppText variant="caption" color="textMuted" isNumeric>
+            {percent}
+          </AppText>
+          <AppText variant="bodyStrong" className="min-w-[64px] text-right" isNumeric>
+            {weight}
+          </AppText>
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,55 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { TextButton } from '../../../components/controls/TextButton';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/display/Card';
+import { Icon } from '../../../components/display/Icon';
+import { describeRating } from '../../../components/glazes/RatingBadge';
+import { TILE_RATINGS } from '../../../services/glazes/saveTile';
+
+interface RatingFieldProps {
+  rating: number | null;
+  onChange: (rating: number | null) => void;
+}
+
+export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
+  return (
+    <Card className="px-4 pb-2 pt-3">
+      <AppText variant="captionStrong" color="textMuted">
+        {rating === null ? 'Rate it once it’s fired' : describeRating(rating)}
+      </AppText>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <View role="radiogroup" aria-label="Rating" className="-ml-2 flex-row">
+          {TILE_RATINGS.map(value => {
+            const isFilled = value <= (rating ?? 0);
+            return (
+              <Pressable
+                key={value}
+                role="radio"
+                aria-label={`${value} of 5`}
+                aria-checked={value === rating}
+                onPress={() => onChange(value)}
+                className="h-11 w-11 items-center justify-center active:opacity-60"
+              >
+                <Icon
+                  icon={Star}
+                  size={28}
+                  color={isFilled ? 'warning' : 'borderStrong'}
+                  isFilled={isFilled}
+                />
+              </Pressable>
+            );
+          })}
+        </View>
+        {rating !== null && (
+          <TextButton
+            label="Clear"
+            accessibilityLabel="Clear rating"
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { FormTextField } from '../../../components/fields/FormTextField';
+import { FormBody } from '../../../components/layout/FormBody';
+import { PhotoStripField } from '../../../components/photos/PhotoStripField';
+import { useShowToast } from '../../../contexts/ToastContext';
+import { useSaveTileMutation } from '../../../hooks/glazes/useTileMutations';
+import { useIsImportingPhotos } from '../../../hooks/photos/useImportPhotosMutation';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import {
+  MAX_PHOTOS_PER_TILE,
+  tileSchema,
+  type TileValues,
+} from '../../../services/glazes/saveTile';
+import { RatingField } from './RatingField';
+import { TileLinkRows } from './TileLinkRows';
+
+interface TileFormProps {
+  /** Absent for a new tile. */
+  tileId?: string;
+  initialValues: TileValues;
+}
+
+export function TileForm({ tileId, initialValues }: TileFormProps): ReactNode {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const isImportingPhotos = useIsImportingPhotos();
+  const saveTile = useSaveTileMutation(tileId);
+  const { control, handleSubmit, formState } = useForm<TileValues>({
+    resolver: zodResolver(tileSchema),
+    defaultValues: initialValues,
+  });
+  const disableGuard = useUnsavedChangesGuard(formState.isDirty);
+
+  function closeAfterSave(): void {
+    disableGuard();
+    navigation.goBack();
+    showToast({ message: 'Test tile saved' });
+  }
+
+  const submit = handleSubmit(values => saveTile.mutate(values, { onSuccess: closeAfterSave }));
+
+  return (
+    <FormBody
+      error={saveTile.error}
+      submitButton={{
+        label: 'Save tile',
+        isBusy: saveTile.isPending,
+        isDisabled: isImportingPhotos,
+        onPress: () => void submit(),
+      }}
+    >
+      <Controller
+        control={control}
+        name="photos"
+        render={({ field }) => (
+          <PhotoStripField
+            photos={field.value}
+            onChange={field.onChange}
+            maxCount={MAX_PHOTOS_PER_TILE}
+            hasCover
+          />
+        )}
+      />
+      <TileLinkRows control={control} />
+      <FormTextField
+        control={control}
+        name="tileCode"
+        label="Code"
+        hint="Write it on the back of the tile."
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="rating"
+        render={({ field }) => <RatingField rating={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="result"
+        label="Result and notes"
+        placeholder="Coats, colour, surface, any faults"
+        multiline
+      />
+    </FormBody>
+  );
+}
