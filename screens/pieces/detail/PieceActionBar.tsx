@@ -1,0 +1,47 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../../components/controls/Button';
+import { BottomBar } from '../../../components/layout/BottomBar';
+import { useStages } from '../../../contexts/StudioSetupContext';
+import type { PieceDetail } from '../../../services/pieces/getPieceDetail';
+import type { PieceActions } from './usePieceActions';
+
+interface PieceActionBarProps {
+  piece: PieceDetail;
+  actions: PieceActions;
+}
+
+/** A journal entry, and the piece's next step: its next stage while active, and then its sale. */
+export function PieceActionBar({ piece, actions }: PieceActionBarProps): ReactNode {
+  const stages = useStages();
+
+  function getNextStep(): ButtonProps | null {
+    const stageIndex = stages.findIndex(({ id }) => id === piece.stageId);
+    const kind = stages[stageIndex]?.kind;
+    if (piece.saleId !== null || kind === 'failed') return null;
+    if (kind !== 'active') return { label: 'Record sale', onPress: actions.recordSale };
+
+    const nextStage = stages
+      .slice(stageIndex + 1)
+      .find(stage => stage.kind === 'active' || stage.kind === 'finished');
+    if (!nextStage) return null;
+    return { label: `Move to ${nextStage.name}`, onPress: () => actions.moveToStage(nextStage.id) };
+  }
+  const nextStep = getNextStep();
+
+  return (
+    <BottomBar>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Add entry"
+          icon={Camera}
+          variant={nextStep ? 'secondary' : 'primary'}
+          onPress={actions.addEntry}
+          className="grow"
+        />
+        {nextStep && <Button {...nextStep} className="shrink grow" />}
+      </View>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { RowGroup } from '../../../components/display/RowGroup';
+import { ValueRow } from '../../../components/display/ValueRow';
+import type { PieceGlaze } from '../../../services/glazes/pieceGlazes';
+import type { PieceDetail } from '../../../services/pieces/getPieceDetail';
+
+export function PieceFacts({ piece }: { piece: PieceDetail }): ReactNode {
+  const { glazes } = piece;
+  return (
+    <RowGroup>
+      <ValueRow label="Clay" value={piece.clayBodyName} />
+      {glazes.length === 0 && <ValueRow label="Glazes" value={null} />}
+      {glazes.map((glaze, index) => (
+        <GlazeRow
+          key={index}
+          label={glazes.length > 1 ? `Glaze ${index + 1}` : 'Glaze'}
+          glaze={glaze}
+        />
+      ))}
+      <ValueRow label="Location" value={piece.locationName} />
+      {piece.notes !== '' && (
+        <View className="gap-1 py-3.5">
+          <AppText color="textMuted">Notes</AppText>
+          <AppText selectable>{piece.notes}</AppText>
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+function GlazeRow({ label, glaze }: { label: string; glaze: PieceGlaze }): ReactNode {
+  const navigation = useNavigation();
+  const { recipeId, recipeVersionId, applicationNotes } = glaze;
+  return (
+    <View>
+      <ValueRow
+        label={label}
+        value={glaze.label}
+        onPress={() =>
+          navigation.navigate('RecipeDetail', { recipeId, versionId: recipeVersionId })
+        }
+      />
+      {applicationNotes !== '' && (
+        <AppText variant="caption" color="textMuted" className="-mt-3 pb-3 pr-6 text-right">
+          {applicationNotes}
+        </AppText>
+      )}
+    </View>
+  );
+}
