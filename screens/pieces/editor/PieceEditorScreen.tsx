@@ -15,7 +15,7 @@ export function PieceEditorScreen({ route }: RootScreenProps<'PieceEditor'>): Re
     <Screen>
       {query.data === undefined && <ScreenHeader title="Piece" exit="close" />}
       <QueryView query={query} keepsDataOnError>
-        {state => <PieceForm key={JSON.stringify(target)} loadedState={state} />}
+        {state => <PieceForm loadedState={state} />}
       </QueryView>
     </Screen>
   );
