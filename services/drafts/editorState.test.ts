@@ -76,7 +76,9 @@ test('a draft follows a merge of its tag', async () => {
   await saveCatalogItem(context, {
     kind: 'tags',
     id: mergedTag.id,
-    values: { name: 'Mugs', coneRange: '', notes: '' },
+    name: 'Mugs',
+    coneRange: '',
+    notes: '',
   });
 
   const { values } = await openEditor(context, { draftId });
