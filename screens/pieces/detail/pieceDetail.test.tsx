@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { createPieces } from '../../../services/pieces/createPieces';
+import { insertPieceGlazes, insertRecipe } from '../../../test/builders/glazes';
+import { importTestPhoto } from '../../../test/builders/photos';
+import { insertPiece } from '../../../test/builders/pieces';
+import { pressDialogButton } from '../../../test/interactions';
+import { findButton, openFirstPiece } from '../../../test/pieceScreens';
+import { renderApp } from '../../../test/renderApp';
+import { createTestContext } from '../../../test/testContext';
+
+test('the main button moves an active piece to its next stage, and the journal shows it', async () => {
+  const context = await createTestContext();
+  await insertPiece(context, { stageName: 'Wet' });
+  const { user } = await openFirstPiece(context.platform);
+
+  await user.press(await findButton('Move to Leather hard'));
+
+  expect(await screen.findByText('Wet → Leather hard')).toBeOnTheScreen();
+});
+
+test('the main button of a finished piece records its sale', async () => {
+  const context = await createTestContext();
+  await insertPiece(context, { stageName: 'Finished' });
+
+  await openFirstPiece(context.platform);
+
+  expect(await findButton('Record sale')).toBeOnTheScreen();
+});
+
+test('a glaze links to its recipe', async () => {
+  const context = await createTestContext();
+  const { versionId } = await insertRecipe(context, { name: 'Tenmoku' });
+  await insertPieceGlazes(context, [await insertPiece(context)], [versionId]);
+  const { user } = await openFirstPiece(context.platform);
+
+  await user.press(await findButton('Glaze, Tenmoku v1'));
+
+  expect(await screen.findByText('Potash feldspar')).toBeOnTheScreen();
+});
+
+test('the viewer opens on the tapped photo and steps through the others', async () => {
+  const context = await createTestContext();
+  const photos = [await importTestPhoto(context), await importTestPhoto(context)];
+  await createPieces(context, { name: 'Mug', photos });
+  const { user } = await openFirstPiece(context.platform);
+
+  await user.press(await findButton('View photo 2 of 2'));
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  await user.press(await findButton('Previous photo'));
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('a confirmed deletion returns to a grid without the piece', async () => {
+  const context = await createTestContext();
+  await insertPiece(context);
+  const { user } = await openFirstPiece(context.platform);
+
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Delete piece'));
+  await pressDialogButton('Delete');
+
+  expect(await screen.findByText('No pieces yet')).toBeOnTheScreen();
+});
+
+test('a piece that fails to load offers Retry', async () => {
+  const context = await createTestContext();
+  await insertPiece(context);
+  const { user, device } = await renderApp(context.platform);
+  await user.press(screen.getByRole('tab', { name: 'Pieces' }));
+  const tile = await findButton(/^Mug, No\. 1/);
+  device.sqlDriver.shouldFailReads = true;
+  await user.press(tile);
+  const retryButton = await findButton('Retry');
+
+  device.sqlDriver.shouldFailReads = false;
+  await user.press(retryButton);
+
+  expect(await findButton('Edit piece')).toBeOnTheScreen();
+});
