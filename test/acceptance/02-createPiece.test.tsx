@@ -22,7 +22,7 @@ test('acceptance 2: a piece with a photo, clay body and tag is in the grid and t
 
   expect(await findButton('Breakfast mug, No. 1, Idea')).toBeOnTheScreen();
   await user.press(screen.getByRole('tab', { name: 'Board' }));
-  expect(await screen.findByRole('radio', { name: /^Idea\D+1/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Idea 1' })).toBeOnTheScreen();
   await user.press(await findButton(/^Breakfast mug, No\. 1/));
   expect(await findButton('View photo 1 of 1')).toBeOnTheScreen();
   expect(screen.getByText('Speckled buff')).toBeOnTheScreen();
