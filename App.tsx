@@ -13,9 +13,10 @@ import { StudioSetupProvider } from './contexts/StudioSetupContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { TodayProvider } from './contexts/TodayContext';
 import { createQueryClient } from './hooks/queryClient';
-import { useStartup } from './hooks/useStartup';
+import { useStartup, type StartupState } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/platform';
+import { RestoreProvider } from './screens/backup/restore/RestoreProvider';
 import { StartupFailureScreen } from './screens/startup/StartupFailureScreen';
 import { StartupLoadingScreen } from './screens/startup/StartupLoadingScreen';
 
@@ -36,9 +37,7 @@ export function App({ platform }: AppProps): ReactNode {
             <QueryClientProvider client={queryClient}>
               <TodayProvider>
                 <ConfirmationProvider>
-                  <ToastProvider>
-                    <Studio />
-                  </ToastProvider>
+                  <Studio />
                 </ConfirmationProvider>
               </TodayProvider>
             </QueryClientProvider>
@@ -50,20 +49,35 @@ export function App({ platform }: AppProps): ReactNode {
 }
 
 function Studio(): ReactNode {
-  const { state, retry } = useStartup(usePlatform());
+  const { state, restoreTarget, reopenStudio } = useStartup(usePlatform());
+  return (
+    <RestoreProvider target={restoreTarget} onRestored={reopenStudio}>
+      <StudioContent state={state} onRetry={reopenStudio} />
+    </RestoreProvider>
+  );
+}
 
+function StudioContent({
+  state,
+  onRetry,
+}: {
+  state: StartupState;
+  onRetry: () => void;
+}): ReactNode {
   switch (state.status) {
     case 'loading':
       return <StartupLoadingScreen />;
     case 'failed':
-      return <StartupFailureScreen error={state.error} onRetry={retry} />;
+      return <StartupFailureScreen error={state.error} onRetry={onRetry} />;
     case 'ready':
       return (
         <StudioContext value={state.context}>
           <StudioSetupProvider initialSetup={state.setup}>
-            <ErrorBoundary>
-              <RootNavigator />
-            </ErrorBoundary>
+            <ToastProvider>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+            </ToastProvider>
           </StudioSetupProvider>
         </StudioContext>
       );

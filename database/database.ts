@@ -35,6 +35,14 @@ export async function openDatabase(driver: SqlDriver, path: string): Promise<Dat
   return createDatabase(connection);
 }
 
+/**
+ * Opens a recovery copy or a staging database with SQLite's defaults: it stays a single file, which
+ * reading does not modify, and foreign keys are not enforced.
+ */
+export async function openSnapshotDatabase(driver: SqlDriver, path: string): Promise<Database> {
+  return createDatabase(await driver.open(path));
+}
+
 /** Serializes all access, so that no statement joins another caller's transaction. */
 function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();

@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { DEFAULT_STAGES } from '../domain/stages';
+import { CHANGE_TRACKING_STATEMENTS } from './changeTracking';
 import type { Database, SqlExecutor } from './database';
 import { countRows, insertRows } from './statements';
 import { CATALOG_STATEMENTS } from './tables/catalog';
@@ -14,6 +15,7 @@ import { SETTINGS_STATEMENTS } from './tables/settings';
 export interface MigrationInput {
   /** The currency of a new studio. */
   currencyCode: string;
+  createdAt: number;
   createId: () => string;
 }
 
@@ -59,15 +61,17 @@ async function createInitialSchema(transaction: SqlExecutor, input: MigrationInp
     ...PHOTO_STATEMENTS,
     ...CHECK_STATEMENTS,
     ...MARKET_STATEMENTS,
+    ...CHANGE_TRACKING_STATEMENTS,
   ];
   for (const statement of statements) await transaction.execute(raw(statement));
 
-  await transaction.execute(
-    sql`INSERT INTO settings (id, schemaVersion, currency) VALUES (1, 0, ${input.currencyCode})`,
-  );
   await insertRows(
     transaction,
     'stages',
     DEFAULT_STAGES.map((stage, sortIndex) => ({ ...stage, id: input.createId(), sortIndex })),
   );
+  // Inserted last, so that the default stages do not count as changes.
+  await transaction.execute(sql`
+    INSERT INTO settings (id, schemaVersion, currency, createdAt)
+    VALUES (1, 0, ${input.currencyCode}, ${input.createdAt})`);
 }

@@ -17,12 +17,11 @@ import {
 import { eventStockRowSchema, marketEventRowSchema, saleRowSchema } from './tables/markets';
 import { photoCleanupRowSchema, photoRowSchema } from './tables/photos';
 import { journalEntryRowSchema, pieceRowSchema, pieceTagRowSchema } from './tables/pieces';
-import { recoveryCopyRowSchema, settingsRowSchema } from './tables/settings';
+import { settingsRowSchema } from './tables/settings';
 
 /** The row schema of every table. A table follows the tables that it references. */
 export const ROW_SCHEMAS = {
   settings: settingsRowSchema,
-  recoveryCopies: recoveryCopyRowSchema,
   photoCleanupQueue: photoCleanupRowSchema,
   stages: stageRowSchema,
   clayBodies: clayBodyRowSchema,

@@ -1,3 +1,5 @@
+import { BackupScreen } from '../../screens/backup/BackupScreen';
+import { RecoveryCopiesScreen } from '../../screens/backup/RecoveryCopiesScreen';
 import type { ScreenComponents } from '../types';
 
 export interface BackupParamList {
@@ -5,4 +7,7 @@ export interface BackupParamList {
   RecoveryCopies: undefined;
 }
 
-export const BACKUP_SCREENS: Partial<ScreenComponents<BackupParamList>> = {};
+export const BACKUP_SCREENS: ScreenComponents<BackupParamList> = {
+  Backup: BackupScreen,
+  RecoveryCopies: RecoveryCopiesScreen,
+};

@@ -1,4 +1,5 @@
 import type { FileStore } from '../../platform/fileStore';
+import { getRecoveryDirectory } from '../storage/storagePaths';
 
 /** Holds `photos/` and nothing else, so that archiving it yields the backup's `photos/` entries. */
 export function getMediaDirectory(fileStore: FileStore): string {
@@ -11,4 +12,9 @@ export function getPhotoDirectory(fileStore: FileStore): string {
 
 export function getPhotoPath(fileStore: FileStore, fileName: string): string {
   return `${getPhotoDirectory(fileStore)}/${fileName}`;
+}
+
+/** Holds the files of deleted photos for as long as a recovery copy refers to them. */
+export function getRetainedPhotoDirectory(fileStore: FileStore): string {
+  return `${getRecoveryDirectory(fileStore)}/photos`;
 }

@@ -1,0 +1,119 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { LocalBackupRow } from '../../components/backup/LocalBackupRow';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/display/Banner';
+import { RowGroup } from '../../components/display/RowGroup';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenBody } from '../../components/layout/ScreenBody';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { QueryView } from '../../components/states/QueryView';
+import { useConfirm } from '../../contexts/ConfirmationContext';
+import { useBackupRun } from '../../hooks/backup/useBackupMutations';
+import { useBackupOverviewQuery } from '../../hooks/backup/useBackupQueries';
+import { getErrorMessage } from '../../messages/getErrorMessage';
+import type { RootScreenProps } from '../../navigation/types';
+import type { BackupProgress } from '../../services/backup/writeArchive';
+import { BackupDirectoryRow } from './BackupDirectoryRow';
+import { BackupResultBanners } from './BackupResultBanners';
+import { BackupStatusCard } from './BackupStatusCard';
+import { StepProgress } from './StepProgress';
+import { useLocalBackupActions } from './useLocalBackupActions';
+
+const STEP_LABELS: Record<BackupProgress['step'], string> = {
+  records: 'Gathering your records',
+  photos: 'Packing your photos',
+  verification: 'Checking the backup',
+  delivery: 'Saving the backup',
+};
+
+export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
+  const query = useBackupOverviewQuery();
+  const confirm = useConfirm();
+  const { showExportMenu, showFullMenu } = useLocalBackupActions();
+  const { mutation, progress, start, cancel } = useBackupRun();
+  const { data: result, error, isPending: isRunning } = mutation;
+
+  usePreventRemove(isRunning, ({ data: { action } }) => {
+    void confirm({
+      title: 'Stop the backup?',
+      message: 'It hasn’t finished yet.',
+      confirmLabel: 'Stop',
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+    }).then(isConfirmed => {
+      if (!isConfirmed) return;
+      cancel();
+      navigation.dispatch(action);
+    });
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title="Backup" subtitle="Every record and photo in one file" />
+      <QueryView query={query}>
+        {({ status, localBackups }) => (
+          <ScreenBody>
+            {error && (
+              <Banner
+                tone="danger"
+                title="No backup was made"
+                message={getErrorMessage(
+                  error,
+                  'Check that your phone has free space, then try again.',
+                )}
+              />
+            )}
+            {result && (
+              <BackupResultBanners
+                result={result}
+                status={status}
+                isOnDevice={localBackups.some(
+                  backup => backup.directoryName === result.backup.directoryName,
+                )}
+                onExport={() => showExportMenu(result.backup)}
+              />
+            )}
+            <BackupStatusCard status={status} />
+            <RowGroup>
+              <BackupDirectoryRow directoryName={status.directoryName} isDisabled={isRunning} />
+            </RowGroup>
+            {localBackups.length > 0 && (
+              <View>
+                <SectionHeader title="On this phone" />
+                <RowGroup>
+                  {localBackups.map(backup => (
+                    <LocalBackupRow
+                      key={backup.directoryName}
+                      backup={backup}
+                      onPress={() => showFullMenu(backup)}
+                    />
+                  ))}
+                </RowGroup>
+              </View>
+            )}
+          </ScreenBody>
+        )}
+      </QueryView>
+      <BottomBar>
+        {isRunning ? (
+          <>
+            <StepProgress stepLabels={STEP_LABELS} progress={progress} />
+            <Button
+              label="Cancel"
+              variant="secondary"
+              isDisabled={progress.step === 'delivery'}
+              onPress={cancel}
+            />
+          </>
+        ) : (
+          <Button label="Back up now" icon={Archive} onPress={start} />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useBackupFormatter } from '../../components/backup/useBackupFormatter';
+import { AppText } from '../../components/display/AppText';
+import { Badge } from '../../components/display/Badge';
+import { Card } from '../../components/display/Card';
+import { Illustration } from '../../components/states/Illustration';
+import { useDateFormatter } from '../../contexts/TodayContext';
+import type { BackupStatus } from '../../services/backup/backupStatus';
+
+export function BackupStatusCard({ status }: { status: BackupStatus }): ReactNode {
+  const { lastBackupAt, hasChanges, isOverdue } = status;
+  const { formatAge } = useBackupFormatter();
+  const { formatLongDate, formatTime } = useDateFormatter();
+
+  return (
+    <Card className="items-center gap-3 px-5 pb-5 pt-4">
+      <Illustration subject="crate" />
+      <View className="gap-1">
+        <AppText variant="title" role="heading" className="text-center">
+          {lastBackupAt === null ? 'No backup yet' : `Backed up ${formatAge(lastBackupAt)}`}
+        </AppText>
+        <AppText color="textMuted" className="text-center">
+          {lastBackupAt === null
+            ? 'Keep a copy of every record and photo somewhere other than this phone.'
+            : `${formatLongDate(lastBackupAt)}, ${formatTime(lastBackupAt)}`}
+        </AppText>
+      </View>
+      {lastBackupAt !== null &&
+        (hasChanges ? (
+          <Badge label="New work since then" tone={isOverdue ? 'warning' : 'neutral'} />
+        ) : (
+          <Badge label="Up to date" tone="success" />
+        ))}
+    </Card>
+  );
+}
