@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../display/AppText';
 
-interface HeaderBarProps {
+export interface HeaderBarProps {
   title: string;
   subtitle?: string;
   /** The button that leaves the screen. */

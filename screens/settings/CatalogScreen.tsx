@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { CATALOG_LABELS } from '../../components/catalog/catalogLabels';
 import { Button } from '../../components/controls/Button';
-import { GroupedRow } from '../../components/display/GroupedRow';
+import { GroupedList } from '../../components/display/GroupedList';
 import { ListRow } from '../../components/display/ListRow';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
@@ -17,7 +16,6 @@ import { useCatalogEntriesQuery } from '../../hooks/catalog/useCatalogQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import type { CatalogKind } from '../../services/catalog/catalogItems';
 import type { CatalogEntry } from '../../services/catalog/catalogUsage';
-import { GUTTER } from '../../theme/layout';
 import { joinDetails } from '../../utils/text';
 import { CatalogEditorSheet } from './CatalogEditorSheet';
 import { describeCatalogUsage } from './describeCatalogUsage';
@@ -49,25 +47,20 @@ export function CatalogScreen({ route }: RootScreenProps<'Catalog'>): ReactNode 
       <ScreenHeader title={plural} />
       <QueryView query={entriesQuery}>
         {entries => (
-          <FlashList
-            data={entries}
-            keyExtractor={entry => entry.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
-            ListEmptyComponent={
+          <GroupedList
+            items={entries}
+            emptyState={
               <EmptyState title={`No ${plural.toLowerCase()} yet`} {...EMPTY_STATES[kind]} />
             }
-            renderItem={({ item, index }) => (
-              <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
-                <ListRow
-                  title={item.name}
-                  subtitle={joinDetails([
-                    item.coneRange && formatCone(item.coneRange),
-                    describeCatalogUsage(item) || 'Not used yet',
-                  ])}
-                  onPress={() => openEditor(item)}
-                />
-              </GroupedRow>
+            renderRow={entry => (
+              <ListRow
+                title={entry.name}
+                subtitle={joinDetails([
+                  entry.coneRange && formatCone(entry.coneRange),
+                  describeCatalogUsage(entry) || 'Not used yet',
+                ])}
+                onPress={() => openEditor(entry)}
+              />
             )}
           />
         )}

@@ -7,10 +7,13 @@ import Tag from 'lucide-react-native/icons/tag';
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { BackupSettingsRows } from '../../components/backup/BackupSettingsRows';
 import { CATALOG_LABELS } from '../../components/catalog/catalogLabels';
+import { RemindersRow } from '../../components/checks/RemindersRow';
 import { IconTile } from '../../components/display/IconTile';
 import { ListRow } from '../../components/display/ListRow';
 import { RowGroup } from '../../components/display/RowGroup';
+import { CsvExportRows } from '../../components/exports/CsvExportRows';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -33,6 +36,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <ScreenHeader title="Settings" />
       <ScreenBody>
         <View>
+          <SectionHeader title="Keep it safe" />
+          <BackupSettingsRows />
+        </View>
+        <View>
           <SectionHeader title="Studio" />
           <RowGroup>
             <ListRow
@@ -51,7 +58,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               />
             ))}
             <CurrencyRow />
+            <RemindersRow />
           </RowGroup>
+        </View>
+        <View>
+          <SectionHeader title="Spreadsheets" />
+          <CsvExportRows />
         </View>
         <RowGroup>
           <ListRow
