@@ -1,6 +1,7 @@
 import { addSampleCatalog } from './addSampleCatalog';
 import { addSampleGlazes } from './addSampleGlazes';
 import { addSamplePieces } from './addSamplePieces';
+import { addSampleTiles } from './addSampleTiles';
 import type { SampleStudio } from './sampleStudio';
 
 /** The steps run in order, so each can read the records of the earlier ones. */
@@ -8,4 +9,5 @@ export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [
   addSampleCatalog,
   addSampleGlazes,
   addSamplePieces,
+  addSampleTiles,
 ];
