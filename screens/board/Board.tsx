@@ -1,12 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PieceSelection } from '../../components/selection/usePieceSelection';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useStages } from '../../contexts/StudioSetupContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { GUTTER } from '../../theme/layout';
 import { BoardColumn } from './BoardColumn';
 import { BoardContext } from './BoardContext';
 import {
@@ -16,6 +14,7 @@ import {
   COLUMN_PADDING,
 } from './boardLayout';
 import { DragPreview } from './drag/DragPreview';
+import { DropRowView } from './drag/DropRowView';
 import { useBoardDrag } from './drag/useBoardDrag';
 import { StageChips } from './StageChips';
 import { useCardActions } from './useCardActions';
@@ -26,7 +25,7 @@ interface BoardProps {
   selection: PieceSelection;
 }
 
-/** The chips and columns. They must be direct children of `Screen`, which positions the drag. */
+/** The chips, the columns and the lifted card. */
 export function Board({ pieceCounts, selection }: BoardProps): ReactNode {
   const stages = useStages();
   const { haptics } = usePlatform();
@@ -43,7 +42,7 @@ export function Board({ pieceCounts, selection }: BoardProps): ReactNode {
     haptics.playEffect('drop');
     void actions.moveGroup(group, stage);
   });
-  const { scrollRef, top, rightEdges } = drag.columnRow;
+  const { rightEdges } = drag.columnRow;
   const focus = useColumnFocus(drag.columnRow, layout.scrollInterval, pieceCounts);
 
   useEffect(() => {
@@ -59,32 +58,25 @@ export function Board({ pieceCounts, selection }: BoardProps): ReactNode {
         viewportWidth={viewportWidth}
         onPress={focus.scrollToColumn}
       />
-      <View
-        className="flex-1"
-        style={{ paddingBottom }}
-        onLayout={event => top.set(event.nativeEvent.layout.y)}
+      <DropRowView
+        row={drag.columnRow}
+        gap={COLUMN_GAP}
+        style={{ flex: 1, paddingBottom }}
+        snapToInterval={layout.scrollInterval}
+        decelerationRate="fast"
+        onContentSizeChange={focus.restoreScrollOffset}
       >
-        <Animated.ScrollView
-          ref={scrollRef}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          snapToInterval={layout.scrollInterval}
-          decelerationRate="fast"
-          onContentSizeChange={focus.restoreScrollOffset}
-          contentContainerStyle={styles.columns}
-        >
-          {stages.map((stage, index) => (
-            <BoardColumn
-              key={stage.id}
-              stage={stage}
-              index={index}
-              pieceCount={pieceCounts[stage.id] ?? 0}
-              width={layout.columnWidth}
-              isNearViewport={Math.abs(index - focus.index) <= layout.renderDistance}
-            />
-          ))}
-        </Animated.ScrollView>
-      </View>
+        {stages.map((stage, index) => (
+          <BoardColumn
+            key={stage.id}
+            stage={stage}
+            index={index}
+            pieceCount={pieceCounts[stage.id] ?? 0}
+            width={layout.columnWidth}
+            isNearViewport={Math.abs(index - focus.index) <= layout.renderDistance}
+          />
+        ))}
+      </DropRowView>
       {liftedGroup && (
         <DragPreview
           drag={drag}
@@ -95,5 +87,3 @@ export function Board({ pieceCounts, selection }: BoardProps): ReactNode {
     </BoardContext>
   );
 }
-
-const styles = StyleSheet.create({ columns: { gap: COLUMN_GAP, paddingHorizontal: GUTTER } });

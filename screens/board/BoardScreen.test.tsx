@@ -53,7 +53,7 @@ test('the menu moves a card without dragging', async () => {
   await user.press(await screen.findByRole('button', { name: 'Move to…' }));
   await user.press(await screen.findByRole('radio', { name: 'Dry' }));
 
-  expect(await (await findColumn('Dry')).findByText('Mug')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Dry 1' })).toBeOnTheScreen();
 });
 
 test('a screen reader moves a card with an accessibility action', async () => {

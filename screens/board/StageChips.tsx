@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedReaction } from 'react-native-reanimated';
+import { View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Chip } from '../../components/controls/Chip';
 import { useStages } from '../../contexts/StudioSetupContext';
-import { GUTTER } from '../../theme/layout';
 import { useBoardContext } from './BoardContext';
 import { calculateRightEdges } from './boardLayout';
+import { DropRowView } from './drag/DropRowView';
 
 const CHIP_GAP = 8;
 
@@ -22,7 +22,7 @@ export function StageChips(props: StageChipsProps): ReactNode {
   const { pieceCounts, focusedIndex, viewportWidth, onPress } = props;
   const stages = useStages();
   const { chipRow, targetIndex } = useBoardContext().drag;
-  const { scrollRef, top, rightEdges } = chipRow;
+  const { scrollRef, rightEdges } = chipRow;
   const [dropIndex, setDropIndex] = useState<number | null>(null);
   const [widthsByStageId, setWidthsByStageId] = useState<Record<string, number>>({});
 
@@ -42,31 +42,22 @@ export function StageChips(props: StageChipsProps): ReactNode {
   }, [rightEdges, scrollRef, stages, widthsByStageId, focusedIndex, viewportWidth]);
 
   return (
-    <View className="pb-2" onLayout={event => top.set(event.nativeEvent.layout.y)}>
-      <Animated.ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {stages.map((stage, index) => (
-          <View
-            key={stage.id}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setWidthsByStageId(widths => ({ ...widths, [stage.id]: layout.width }))
-            }
-          >
-            <Chip
-              label={`${stage.name} ${pieceCounts[stage.id] ?? 0}`}
-              dotColor={stage.color}
-              isSelected={index === (dropIndex ?? focusedIndex)}
-              onPress={() => onPress(index)}
-            />
-          </View>
-        ))}
-      </Animated.ScrollView>
-    </View>
+    <DropRowView row={chipRow} gap={CHIP_GAP} style={{ paddingBottom: 8 }}>
+      {stages.map((stage, index) => (
+        <View
+          key={stage.id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setWidthsByStageId(widths => ({ ...widths, [stage.id]: layout.width }))
+          }
+        >
+          <Chip
+            label={`${stage.name} ${pieceCounts[stage.id] ?? 0}`}
+            dotColor={stage.color}
+            isSelected={index === (dropIndex ?? focusedIndex)}
+            onPress={() => onPress(index)}
+          />
+        </View>
+      ))}
+    </DropRowView>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: CHIP_GAP, paddingHorizontal: GUTTER } });

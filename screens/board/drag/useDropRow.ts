@@ -3,7 +3,6 @@ import type Animated from 'react-native-reanimated';
 import {
   scrollTo,
   useAnimatedRef,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
   type SharedValue,
@@ -22,7 +21,7 @@ export interface DropRow {
 
 export function useDropRow(): DropRow {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
   const top = useSharedValue(0);
   const rightEdges = useSharedValue<number[]>([]);
   return useMemo(

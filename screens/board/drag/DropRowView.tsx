@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
+import { GUTTER } from '../../../theme/layout';
+import type { DropRow } from './useDropRow';
+
+interface DropRowViewProps extends Pick<
+  ScrollViewProps,
+  'children' | 'snapToInterval' | 'decelerationRate' | 'onContentSizeChange'
+> {
+  row: DropRow;
+  gap: number;
+  style: ViewStyle;
+}
+
+/** The scroll view of a `DropRow`. It must be a direct child of `Screen`, from which `top` counts. */
+export function DropRowView({ row, gap, style, ...props }: DropRowViewProps): ReactNode {
+  const { scrollRef, scrollOffset, top } = row;
+  const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.x));
+
+  return (
+    <View style={style} onLayout={event => top.set(event.nativeEvent.layout.y)}>
+      <Animated.ScrollView
+        {...props}
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onScroll={onScroll}
+        contentContainerStyle={{ gap, paddingHorizontal: GUTTER }}
+      />
+    </View>
+  );
+}
