@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Chip } from '../../components/controls/Chip';
 import { useStages } from '../../contexts/StudioSetupContext';
@@ -23,6 +23,7 @@ export function StageChips(props: StageChipsProps): ReactNode {
   const stages = useStages();
   const { chipRow, targetIndex } = useBoardContext().drag;
   const { scrollRef, rightEdges } = chipRow;
+  const animated = !useReducedMotion();
   const [dropIndex, setDropIndex] = useState<number | null>(null);
   const [widthsByStageId, setWidthsByStageId] = useState<Record<string, number>>({});
 
@@ -38,8 +39,8 @@ export function StageChips(props: StageChipsProps): ReactNode {
     const edges = calculateRightEdges(widths, CHIP_GAP);
     rightEdges.set(edges);
     const focusedCenter = (edges[focusedIndex] ?? 0) - (widths[focusedIndex] ?? 0) / 2;
-    scrollRef.current?.scrollTo({ x: focusedCenter - viewportWidth / 2 });
-  }, [rightEdges, scrollRef, stages, widthsByStageId, focusedIndex, viewportWidth]);
+    scrollRef.current?.scrollTo({ x: focusedCenter - viewportWidth / 2, animated });
+  }, [rightEdges, scrollRef, stages, widthsByStageId, focusedIndex, viewportWidth, animated]);
 
   return (
     <DropRowView row={chipRow} gap={CHIP_GAP} style={{ paddingBottom: 8 }}>

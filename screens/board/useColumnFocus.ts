@@ -6,7 +6,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStages } from '../../contexts/StudioSetupContext';
 import type { TabParamList } from '../../navigation/types';
@@ -29,6 +29,7 @@ export function useColumnFocus(
   const navigation = useNavigation<NavigationProp<TabParamList, 'Board'>>();
   const requestedStageId = useRoute<RouteProp<TabParamList, 'Board'>>().params?.stageId;
   const stages = useStages();
+  const isMotionReduced = useReducedMotion();
   const [index, setIndex] = useState(() =>
     Math.max(
       0,
@@ -37,11 +38,11 @@ export function useColumnFocus(
   );
 
   const scrollToColumn = useCallback(
-    (columnIndex: number, animated = true) => {
+    (columnIndex: number, animated = !isMotionReduced) => {
       setIndex(columnIndex);
       scrollRef.current?.scrollTo({ x: columnIndex * scrollInterval, animated });
     },
-    [scrollRef, scrollInterval],
+    [scrollRef, scrollInterval, isMotionReduced],
   );
 
   useAnimatedReaction(
