@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { SaleSummary } from '../../services/sales/saleQueries';
 import {
   listBestSellers,
@@ -19,7 +20,7 @@ import {
   type QueryState,
 } from '../useServiceQuery';
 
-export function useSalesSummaryQuery(filter: SalesFilter): QueryState<SalesSummary> {
+export function useSalesSummaryQuery(filter: SalesFilter): UseQueryResult<SalesSummary> {
   return useServiceQuery(
     ['salesSummary', filter],
     ({ database }) => getSalesSummary(database, filter),

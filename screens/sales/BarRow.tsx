@@ -9,7 +9,7 @@ import { BARS_ONLY_PROPS, DECORATIVE_VIEW_PROPS, useChartWidth } from './chartPr
 const BAR_THICKNESS = 8;
 
 /** Cancels the room that the library reserves for the axis labels of a horizontal chart. */
-const AXIS_LABEL_OFFSET = { shiftX: -50, shiftY: -58 };
+const AXIS_LABEL_OFFSET = { shiftX: -65, shiftY: -43 };
 
 interface BarRowProps {
   name: string;

@@ -25,6 +25,8 @@ export function SalesHistoryScreen(): ReactNode {
   const summaryQuery = useSalesSummaryQuery(filter);
   const shareSales = useShareSalesCsvMutation();
   const hasSales = !!summaryQuery.data?.saleCount;
+  // Just after the filter is cleared, the summary on screen is still the filtered one.
+  const isFiltered = controls.isFiltered || summaryQuery.isPlaceholderData;
 
   return (
     <Screen>
@@ -38,12 +40,12 @@ export function SalesHistoryScreen(): ReactNode {
           />
         )}
       </ScreenHeader>
-      {(hasSales || controls.isFiltered) && <FilterChips controls={controls} />}
+      {(hasSales || isFiltered) && <FilterChips controls={controls} />}
       <QueryView query={summaryQuery}>
         {summary =>
           summary.saleCount === 0 ? (
             <ScreenBody>
-              <NoSales controls={controls} />
+              {isFiltered ? <NoMatches onClear={controls.clearFilter} /> : <NoSales />}
             </ScreenBody>
           ) : (
             <SalesList filter={filter} months={summary.months}>
@@ -84,17 +86,18 @@ function FilterChips({ controls }: { controls: SalesFilterControls }): ReactNode
   );
 }
 
-function NoSales({ controls }: { controls: SalesFilterControls }): ReactNode {
+function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
+  return (
+    <EmptyState
+      title="No sales match"
+      message="Try other dates or another event."
+      action={{ label: 'Show all sales', variant: 'secondary', onPress: onClear }}
+    />
+  );
+}
+
+function NoSales(): ReactNode {
   const navigation = useNavigation();
-  if (controls.isFiltered) {
-    return (
-      <EmptyState
-        title="No sales match"
-        message="Try other dates or another event."
-        action={{ label: 'Show all sales', variant: 'secondary', onPress: controls.clearFilter }}
-      />
-    );
-  }
   return (
     <EmptyState
       illustration="stall"

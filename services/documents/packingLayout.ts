@@ -5,7 +5,7 @@ import { CONTENT_HEIGHT_POINTS } from './paper';
 import { FOOTER_HEIGHT_POINTS } from './renderDocument';
 
 /** Every block has a fixed height in points, so that page breaks do not depend on the printer. */
-export const BLOCK_HEIGHTS = { title: 124, heading: 40, row: 40, total: 40 };
+export const BLOCK_HEIGHTS = { title: 120, heading: 40, row: 40, total: 40 };
 
 /** Identical pieces with consecutive serial numbers, from `piece.serialNumber` up. */
 export interface PackingRow {

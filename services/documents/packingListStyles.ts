@@ -2,7 +2,7 @@ import { html } from '../../utils/html';
 import { BLOCK_HEIGHTS } from './packingLayout';
 
 export const PACKING_LIST_STYLES = html`<style>
-  header { display: flex; height: ${BLOCK_HEIGHTS.title}pt; padding-top: 14pt; border-top: 3pt solid var(--accent); }
+  header { display: flex; max-height: ${BLOCK_HEIGHTS.title}pt; padding-top: 14pt; border-top: 3pt solid var(--accent); }
   header .event { flex: 1; min-width: 0; margin-right: 24pt; }
   .overline { color: var(--accent); font-size: 8pt; font-weight: 700; letter-spacing: 1.2pt; text-transform: uppercase; }
   h1 { margin: 5pt 0; font: 700 22pt/1.2 var(--serif); }
