@@ -4,6 +4,7 @@ import {
   removeStock,
   returnStock,
   setStockPacked,
+  setStockPrice,
   type StockSelection,
 } from '../../services/markets/stockChanges';
 import { listAvailablePieceIds } from '../../services/markets/stockQueries';
@@ -27,6 +28,10 @@ export function useRemoveStockMutation(): ServiceMutation<StockSelection> {
 
 export function useSetPackedMutation(): ServiceMutation<StockSelection & { isPacked: boolean }> {
   return useServiceMutation(setStockPacked);
+}
+
+export function useSetPriceMutation(): ServiceMutation<StockSelection & { priceText: string }> {
+  return useServiceMutation(setStockPrice, { errorDisplay: 'inline' });
 }
 
 export function useReturnStockMutation(): ServiceMutation<

@@ -1,0 +1,36 @@
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { AppText } from '../../../components/display/AppText';
+import { ListRow } from '../../../components/display/ListRow';
+import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import { useDateFormatter } from '../../../contexts/TodayContext';
+import type { EventWithSales } from '../../../services/markets/eventQueries';
+import { joinDetails } from '../../../utils/text';
+import { DateTile } from './DateTile';
+
+interface ClosedEventRowProps {
+  event: EventWithSales;
+  onPress: () => void;
+}
+
+export function ClosedEventRow({ event, onPress }: ClosedEventRowProps): ReactNode {
+  const totalText = useMoneyFormatter().formatShortAmount(event.salesTotal);
+  const subtitle = joinDetails([
+    useDateFormatter().formatDate(event.date),
+    pluralize('sale', event.saleCount, true),
+  ]);
+  return (
+    <ListRow
+      title={event.name}
+      subtitle={subtitle}
+      accessibilityLabel={`${event.name}, ${subtitle}, ${totalText}`}
+      leading={<DateTile date={event.date} tone="neutral" />}
+      trailing={
+        <AppText variant="bodyStrong" isNumeric className="max-w-[40%] text-right">
+          {totalText}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}

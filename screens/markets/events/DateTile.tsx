@@ -1,0 +1,26 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { TONE_STYLES, type Tone } from '../../../components/display/tones';
+import { useDateFormatter } from '../../../contexts/TodayContext';
+import { parseLocalDate, type LocalDate } from '../../../utils/localDate';
+
+/** A calendar leaf. It is decorative: the text beside it states the date. */
+export function DateTile({ date, tone }: { date: LocalDate; tone: Tone }): ReactNode {
+  const { formatWith } = useDateFormatter();
+  const { fillClass, color } = TONE_STYLES[tone];
+  return (
+    <View
+      aria-hidden
+      className={clsx('min-h-12 min-w-12 items-center justify-center rounded-xl p-1', fillClass)}
+    >
+      <AppText variant="overline" color={color} maxFontSizeMultiplier={1.2}>
+        {formatWith(date, { month: 'short' })}
+      </AppText>
+      <AppText variant="heading" color={color} maxFontSizeMultiplier={1.2}>
+        {parseLocalDate(date).getDate()}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/display/Card';
+import { Photo } from '../../../components/display/Photo';
+import { describeEvent } from '../../../components/sales/describeEvent';
+import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import { useDateFormatter } from '../../../contexts/TodayContext';
+import type { MarketEventRow } from '../../../database/tables/markets';
+import { useEventQuery } from '../../../hooks/markets/useEventQueries';
+import { useStockCoversQuery } from '../../../hooks/markets/useStockQueries';
+import { createSalesStats, createStockStats } from '../eventStats';
+import { StatRow } from '../StatRow';
+import { DateTile } from './DateTile';
+import { EventStatusBadge } from './EventStatusBadge';
+
+interface EventCardProps {
+  event: MarketEventRow;
+  onPress: () => void;
+}
+
+/** A planned event with its stock, or an open one with its sales. */
+export function EventCard({ event, onPress }: EventCardProps): ReactNode {
+  const money = useMoneyFormatter();
+  const overview = useEventQuery(event.id).data;
+  const coverFileNames = useStockCoversQuery(event.id).data ?? [];
+  const description = describeEvent(event, useDateFormatter());
+  const createStats = event.status === 'open' ? createSalesStats : createStockStats;
+  const isEmpty = overview?.stockCount === 0 && overview.saleCount === 0;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${event.name}, ${description}, ${event.status}`}
+      onPress={onPress}
+      className="pb-3 active:opacity-70"
+    >
+      <Card className="gap-3.5 p-4">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+          <DateTile date={event.date} tone="primary" />
+          <View className="min-w-[150px] flex-1">
+            <AppText variant="heading" numberOfLines={2}>
+              {event.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {description}
+            </AppText>
+          </View>
+          {event.status === 'open' && <EventStatusBadge status={event.status} />}
+        </View>
+        {coverFileNames.length > 0 && (
+          <View className="flex-row gap-[2.5%]">
+            {coverFileNames.map(fileName => (
+              <Photo
+                key={fileName}
+                fileName={fileName}
+                className="aspect-square w-[18%] rounded-xl"
+              />
+            ))}
+          </View>
+        )}
+        {isEmpty ? (
+          <AppText variant="captionStrong" color="primary">
+            Choose the pieces to take
+          </AppText>
+        ) : (
+          overview && <StatRow stats={createStats(overview, money)} />
+        )}
+      </Card>
+    </Pressable>
+  );
+}

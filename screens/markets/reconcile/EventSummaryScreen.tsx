@@ -1,0 +1,91 @@
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/display/Card';
+import { IconTile } from '../../../components/display/IconTile';
+import { BottomBar } from '../../../components/layout/BottomBar';
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenBody } from '../../../components/layout/ScreenBody';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { QueryView } from '../../../components/states/QueryView';
+import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import { useEventQuery } from '../../../hooks/markets/useEventQueries';
+import type { RootScreenProps } from '../../../navigation/types';
+import type { EventOverview } from '../../../services/markets/eventQueries';
+import { joinDetails } from '../../../utils/text';
+import { createSalesStats } from '../eventStats';
+import { StatRow } from '../StatRow';
+import { AmountLine } from './AmountLine';
+import { CardCountCard, CashCountCard, TakingsCard } from './TillCards';
+
+/** The result of a closed event. */
+export function EventSummaryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EventSummary'>): ReactNode {
+  const eventQuery = useEventQuery(route.params.eventId);
+  return (
+    <Screen>
+      <ScreenHeader title="Summary" subtitle={eventQuery.data?.name} exit="close" />
+      <QueryView query={eventQuery}>
+        {event => (
+          <>
+            <ScreenBody>
+              <ResultCard event={event} />
+              <TakingsCard event={event} />
+              <CashCountCard event={event} counted={event.countedCash}>
+                <AmountLine label="Counted cash" amount={event.countedCash} isTotal />
+              </CashCountCard>
+              <CardCountCard event={event} counted={event.cardTotal}>
+                <AmountLine label="Card total" amount={event.cardTotal} isTotal />
+              </CardCountCard>
+            </ScreenBody>
+            <BottomBar>
+              <View className="flex-row flex-wrap gap-2.5">
+                <Button
+                  className="grow"
+                  variant="secondary"
+                  label="Done"
+                  onPress={() => navigation.goBack()}
+                />
+                <Button
+                  className="grow"
+                  icon={ShieldCheck}
+                  label="Back up now"
+                  onPress={() => navigation.navigate('Backup')}
+                />
+              </View>
+            </BottomBar>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ResultCard({ event }: { event: EventOverview }): ReactNode {
+  const returnedCount = event.stockCount - event.soldCount;
+  return (
+    <Card className="gap-4 p-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={Lock} tone="success" />
+        <View className="flex-1">
+          <AppText variant="heading" role="heading">
+            Event closed
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {joinDetails([
+              pluralize('sale', event.saleCount, true),
+              returnedCount > 0 && `${pluralize('piece', returnedCount, true)} returned`,
+            ])}
+          </AppText>
+        </View>
+      </View>
+      <StatRow stats={createSalesStats(event, useMoneyFormatter())} />
+    </Card>
+  );
+}

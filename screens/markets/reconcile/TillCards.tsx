@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
+import { Card } from '../../../components/display/Card';
+import { Divider } from '../../../components/display/Divider';
+import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import {
+  calculateDifference,
+  calculateEventNet,
+  calculateExpectedCash,
+} from '../../../domain/reconciliation';
+import type { EventOverview } from '../../../services/markets/eventQueries';
+import { AmountLine } from './AmountLine';
+
+interface CountCardProps {
+  event: EventOverview;
+  /** Minor units, or null if not counted. */
+  counted: number | null;
+  /** Shows `counted`, as a field or as a line. */
+  children: ReactNode;
+}
+
+export function CashCountCard({ event, counted, children }: CountCardProps): ReactNode {
+  const expectedCash = calculateExpectedCash(event);
+  return (
+    <TitledCard title="Cash" difference={calculateDifference(counted, expectedCash)}>
+      <AmountLine label="Opening float" amount={event.openingFloat} />
+      <AmountLine label="Cash sales" amount={event.cashSales} />
+      <AmountLine label="Expected" amount={expectedCash} />
+      {children}
+    </TitledCard>
+  );
+}
+
+export function CardCountCard({ event, counted, children }: CountCardProps): ReactNode {
+  return (
+    <TitledCard title="Card" difference={calculateDifference(counted, event.cardSales)}>
+      <AmountLine label="Expected" amount={event.cardSales} />
+      {children}
+    </TitledCard>
+  );
+}
+
+export function TakingsCard({ event }: { event: EventOverview }): ReactNode {
+  return (
+    <TitledCard title="Takings" difference={null}>
+      <AmountLine label="Cash" amount={event.cashSales} />
+      <AmountLine label="Card" amount={event.cardSales} />
+      {event.otherSales > 0 && <AmountLine label="Other" amount={event.otherSales} />}
+      <AmountLine label="Stall fee" amount={-event.stallFee} />
+      <Divider />
+      <AmountLine label="After fee" amount={calculateEventNet(event)} isTotal />
+    </TitledCard>
+  );
+}
+
+interface TitledCardProps {
+  title: string;
+  difference: number | null;
+  children: ReactNode;
+}
+
+function TitledCard({ title, difference, children }: TitledCardProps): ReactNode {
+  return (
+    <Card className="gap-2 p-4">
+      <View
+        aria-live="polite"
+        className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-3"
+      >
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        {difference !== null && <DifferenceBadge difference={difference} />}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+function DifferenceBadge({ difference }: { difference: number }): ReactNode {
+  const amountText = useMoneyFormatter().formatAmount(difference);
+  if (difference > 0) return <Badge tone="warning" label={`Difference +${amountText}`} />;
+  return <Badge tone={difference < 0 ? 'danger' : 'success'} label={`Difference ${amountText}`} />;
+}

@@ -1,0 +1,84 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { Icon } from '../../../components/display/Icon';
+import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
+import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
+import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import type { PieceGroup } from '../../../services/pieces/pieceGroups';
+
+interface PieceTileProps {
+  group: PieceGroup;
+  /** How many of the group's pieces are in the basket. */
+  basketCount: number;
+  onAdd: () => void;
+  onRemove: () => void;
+}
+
+/** A press toggles a single piece, and adds one more of a batch. */
+export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProps): ReactNode {
+  const { formatShortAmount } = useMoneyFormatter();
+  const priceText = group.price === null ? 'No price' : formatShortAmount(group.price);
+  const isBatch = group.pieceIds.length > 1;
+  const isInBasket = basketCount > 0;
+  const label = `${group.name}, ${priceText}, ${describePieceGroup(group)}`;
+
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={isInBasket ? `${label}, ${basketCount} in the basket` : label}
+        onPress={isInBasket && !isBatch ? onRemove : onAdd}
+        className="active:opacity-70"
+      >
+        <PiecePhoto piece={group} className="mb-1.5 aspect-[10/9] w-full rounded-2xl">
+          {isInBasket && (
+            <View className="absolute inset-0 items-end rounded-2xl border-[3px] border-primary p-1">
+              <View className="min-h-[26px] min-w-[26px] items-center justify-center rounded-full bg-primary px-1">
+                {isBatch ? (
+                  <AppText variant="captionStrong" color="onPrimary" isNumeric>
+                    {basketCount}
+                  </AppText>
+                ) : (
+                  <Icon icon={Check} color="onPrimary" size={16} />
+                )}
+              </View>
+            </View>
+          )}
+        </PiecePhoto>
+        <AppText variant="caption" numberOfLines={1}>
+          {group.name}
+        </AppText>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-1 pr-1">
+          <AppText
+            variant="bodyStrong"
+            color={group.price === null ? 'warning' : 'text'}
+            isNumeric
+            className="max-w-full"
+          >
+            {priceText}
+          </AppText>
+          {isBatch && (
+            <AppText variant="caption" color="textMuted" isNumeric>
+              {group.pieceIds.length - basketCount} left
+            </AppText>
+          )}
+        </View>
+      </Pressable>
+      {isBatch && isInBasket && (
+        <Pressable
+          role="button"
+          aria-label={`One fewer ${group.name}`}
+          onPress={onRemove}
+          className="absolute left-0 top-0 h-11 w-11 p-[7px] active:opacity-70"
+        >
+          <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-surface">
+            <Icon icon={Minus} size={16} />
+          </View>
+        </Pressable>
+      )}
+    </View>
+  );
+}
