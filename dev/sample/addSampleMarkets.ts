@@ -123,7 +123,12 @@ async function holdEvent(
 ): Promise<string> {
   setDaysAgo(daysAgo);
   const date = toLocalDate(context.platform.clock.now());
-  const eventId = await createEvent(context, { ...values, date, endDate: null, openingFloat: '50' });
+  const eventId = await createEvent(context, {
+    ...values,
+    date,
+    endDate: null,
+    openingFloat: '50',
+  });
   const pieceIds = await listAvailableIds(context, excludedNames);
   await addStock(context, { eventId, pieceIds });
   await setStockPacked(context, { eventId, pieceIds, isPacked: true });

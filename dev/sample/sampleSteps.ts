@@ -1,5 +1,6 @@
 import { addSampleCatalog } from './addSampleCatalog';
 import { addSampleGlazes } from './addSampleGlazes';
+import { addSampleMarkets } from './addSampleMarkets';
 import { addSamplePieces } from './addSamplePieces';
 import { addSampleTiles } from './addSampleTiles';
 import type { SampleStudio } from './sampleStudio';
@@ -10,4 +11,5 @@ export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [
   addSampleGlazes,
   addSamplePieces,
   addSampleTiles,
+  addSampleMarkets,
 ];

@@ -29,15 +29,22 @@ interface StockOptions {
   name?: string;
   price?: number | null;
   pieceCount?: number;
+  /** Null inserts separate pieces instead of a batch. */
+  batchId?: null;
 }
 
 /** Inserts finished pieces, as one batch, and adds them to the event's stock. Returns their ids. */
 export async function insertStock(
   context: ServiceContext,
   eventId: string,
-  { name = 'Mug', price = 3800, pieceCount = 1 }: StockOptions = {},
+  { name = 'Mug', price = 3800, pieceCount = 1, ...overrides }: StockOptions = {},
 ): Promise<string[]> {
-  const pieceIds = await insertBatch(context, pieceCount, { name, price, stageName: 'Finished' });
+  const pieceIds = await insertBatch(context, pieceCount, {
+    ...overrides,
+    name,
+    price,
+    stageName: 'Finished',
+  });
   await addStock(context, { eventId, pieceIds });
   return pieceIds;
 }

@@ -54,7 +54,8 @@ export function AddStockScreen({ navigation, route }: RootScreenProps<'AddStock'
     ));
     return createSection(`${matchCount} available`, rows, {
       label: 'Select all',
-      onPress: () => listAvailableIds.mutate(filter, { onSuccess: ids => replaceSelection([], ids) }),
+      onPress: () =>
+        listAvailableIds.mutate(filter, { onSuccess: ids => replaceSelection([], ids) }),
     });
   }
 

@@ -66,7 +66,10 @@ export function SettledStockRow({ group, showsStage }: SettledStockRowProps): Re
   return (
     <ListRow
       title={group.name}
-      subtitle={joinDetails([describePieceGroup(group), showsStage && stage && `Now ${stage.name}`])}
+      subtitle={joinDetails([
+        describePieceGroup(group),
+        showsStage && stage && `Now ${stage.name}`,
+      ])}
       leading={<PiecePhoto piece={group} />}
       onPress={() => navigation.navigate('PieceDetail', { pieceId: group.id })}
     />

@@ -1,0 +1,141 @@
+import { expect, type Page } from '@playwright/test';
+import { addToBasket, getButton, openEvent, pressDialogButton } from '../support/markets';
+import { test } from '../support/test';
+
+const LONG_NAME = 'The Twenty-Seventh Annual North Coast Wood-Fired Ceramics Festival';
+
+async function scrollBy(page: Page, distance: number): Promise<void> {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+test('a first event', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await page.getByRole('tab', { name: 'Market' }).click();
+  await expect(page.getByText('No markets planned')).toBeVisible();
+  await captureScreen('markets-empty');
+
+  await getButton(page, 'Plan an event').click();
+  await page.getByLabel('Stall fee').fill('12.345,6');
+  await page.getByLabel('Opening float').fill('-5');
+  await getButton(page, 'Save event').click();
+  await captureScreen('markets-editor-errors');
+
+  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+  await page.getByLabel('Opening float').fill('50');
+  await app.setFault('failWrites');
+  await getButton(page, 'Save event').click();
+  await captureScreen('markets-editor-failed');
+  await app.setFault('failWrites', false);
+  await getButton(page, 'Save event').click();
+  await expect(page.getByText('Nothing to pack yet')).toBeVisible();
+  await captureScreen('markets-stock-empty');
+
+  await getButton(page, 'Add pieces').click();
+  await captureScreen('markets-add-stock-empty');
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await captureScreen('markets-selling-empty');
+
+  await getButton(page, 'Custom').click();
+  await page.getByLabel('Price', { exact: true }).fill('99999999');
+  await captureScreen('markets-custom-item');
+  await getButton(page, 'Add to basket').click();
+  await captureScreen('markets-selling-large-basket');
+  await getButton(page, 'Cash').click();
+  await captureScreen('markets-selling-large-sale');
+  await getButton(page, 'Reconcile').click();
+  await page.getByLabel('Counted cash').fill('12');
+  await page.getByLabel('Card total').fill('1e3');
+  await captureScreen('markets-reconcile-large');
+});
+
+test('stock', async ({ app, page, captureScreen }) => {
+  await app.open({ sample: true });
+  await page.getByRole('tab', { name: 'Market' }).click();
+  await expect(page.getByText('On today')).toBeVisible();
+  await captureScreen('markets-list');
+  await scrollBy(page, 2000);
+  await captureScreen('markets-list-past');
+  await scrollBy(page, -2000);
+
+  await openEvent(page, 'Ceramics in the City');
+  await captureScreen('markets-stock');
+  await page
+    .getByRole('button', { name: /^Options for/ })
+    .first()
+    .click();
+  await captureScreen('markets-stock-menu');
+  await getButton(page, 'Set price').click();
+  await captureScreen('markets-stock-price');
+  await pressDialogButton(page, 'Close');
+
+  await getButton(page, 'Add pieces').click();
+  await getButton(page, 'Select all').click();
+  await captureScreen('markets-add-stock');
+  await page.getByRole('button', { name: /^Add \d+ pieces$/ }).click();
+  await getButton(page, 'Event options').click();
+  await captureScreen('markets-event-menu');
+  await getButton(page, 'Delete event').click();
+  await captureScreen('markets-event-delete');
+  await pressDialogButton(page, 'Cancel');
+
+  await app.setFault('failReads');
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await captureScreen('markets-selling-failed');
+});
+
+test('selling', async ({ app, page, captureScreen }) => {
+  await app.open({ sample: true });
+  await openEvent(page, 'Spring Makers Fair');
+  await captureScreen('markets-selling');
+  await addToBasket(page, 'Tenmoku mug');
+  await addToBasket(page, 'Celadon mug');
+  await page.getByLabel('Name or number').fill('bowl');
+  await captureScreen('markets-selling-search');
+  await getButton(page, 'Clear search').click();
+  await captureScreen('markets-selling-basket');
+
+  await getButton(page, 'Basket').click();
+  await page.getByLabel('Total', { exact: true }).fill('75');
+  await page.getByLabel('Cash received').fill('100');
+  await captureScreen('markets-basket-sheet');
+  await pressDialogButton(page, 'Cash');
+  await captureScreen('markets-selling-sold');
+
+  await page.getByRole('button', { name: /^Sales \$/ }).click();
+  await captureScreen('markets-sale-lines');
+  await page.getByRole('button', { name: /^Tenmoku mug, .*Cash/ }).click();
+  await captureScreen('markets-sale-editor');
+  await getButton(page, 'Delete sale').click();
+  await captureScreen('markets-sale-delete');
+});
+
+test('reconciling', async ({ app, page, captureScreen }) => {
+  await app.open({ sample: true });
+  await openEvent(page, 'Spring Makers Fair');
+  await getButton(page, 'Reconcile').click();
+  await page.getByLabel('Counted cash').fill('168');
+  await page.getByLabel('Card total').fill('90');
+  await captureScreen('markets-reconcile');
+  await scrollBy(page, 700);
+  await captureScreen('markets-reconcile-unsold');
+  await getButton(page, 'Moon jar').click();
+  await captureScreen('markets-unsold-menu');
+  await getButton(page, 'Record a forgotten sale').click();
+  await captureScreen('markets-record-sale');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Close event').click();
+  await captureScreen('markets-close-dialog');
+  await pressDialogButton(page, 'Close event');
+  await expect(page.getByText('Event closed')).toBeVisible();
+  await captureScreen('markets-summary');
+  await getButton(page, 'Done').click();
+  await captureScreen('markets-closed-sales');
+  await getButton(page, 'Spoon rest').click();
+  await captureScreen('markets-sale-locked');
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await captureScreen('markets-closed-stock');
+});
