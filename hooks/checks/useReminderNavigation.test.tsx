@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { insertPiece } from '../../test/builders/pieces';
+import {
+  createContextWithReminders,
+  HOUR_MS,
+  insertFiring,
+  planCheck,
+} from '../../test/builders/studio';
+import { pressDialogButton, pressNotification } from '../../test/interactions';
+import { renderApp } from '../../test/renderApp';
+
+let context;
+let pieceId;
+
+beforeEach(async () => {
+  context = await createContextWithReminders();
+  pieceId = await insertPiece(context, { name: 'Moon jar', stageName: 'Dry' });
+});
+
+async function deliverReminder(overrides = {}) {
+  const checkId = await planCheck(context, overrides);
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  return checkId;
+}
+
+async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function typeInNewCheck() {
+  const { user } = await renderApp(context.platform);
+  await pressButton(user, 'Add');
+  await pressButton(user, 'New check');
+  await user.paste(await screen.findByLabelText('What to check'), 'Half typed');
+  return user;
+}
+
+test('a notification that launches the app opens its piece', async () => {
+  context.device.reminderScheduler.pressReminder(await deliverReminder({ pieceId }));
+
+  await renderApp(context.platform);
+
+  expect(await screen.findByRole('heading', { name: 'Moon jar' })).toBeOnTheScreen();
+});
+
+test('a notification with no piece closes a sheet and a screen to show Today', async () => {
+  const checkId = await deliverReminder();
+  const { user } = await renderApp(context.platform);
+  await pressButton(user, 'Firings');
+  await pressButton(user, 'New firing');
+  await pressButton(user, /^Choose pieces/);
+
+  await pressNotification(context.device, checkId);
+
+  expect(await screen.findByRole('heading', { name: 'Studio Today' })).toBeOnTheScreen();
+});
+
+test('the piece opens on top of a form, which keeps its input', async () => {
+  const checkId = await deliverReminder({ pieceId });
+  const user = await typeInNewCheck();
+
+  await pressNotification(context.device, checkId);
+  await screen.findByRole('heading', { name: 'Moon jar' });
+  await pressButton(user, 'Back');
+
+  expect(await screen.findByLabelText('What to check')).toHaveDisplayValue('Half typed');
+});
+
+test('a form asks before it closes for Today', async () => {
+  const checkId = await deliverReminder();
+  await typeInNewCheck();
+
+  await pressNotification(context.device, checkId);
+  await pressDialogButton('Keep editing');
+
+  expect(screen.getByLabelText('What to check')).toHaveDisplayValue('Half typed');
+});
+
+test('a sheet with typed input stays open, and a toast names the check', async () => {
+  const checkId = await deliverReminder({ pieceId });
+  await insertFiring(context, { pieceIds: [pieceId] });
+  const { user } = await renderApp(context.platform);
+  await pressButton(user, /^Bisque firing/);
+  await pressButton(user, 'Unload the kiln');
+  await pressButton(user, /^Moon jar/);
+  await user.paste(await screen.findByLabelText('Another reason'), 'Half typed');
+
+  await pressNotification(context.device, checkId);
+
+  expect(await screen.findByText('Due now: Trim')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Another reason')).toHaveDisplayValue('Half typed');
+});

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { insertBatch } from '../../../test/builders/pieces';
+import { insertClayBody } from '../../../test/builders/studio';
+import { findDialog } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+import { createTestContext } from '../../../test/testContext';
+
+let context;
+let app;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function pressControl(role, name) {
+  await app.user.press(await screen.findByRole(role, { name }));
+}
+
+async function startFiring() {
+  app = await renderApp(context.platform);
+  await pressControl('button', 'Add');
+  await pressControl('button', 'New firing');
+}
+
+test('60 pieces are loaded in at most 6 taps', async () => {
+  for (const name of ['Mug', 'Bowl', 'Plate'])
+    await insertBatch(context, 20, { name, stageName: 'Dry' });
+
+  await startFiring();
+  await pressControl('radio', 'Cone 04');
+  await pressControl('button', 'Add all 60 dry pieces');
+  await pressControl('button', 'Save firing');
+
+  await screen.findByRole('button', { name: 'Unload the kiln' });
+  expect(screen.getByRole('heading', { name: '60 pieces' })).toBeOnTheScreen();
+  expect(app.getTapCount()).toBeLessThanOrEqual(6);
+});
+
+test('the picker loads part of a batch', async () => {
+  await insertBatch(context, 6, { stageName: 'Bisqued' });
+  await startFiring();
+
+  await pressControl('button', /^Choose pieces/);
+  await pressControl('checkbox', 'Mug, 6 pieces · Bisqued');
+  await pressControl('button', 'One fewer Mug');
+  await pressControl('button', 'Done');
+  await pressControl('button', 'Save firing');
+
+  expect(await screen.findByRole('heading', { name: '5 pieces' })).toBeOnTheScreen();
+});
+
+test('a cone that is too hot for the clay warns without blocking the save', async () => {
+  const clayBodyId = await insertClayBody(context, 'Red stoneware', '5-6');
+  await insertBatch(context, 4, { stageName: 'Glazed', clayBodyId });
+  await startFiring();
+
+  await pressControl('button', 'Add all 4 glazed pieces');
+  await pressControl('radio', 'Cone 10');
+  expect(
+    await screen.findByText('Too hot for Red stoneware (cone 5–6): 4 pieces.'),
+  ).toBeOnTheScreen();
+  await pressControl('button', 'Save firing');
+
+  expect(await screen.findByRole('button', { name: 'Unload the kiln' })).toBeOnTheScreen();
+});
+
+test('a failed save keeps the input', async () => {
+  await startFiring();
+  await app.user.paste(await screen.findByLabelText('Notes'), 'Hold for 10 minutes');
+  context.device.sqlDriver.shouldFailWrites = true;
+
+  await pressControl('button', 'Save firing');
+
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Hold for 10 minutes');
+});
+
+test('closing with a changed load asks first', async () => {
+  await insertBatch(context, 2, { stageName: 'Dry' });
+  await startFiring();
+  await pressControl('button', 'Add all 2 dry pieces');
+
+  await pressControl('button', 'Close');
+
+  expect((await findDialog()).getByText('Discard your changes?')).toBeOnTheScreen();
+});
