@@ -1,4 +1,6 @@
 import { addSampleCatalog } from './addSampleCatalog';
+import { addSampleChecks } from './addSampleChecks';
+import { addSampleFirings } from './addSampleFirings';
 import { addSampleGlazes } from './addSampleGlazes';
 import { addSampleMarkets } from './addSampleMarkets';
 import { addSamplePieces } from './addSamplePieces';
@@ -10,6 +12,8 @@ export const SAMPLE_STEPS: ((studio: SampleStudio) => Promise<void>)[] = [
   addSampleCatalog,
   addSampleGlazes,
   addSamplePieces,
+  addSampleFirings,
   addSampleTiles,
+  addSampleChecks,
   addSampleMarkets,
 ];

@@ -17,3 +17,13 @@ test('a denial after a request counts as denied', async () => {
 
   expect((await getReminderPermission(context)).status).toBe('denied');
 });
+
+test('a permission that is revoked in the system settings counts as denied', async () => {
+  const scheduler = context.device.reminderScheduler;
+  scheduler.permission = { status: 'granted', canScheduleExactly: true };
+  await getReminderPermission(context);
+
+  scheduler.permission = { status: 'denied', canScheduleExactly: true };
+
+  expect((await getReminderPermission(context)).status).toBe('denied');
+});

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { test } from '../support/test';
+
+const LONG_TITLE =
+  'Take the plastic off the big commission planters and turn them to face the window';
+
+test('first launch and the first check', async ({ app, page, captureScreen }) => {
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+  await app.open();
+  await expect(page.getByText('No checks planned')).toBeVisible();
+  await captureScreen('today-first-launch');
+
+  await getButton('Add').click();
+  await expect(getButton('New check')).toBeVisible();
+  await captureScreen('today-add-menu');
+
+  await getButton('New check').click();
+  await getButton('Save check').click();
+  await expect(page.getByText('Say what to check.')).toBeVisible();
+  await captureScreen('check-editor-invalid');
+
+  await page.getByRole('textbox', { name: 'What to check' }).fill(LONG_TITLE);
+  await app.setFault('denyPermissions');
+  await page.getByRole('radio', { name: 'In a week' }).click();
+  await getButton('Save check').click();
+  await expect(page.getByText('Nothing due today')).toBeVisible();
+  await captureScreen('today-nothing-due');
+
+  await page.getByRole('button', { name: LONG_TITLE }).click();
+  await getButton('Delete check').scrollIntoViewIfNeeded();
+  await expect(getButton('Allow in system settings')).toBeVisible();
+  await captureScreen('check-editor-denied');
+
+  await getButton('Close').click();
+  await getButton('All checks').click();
+  await page.getByRole('tab', { name: 'Done' }).click();
+  await expect(page.getByText('Nothing done yet')).toBeVisible();
+  await captureScreen('checks-done-empty');
+
+  await getButton('Back').click();
+  await app.setFault('failReads');
+  await page.clock.fastForward('24:00:00');
+  await expect(getButton('Retry')).toBeVisible();
+  await captureScreen('today-failed');
+});
+
+test('a working studio', async ({ app, page, captureScreen }) => {
+  await app.open({ sample: true });
+  await expect(page.getByText('Lidded jar idea')).toBeVisible();
+  await captureScreen('today');
+
+  await page.getByRole('checkbox', { name: 'Attach handles' }).click();
+  await page.getByText('Lidded jar idea').evaluate(element => element.scrollIntoView());
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen('today-scrolled-undo');
+
+  await page.getByRole('button', { name: 'All checks' }).click();
+  await expect(page.getByText('Order more porcelain')).toBeVisible();
+  await captureScreen('checks-planned');
+
+  await page.getByRole('tab', { name: 'Done' }).click();
+  await expect(page.getByText('Wash the kiln shelves')).toBeVisible();
+  await captureScreen('checks-done');
+
+  await page.getByRole('button', { name: /^Turn the moon jars/ }).click();
+  await expect(page.getByRole('button', { name: 'Piece, Small moon jar' })).toBeVisible();
+  await captureScreen('check-editor');
+});
