@@ -33,8 +33,7 @@ export function CheckListRow({ check, showsPiece = true, onPress }: CheckListRow
 
   const subtitle = joinDetails([
     isOverdue && 'Overdue',
-    isDone && 'Done',
-    `${formatRelativeDay(doneAt ?? dueAt)}, ${formatTime(doneAt ?? dueAt)}`,
+    isDone ? formatRelativeDay(doneAt) : `${formatRelativeDay(dueAt)}, ${formatTime(dueAt)}`,
     showsPiece && !isOverdue && check.pieceName,
   ]);
   const reminderLabel = isAllowed ? ', with a reminder' : ', reminder not allowed';

@@ -36,6 +36,14 @@ test('loading and unloading', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('Loaded')).toBeVisible();
   await captureScreen('firings');
 
+  await page.getByRole('button', { name: /1 lost$/ }).click();
+  await expect(page.getByText(/^Body reduction/)).toBeVisible();
+  await page
+    .getByRole('heading', { name: 'Test tiles' })
+    .evaluate(heading => heading.scrollIntoView());
+  await captureScreen('firing-detail-tiles');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'New firing' }).click();
   await expect(page.getByRole('button', { name: 'Add all 4 dry pieces' })).toBeVisible();
   await captureScreen('firing-editor-new');
@@ -49,7 +57,7 @@ test('loading and unloading', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('radio', { name: 'Glaze' }).click();
   await page.getByRole('textbox', { name: 'Cone' }).fill('11');
-  await expect(page.getByText(/^Too hot for Speckled buff/)).toBeVisible();
+  await expect(page.getByText(/^Too hot for 6 pieces in Speckled buff/)).toBeVisible();
   await captureScreen('firing-editor-warning');
 
   await page.getByRole('radio', { name: 'Reduction' }).click();
@@ -74,4 +82,19 @@ test('loading and unloading', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Unload 11 pieces' }).click();
   await expect(page.getByText('Unloaded', { exact: true })).toBeVisible();
   await captureScreen('firing-detail-unloaded');
+});
+
+test('linking a piece', async ({ app, page, captureScreen }) => {
+  await app.open({ sample: true });
+  await page.getByRole('button', { name: /^Trim the ramen bowls/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Link to a firing' }).click();
+  const loadedFiring = page.getByRole('radio', { name: /Yesterday/ });
+  await expect(loadedFiring).toBeVisible();
+  await captureScreen('firing-link');
+
+  await loadedFiring.click();
+  await expect(page.getByText(/Too hot for 1 piece in Red stoneware/)).toBeVisible();
+  await page.getByRole('heading', { name: 'Checks' }).evaluate(heading => heading.scrollIntoView());
+  await captureScreen('firing-link-warning');
 });

@@ -3,6 +3,7 @@ import { Badge } from '../../components/display/Badge';
 import { ListRow } from '../../components/display/ListRow';
 import { describePieceGroup } from '../../components/pieces/describePieceGroup';
 import { PiecePhoto } from '../../components/pieces/PiecePhoto';
+import { useStage } from '../../contexts/StudioSetupContext';
 import type { PieceResult } from '../../domain/firings';
 import type { PieceGroup } from '../../services/pieces/pieceGroups';
 import { joinDetails } from '../../utils/text';
@@ -12,12 +13,15 @@ interface LoadRowProps {
   group: PieceGroup & PieceResult;
   /** False while the kiln is still loaded. */
   showsOutcome: boolean;
+  /** Tells apart the parts of a batch that have gone different ways. */
+  showsStage?: boolean;
   onPress: () => void;
 }
 
 /** The pieces of one group that share a result. */
-export function LoadRow({ group, showsOutcome, onPress }: LoadRowProps): ReactNode {
-  const subtitle = joinDetails([describePieceGroup(group), group.failureReason]);
+export function LoadRow({ group, showsOutcome, showsStage, onPress }: LoadRowProps): ReactNode {
+  const stageName = useStage(showsStage ? group.stageId : undefined)?.name;
+  const subtitle = joinDetails([describePieceGroup(group), group.failureReason ?? stageName]);
   const outcomeStyle = OUTCOME_STYLES[group.outcome];
   return (
     <ListRow

@@ -81,7 +81,7 @@ function NothingDueCard({ overview }: { overview: TodayOverview }): ReactNode {
           <IconButton
             icon={Plus}
             label="Add a check"
-            variant="plain"
+            variant="primary"
             onPress={() => navigation.navigate('CheckEditor')}
           />
         }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BackupPrompt } from '../../components/backup/BackupPrompt';
 import { DraftsSection } from '../../components/drafts/DraftsSection';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
@@ -19,6 +20,7 @@ export function TodayScreen(): ReactNode {
         {overview => (
           <ScreenBody>
             <TodayChecks overview={overview} />
+            <BackupPrompt />
             <LoadedKilnsSection firings={overview.loadedFirings} />
             <ActivePiecesSection groups={overview.activeGroups} />
             <DraftsSection />

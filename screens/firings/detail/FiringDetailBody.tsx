@@ -50,6 +50,7 @@ export function FiringDetailBody({ detail }: { detail: FiringDetail }): ReactNod
           <LoadRow
             group={group}
             showsOutcome={isUnloaded}
+            showsStage
             onPress={() => navigation.navigate('PieceDetail', { pieceId: group.id })}
           />
         )}

@@ -57,7 +57,7 @@ test('a cone that is too hot for the clay warns without blocking the save', asyn
   await pressControl('button', 'Add all 4 glazed pieces');
   await pressControl('radio', 'Cone 10');
   expect(
-    await screen.findByText('Too hot for Red stoneware (cone 5–6): 4 pieces.'),
+    await screen.findByText('Too hot for 4 pieces in Red stoneware (cone 5–6).'),
   ).toBeOnTheScreen();
   await pressControl('button', 'Save firing');
 

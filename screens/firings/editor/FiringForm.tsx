@@ -104,6 +104,7 @@ export function FiringForm({ firingId, values, isUnloaded, onSaved }: FiringForm
         control={control}
         name="atmosphere"
         label="Atmosphere"
+        placeholder="Pick one, or describe it"
         suggestions={ATMOSPHERE_SUGGESTIONS}
       />
       <FormTextField

@@ -25,6 +25,13 @@ export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNod
   const groups = useLoadGroupsQuery(pieceIds).data ?? [];
   const hiddenCount = groups.slice(MAX_THUMBNAILS).flatMap(group => group.pieceIds).length;
 
+  function getHint(): string {
+    if (isUnloaded) return 'Take out any that weren’t in this firing';
+    return pieceIds.length === 0
+      ? 'From dry, bisqued and glazed work'
+      : 'Add more, or take some out';
+  }
+
   async function choosePieces(): Promise<void> {
     const chosenIds = await showSheet<string[]>(close => (
       <LoadPickerSheet {...props} includedIds={[...savedPieceIds, ...pieceIds]} onChange={close} />
@@ -40,11 +47,7 @@ export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNod
             title={
               pieceIds.length === 0 ? 'Choose pieces' : pluralize('piece', pieceIds.length, true)
             }
-            subtitle={
-              isUnloaded
-                ? 'Take out any that weren’t in this firing'
-                : 'Pick from dry, bisqued and glazed work'
-            }
+            subtitle={getHint()}
             onPress={() => void choosePieces()}
           />
           {groups.length > 0 && (

@@ -24,7 +24,6 @@ const FAILURE_REASONS = [
   'Crawled',
   'Pinholed',
   'Bloated',
-  'Dropped',
 ];
 
 interface ResultSheetProps {
