@@ -12,7 +12,7 @@ test('a material only in the first version is removed', () => {
 
 test('a changed percentage has an exact difference', () => {
   expect(compareRows([silica], [{ ...silica, percent: 29.9 }])).toMatchObject([
-    { kind: 'changed', difference: -0.1 },
+    { kind: 'changed', percentDelta: -0.1 },
   ]);
 });
 

@@ -9,7 +9,7 @@ export interface RowChange {
   /** Zero if the material is absent from that version. */
   fromPercent: number;
   toPercent: number;
-  difference: number;
+  percentDelta: number;
 }
 
 /**
@@ -30,13 +30,13 @@ export function compareRows(
     const isSameMaterial = (row: RecipeRow): boolean => normalizeName(row.material) === key;
     const fromPercent = calculateTotal(fromRows.filter(isSameMaterial));
     const toPercent = calculateTotal(toRows.filter(isSameMaterial));
-    const difference = sumPercents([toPercent, -fromPercent]);
+    const percentDelta = sumPercents([toPercent, -fromPercent]);
     return {
       material,
       kind: classifyChange(fromPercent, toPercent),
       fromPercent,
       toPercent,
-      difference,
+      percentDelta,
     };
   });
 }

@@ -9,7 +9,7 @@ import { useThemeColors } from '../../theme/useThemeColors';
 
 const SILHOUETTE_PATHS = {
   pot: 'M40 24h20c-1 4-3 6-3 10 0 6 14 11 14 24 0 9-6 15-10 19H39c-4-4-10-10-10-19 0-13 14-18 14-24 0-4-2-6-3-10z',
-  tile: 'M38 24h24a4 4 0 0 1 4 4v42h4v6H30v-6h4V28a4 4 0 0 1 4-4zm12 6a3 3 0 1 0 0 6 3 3 0 0 0 0-6z',
+  tile: 'M39 22h22a6 6 0 0 1 6 6v31c-6 5-11-3-17 0s-11 4-17 0V28a6 6 0 0 1 6-6zm11 6a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7zM33 63c6 4 11 3 17 0s11 5 17 0v9a6 6 0 0 1-6 6H39a6 6 0 0 1-6-6z',
 };
 
 interface PhotoProps {

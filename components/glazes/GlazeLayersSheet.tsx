@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useGlazeLayersLabel } from '../../hooks/glazes/useGlazeLayersLabel';
-import { useRecipesQuery, useVersionsQuery } from '../../hooks/glazes/useRecipeQueries';
+import { useGlazeChoicesQuery } from '../../hooks/glazes/useRecipeQueries';
 import type { GlazeLayer } from '../../services/glazes/pieceGlazes';
 import { Button } from '../controls/Button';
 import { IconTile } from '../display/IconTile';
@@ -10,7 +10,7 @@ import { ListRow } from '../display/ListRow';
 import { OptionListSheet } from '../sheets/OptionListSheet';
 import { createRecipeOption } from './createRecipeOption';
 import { LayerOrderSheet } from './LayerOrderSheet';
-import { useAddCommercialGlaze } from './useAddCommercialGlaze';
+import { NO_GLAZES_MESSAGE, useAddCommercialGlaze } from './useAddCommercialGlaze';
 
 interface GlazeLayersSheetProps {
   initialLayers: readonly GlazeLayer[];
@@ -20,14 +20,13 @@ interface GlazeLayersSheetProps {
 /** Each ticked recipe adds its latest version as the top layer. A second sheet refines the layers. */
 export function GlazeLayersSheet({ initialLayers, onDone }: GlazeLayersSheetProps): ReactNode {
   const [layers, setLayers] = useState(initialLayers);
-  const { data: recipes, error, refetch } = useRecipesQuery();
-  const versions = useVersionsQuery().data;
+  const { data: choices, error, refetch } = useGlazeChoicesQuery();
   const layersLabel = useGlazeLayersLabel(layers);
   const showSheet = useShowSheet();
   const addCommercialGlaze = useAddCommercialGlaze(addLayer);
 
   function findRecipeId(layer: GlazeLayer): string | undefined {
-    return versions?.find(version => version.id === layer.recipeVersionId)?.recipeId;
+    return choices?.versions.find(version => version.id === layer.recipeVersionId)?.recipeId;
   }
 
   function addLayer(recipeVersionId: string): void {
@@ -36,7 +35,7 @@ export function GlazeLayersSheet({ initialLayers, onDone }: GlazeLayersSheetProp
 
   function toggleRecipe(recipeId: string): void {
     const otherLayers = layers.filter(layer => findRecipeId(layer) !== recipeId);
-    const recipe = recipes?.find(({ id }) => id === recipeId);
+    const recipe = choices?.recipes.find(({ id }) => id === recipeId);
     if (otherLayers.length < layers.length) setLayers(otherLayers);
     else if (recipe) addLayer(recipe.latestVersionId);
   }
@@ -49,8 +48,8 @@ export function GlazeLayersSheet({ initialLayers, onDone }: GlazeLayersSheetProp
   }
 
   const initialRecipeIds = initialLayers.map(findRecipeId);
-  const options = recipes
-    ?.filter(recipe => !recipe.isArchived || initialRecipeIds.includes(recipe.id))
+  const options = choices?.recipes
+    .filter(recipe => !recipe.isArchived || initialRecipeIds.includes(recipe.id))
     .map(createRecipeOption);
 
   return (
@@ -59,7 +58,7 @@ export function GlazeLayersSheet({ initialLayers, onDone }: GlazeLayersSheetProp
       subtitle="Tick them in the order they go on"
       role="checkbox"
       options={{ data: options, error, refetch }}
-      emptyMessage="No glazes yet. Type a name above to add a commercial glaze, or write a recipe in the Glaze Lab."
+      emptyMessage={NO_GLAZES_MESSAGE}
       selectedValues={layers.map(findRecipeId)}
       isDirty={layers !== initialLayers}
       onPressOption={toggleRecipe}

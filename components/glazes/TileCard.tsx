@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { TileSummary } from '../../services/glazes/tileQueries';
-import { joinDetails } from '../../utils/text';
 import { AppText } from '../display/AppText';
 import { describeRating } from './RatingBadge';
 import { TilePhoto } from './TilePhoto';
@@ -20,13 +19,14 @@ export function TileCard({ tile }: { tile: TileSummary }): ReactNode {
       <TilePhoto
         fileName={tile.coverFileName}
         rating={tile.rating}
+        tileCode={tile.tileCode}
         className="mb-1.5 aspect-square w-full rounded-card"
       />
       <AppText variant="captionStrong" numberOfLines={1}>
         {tile.versionLabel}
       </AppText>
       <AppText variant="caption" color="textMuted" numberOfLines={1}>
-        {joinDetails([tile.tileCode, tile.clayBodyName])}
+        {tile.clayBodyName ?? 'Clay not noted'}
       </AppText>
     </Pressable>
   );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { useRecipesQuery, useVersionsQuery } from '../../hooks/glazes/useRecipeQueries';
+import { formatCone } from '../../domain/cones';
+import { useGlazeChoicesQuery } from '../../hooks/glazes/useRecipeQueries';
 import type { RecipeSummary } from '../../services/glazes/listRecipes';
+import { joinDetails } from '../../utils/text';
 import type { PickerOption } from '../sheets/OptionListSheet';
 import { PickerSheet } from '../sheets/PickerSheet';
-import { useAddCommercialGlaze } from './useAddCommercialGlaze';
 import { createRecipeOption } from './createRecipeOption';
+import { NO_GLAZES_MESSAGE, useAddCommercialGlaze } from './useAddCommercialGlaze';
 
 interface VersionSheetProps {
   selectedId?: string;
@@ -15,36 +17,34 @@ interface VersionSheetProps {
 
 /** Picks one version of a recipe. */
 export function VersionSheet({ selectedId, recipeId, onSelect }: VersionSheetProps): ReactNode {
-  const recipesQuery = useRecipesQuery();
-  const versionsQuery = useVersionsQuery();
+  const { data: choices, error, refetch } = useGlazeChoicesQuery();
   const addCommercialGlaze = useAddCommercialGlaze(onSelect);
   const isAnyRecipe = recipeId === undefined;
 
   function createVersionOptions(recipe: RecipeSummary): PickerOption<string>[] {
-    const recipeOption = createRecipeOption(recipe);
-    return (versionsQuery.data ?? [])
+    const { leading } = createRecipeOption(recipe);
+    return (choices?.versions ?? [])
       .filter(version => version.recipeId === recipe.id)
       .map(({ id, label }) => ({
-        ...recipeOption,
+        leading,
         value: id,
         label,
-        detail: id === recipe.latestVersionId ? recipeOption.detail : 'Earlier version',
+        detail:
+          id === recipe.latestVersionId
+            ? joinDetails([recipe.brand, formatCone(recipe.coneRange)])
+            : 'Earlier version',
       }));
   }
 
-  const options = recipesQuery.data
-    ?.filter(recipe => (isAnyRecipe ? !recipe.isArchived : recipe.id === recipeId))
+  const options = choices?.recipes
+    .filter(recipe => (isAnyRecipe ? !recipe.isArchived : recipe.id === recipeId))
     .flatMap(createVersionOptions);
 
   return (
     <PickerSheet
       title={isAnyRecipe ? 'Glaze' : 'Version'}
-      options={{
-        data: versionsQuery.data && options,
-        error: recipesQuery.error ?? versionsQuery.error,
-        refetch: () => Promise.all([recipesQuery.refetch(), versionsQuery.refetch()]),
-      }}
-      emptyMessage="No glazes yet. Type a name above to add a commercial glaze, or write a recipe in the Glaze Lab."
+      options={{ data: options, error, refetch }}
+      emptyMessage={NO_GLAZES_MESSAGE}
       selectedValue={selectedId}
       onSelect={onSelect}
       onCreate={isAnyRecipe ? addCommercialGlaze : undefined}

@@ -3,6 +3,10 @@ import { useShowSheet } from '../../contexts/SheetContext';
 import { useCreateCommercialGlazeMutation } from '../../hooks/glazes/useRecipeMutations';
 import { RecipeDetailsSheet } from './RecipeDetailsSheet';
 
+/** For an empty picker that offers to add the searched name. */
+export const NO_GLAZES_MESSAGE =
+  'No glazes yet. Type a name above to add a commercial glaze, or write a recipe in the Glaze Lab.';
+
 /** Returns a function that asks for the details of a new commercial glaze, starting from `name`. */
 export function useAddCommercialGlaze(
   onAdded: (versionId: string) => void,

@@ -25,6 +25,7 @@ const SAMPLE_TILES: SampleTile[] = [
   [161, 'Ash green v1', 'Speckled buff', 'ash-green', 3, 'Rivulets where thick. Ran 1 cm.'],
   [161, 'Shino v1', 'Speckled buff', 'shino', 4, 'Orange flashing, a few pinholes.'],
   [134, 'Floating blue v1', 'Red stoneware', 'floating-blue', 5, 'Three coats. It floats.'],
+  [134, 'Blue Rutile', 'Speckled buff', 'floating-blue', 3, 'Two coats is too thin.'],
   [98, 'Copper red v1', 'Porcelain', 'copper-red', 5, 'Oxblood, breaking white on the rim.'],
   [98, 'Celadon v2', 'Porcelain', 'celadon', 5, 'Clear blue-green with no crazing.'],
   [10, 'Tenmoku v3', 'Speckled buff', 'tenmoku', 5, 'Deep black, breaking rust. This is the one.'],

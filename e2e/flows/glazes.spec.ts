@@ -29,3 +29,20 @@ test('a glaze is written down, weighed out and tested', async ({ app, page }) =>
   await expect(page.getByRole('checkbox', { name: 'Red iron oxide, 1.5%, 75 g' })).toBeChecked();
   await expect(page.getByRole('radio', { name: 'v1 · latest, locked' })).toBeVisible();
 });
+
+test('a batch is glazed at once, and its glaze lists it', async ({ app, page }) => {
+  await app.open({ sample: true });
+  await page.getByRole('tab', { name: 'Pieces' }).click();
+  await page.getByLabel('Search name, notes or tags').fill('tall mug');
+  await page.getByRole('button', { name: 'Select pieces' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Glaze', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Blue Rutile' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('tab', { name: 'Glaze Lab' }).click();
+  await page.getByRole('button', { name: /^Blue Rutile/ }).click();
+  await page.getByRole('button', { name: 'On 6 pieces' }).click();
+  await page.getByRole('button', { name: /^Tall mug, 6 pieces/ }).click();
+  await expect(page.getByRole('button', { name: 'Glaze, Blue Rutile' })).toBeVisible();
+});

@@ -110,7 +110,7 @@ test('tiles', async ({ app, page, captureScreen }) => {
   await openTab(page, 'Glaze Lab');
   await openTab(page, 'Test tiles');
   await captureScreen('glazes-tiles');
-  await getButton(page, /^Tile T11/).click();
+  await getButton(page, /^Tile T12/).click();
   await captureScreen('glazes-tile');
   await getButton(page, 'Edit tile').click();
   await captureScreen('glazes-tile-editor');

@@ -27,6 +27,16 @@ export function useVersionsQuery(): QueryState<VersionSummary[]> {
   return useServiceQuery(['recipeVersions'], ({ database }) => listVersions(database));
 }
 
+export function useGlazeChoicesQuery(): QueryState<{
+  recipes: RecipeSummary[];
+  versions: VersionSummary[];
+}> {
+  return useServiceQuery(['glazeChoices'], async ({ database }) => ({
+    recipes: await listRecipes(database),
+    versions: await listVersions(database),
+  }));
+}
+
 export function useVersionPiecesQuery(versionId: string): PagedQueryState<PieceGroup> {
   return usePagedServiceQuery(['versionPieces', versionId], ({ database }, cursor) =>
     listVersionPieces(database, versionId, cursor),

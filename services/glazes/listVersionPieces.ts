@@ -9,7 +9,7 @@ export function listVersionPieces(
   versionId: string,
   cursor: number | null,
 ): Promise<Page<PieceGroup>> {
-  const hasVersion = sql`EXISTS (
-    SELECT 1 FROM pieceGlazes WHERE pieceId = pieces.id AND recipeVersionId = ${versionId})`;
+  const hasVersion = sql`
+    pieces.id IN (SELECT pieceId FROM pieceGlazes WHERE recipeVersionId = ${versionId})`;
   return listPieceGroupPage(executor, hasVersion, cursor);
 }

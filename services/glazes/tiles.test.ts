@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { buildRecipe, insertRecipe, insertTile } from '../../test/builders/glazes';
+import { insertFiring } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
 import { createCatalogItem } from '../catalog/catalogItems';
 import { PAGE_SIZE } from '../page';
@@ -119,6 +120,14 @@ describe('listing', () => {
     await insertTile(context, versionId);
 
     expect(await listTileIds({ clayBodyId: clayBody.id })).toEqual([tileId]);
+  });
+
+  test('the firing filter matches that firing only', async () => {
+    const firingId = await insertFiring(context);
+    const tileId = await insertTile(context, versionId, { firingId });
+    await insertTile(context, versionId);
+
+    expect(await listTileIds({ firingId })).toEqual([tileId]);
   });
 
   test('pages lose no tile that shares its creation time with another', async () => {

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { countRows, selectValues } from '../../database/statements';
-import { requireRow, ServiceError } from '../errors/serviceError';
+import { ServiceError } from '../errors/serviceError';
 
 export interface VersionUsage {
   pieceCount: number;
@@ -15,13 +15,18 @@ export async function getVersionUsage(
   versionIds: readonly string[],
 ): Promise<VersionUsage> {
   const usesVersion = sql`recipeVersionId IN ${selectValues(versionIds)}`;
-  const usage = await executor.queryFirst<VersionUsage>(sql`
-    SELECT
-      count(*) FILTER (WHERE isDraft = 0) AS pieceCount,
-      count(*) FILTER (WHERE isDraft = 1) AS draftCount,
-      (SELECT count(*) FROM testTiles WHERE ${usesVersion}) AS tileCount
-    FROM pieces WHERE id IN (SELECT pieceId FROM pieceGlazes WHERE ${usesVersion})`);
-  return requireRow(usage, 'version usage');
+  // Drafts are few, so subtracting them avoids reading the row of every saved piece.
+  const draftCount = await countRows(
+    executor,
+    sql`pieces WHERE isDraft = 1
+      AND EXISTS (SELECT 1 FROM pieceGlazes WHERE pieceId = pieces.id AND ${usesVersion})`,
+  );
+  const glazedCount = await countRows(
+    executor,
+    sql`(SELECT DISTINCT pieceId FROM pieceGlazes WHERE ${usesVersion})`,
+  );
+  const tileCount = await countRows(executor, sql`testTiles WHERE ${usesVersion}`);
+  return { pieceCount: glazedCount - draftCount, draftCount, tileCount };
 }
 
 export function isInUse(usage: VersionUsage): boolean {

@@ -23,10 +23,10 @@ export function ChangeList({ title, changes }: { title: string; changes: RowChan
 
 function ChangeRow({ change }: { change: RowChange }): ReactNode {
   const { formatNumber, formatPercent } = useRecipeFormatter();
-  const { material, kind, difference } = change;
+  const { material, kind, percentDelta } = change;
   const from = formatPercent(change.fromPercent);
   const to = formatPercent(change.toPercent);
-  const signedDifference = `${difference > 0 ? '+' : '−'}${formatNumber(Math.abs(difference))}`;
+  const signedDifference = `${percentDelta > 0 ? '+' : '−'}${formatNumber(Math.abs(percentDelta))}`;
   const rowPropsByKind = {
     added: { subtitle: to, trailing: <Badge label="Added" tone="success" /> },
     removed: { subtitle: `Was ${from}`, trailing: <Badge label="Removed" tone="danger" /> },

@@ -41,6 +41,7 @@ export function ComparedVersionCard(props: ComparedVersionCardProps): ReactNode 
         <TilePhoto
           fileName={tile?.coverFileName ?? null}
           rating={tile?.rating ?? null}
+          tileCode={tile?.tileCode}
           className="aspect-[6/5] w-full rounded-input"
         />
         <View className="flex-row items-center justify-between px-2 pb-1 pt-2">

@@ -63,7 +63,7 @@ export function RecipeForm({
         error={saveRecipe.error}
         submitButton={{
           label: submitLabel,
-          isBusy: saveRecipe.isPending,
+          isBusy: saveRecipe.isPending || saveRecipe.isSuccess,
           onPress: () => void submit(),
         }}
         footer={

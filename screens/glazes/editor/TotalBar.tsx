@@ -44,8 +44,8 @@ export function TotalBar(): ReactNode {
   }
 
   return (
-    <View className="-mb-1 -mt-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View>
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <View className="shrink flex-row items-center gap-2">
           <Icon icon={icon} color={color} />
           <AppText variant="bodyStrong" color={color} className="shrink" isNumeric>
@@ -55,7 +55,7 @@ export function TotalBar(): ReactNode {
         {total > 0 && total !== 100 && <TextButton label="Scale to 100" onPress={scaleRows} />}
       </View>
       {status === 'refused' && (
-        <AppText variant="caption" color="danger" role="alert" className="pb-1">
+        <AppText variant="caption" color="danger" role="alert">
           {getCodeMessage('RECIPE_TOTAL_OUT_OF_RANGE')}
         </AppText>
       )}

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipRow } from '../../../components/controls/ChipRow';
-import { GroupedRow } from '../../../components/display/GroupedRow';
+import { GroupedList } from '../../../components/display/GroupedList';
 import { SearchField } from '../../../components/fields/SearchField';
 import { describeRecipe } from '../../../components/glazes/describeRecipe';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { RecipeSummary } from '../../../services/glazes/listRecipes';
-import { GUTTER } from '../../../theme/layout';
 import { matchesSearch } from '../../../utils/text';
 import { RecipeListRow } from './RecipeListRow';
 
@@ -94,14 +92,10 @@ export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
           ))}
         </ChipRow>
       </View>
-      <FlashList
-        data={matches}
-        keyExtractor={recipe => recipe.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
-        ListEmptyComponent={
+      <GroupedList
+        items={matches}
+        paddingBottom={paddingBottom}
+        emptyState={
           searchText.trim() === '' ? (
             <EmptyState title="Nothing here" message={category.emptyMessage} />
           ) : (
@@ -111,11 +105,7 @@ export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
             />
           )
         }
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
-            <RecipeListRow recipe={item} />
-          </GroupedRow>
-        )}
+        renderRow={recipe => <RecipeListRow recipe={recipe} />}
       />
     </>
   );

@@ -73,7 +73,7 @@ function WeighingChecklist({ version, initialWeighing }: WeighingChecklistProps)
         </AppText>
       )}
       {additions.map(renderRow)}
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         {weighedKeys.length === 0 ? (
           <AppText variant="caption" color="textMuted">
             Tick as you weigh

@@ -16,8 +16,8 @@ function summarizeRecipe({ coneRange, usage, isArchived }: Recipe): string {
   return joinDetails([
     isArchived === 1 && 'Archived',
     formatCone(coneRange),
-    pluralize('piece', usage.pieceCount, true),
-    pluralize('tile', usage.tileCount, true),
+    usage.pieceCount > 0 && pluralize('piece', usage.pieceCount, true),
+    usage.tileCount > 0 && pluralize('tile', usage.tileCount, true),
   ]);
 }
 

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { GroupedRow } from '../../../components/display/GroupedRow';
+import { GroupedList } from '../../../components/display/GroupedList';
 import { ListRow } from '../../../components/display/ListRow';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
@@ -13,7 +12,6 @@ import { useVersionPiecesQuery } from '../../../hooks/glazes/useRecipeQueries';
 import { useVersionLabel } from '../../../hooks/glazes/useVersionLabel';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { RootScreenProps } from '../../../navigation/types';
-import { GUTTER } from '../../../theme/layout';
 import { joinDetails } from '../../../utils/text';
 
 export function VersionPiecesScreen({
@@ -33,31 +31,27 @@ export function VersionPiecesScreen({
       />
       <QueryView query={query}>
         {groups => (
-          <FlashList
-            data={groups}
-            keyExtractor={group => group.id}
+          <GroupedList
+            items={groups}
+            paddingBottom={paddingBottom}
             onEndReached={query.loadNextPage}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
-            ListEmptyComponent={
+            emptyState={
               <EmptyState
                 illustration="pots"
                 title="Not on any piece"
                 message="Choose this glaze on a piece and it’s listed here."
               />
             }
-            renderItem={({ item, index }) => (
-              <GroupedRow isFirst={index === 0} isLast={index === groups.length - 1}>
-                <ListRow
-                  title={item.name}
-                  subtitle={joinDetails([
-                    describePieceGroup(item),
-                    stages.find(stage => stage.id === item.stageId)?.name,
-                  ])}
-                  leading={<PiecePhoto piece={item} className="h-16 w-16 rounded-input" />}
-                  onPress={() => navigation.navigate('PieceDetail', { pieceId: item.id })}
-                />
-              </GroupedRow>
+            renderRow={group => (
+              <ListRow
+                title={group.name}
+                subtitle={joinDetails([
+                  describePieceGroup(group),
+                  stages.find(stage => stage.id === group.stageId)?.name,
+                ])}
+                leading={<PiecePhoto piece={group} className="h-16 w-16 rounded-input" />}
+                onPress={() => navigation.navigate('PieceDetail', { pieceId: group.id })}
+              />
             )}
           />
         )}

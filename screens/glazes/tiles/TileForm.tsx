@@ -47,7 +47,7 @@ export function TileForm({ tileId, initialValues }: TileFormProps): ReactNode {
       error={saveTile.error}
       submitButton={{
         label: 'Save tile',
-        isBusy: saveTile.isPending,
+        isBusy: saveTile.isPending || saveTile.isSuccess,
         isDisabled: isImportingPhotos,
         onPress: () => void submit(),
       }}
