@@ -12,8 +12,8 @@ export function createExportPath(platform: Platform, title: string, extension: s
   return `${directory}/${createBaseName(title)}.${extension}`;
 }
 
-/** Keeps letters, digits and hyphens, which every file system and file URI accepts. */
+/** Keeps letters, digits, apostrophes and hyphens, which every file system and file URI accepts. */
 function createBaseName(title: string): string {
-  const words = title.replace(/['’]/g, '').match(/[\p{L}\p{M}\p{N}-]+/gu) ?? [];
+  const words = title.match(/[\p{L}\p{M}\p{N}'’-]+/gu) ?? [];
   return Array.from(words.join(' ')).slice(0, MAX_BASE_NAME_CODE_POINTS).join('').trim();
 }
