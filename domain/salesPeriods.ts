@@ -79,7 +79,8 @@ export function fillMonthGaps(totals: readonly MonthTotal[]): MonthTotal[] {
   const totalsByMonth = new Map(totals.map(total => [total.month, total]));
   return eachMonthOfInterval({
     start: parseLocalDate(firstTotal.month),
-    end: parseLocalDate(lastTotal.month),
+    // A month can start at 01:00 on a clock change, and each later step keeps that time.
+    end: endOfMonth(parseLocalDate(lastTotal.month)),
   })
     .map(toLocalDate)
     .map(month => totalsByMonth.get(month) ?? { month, saleCount: 0, revenue: 0 });
