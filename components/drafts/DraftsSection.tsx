@@ -22,7 +22,7 @@ export function DraftsSection(): ReactNode {
   const shownDrafts = isExpanded ? drafts : drafts.slice(0, COLLAPSED_DRAFT_COUNT);
   const expandAction = { label: `Show all ${drafts.length}`, onPress: () => setIsExpanded(true) };
   return (
-    <View className="gap-1">
+    <View>
       <SectionHeader
         title="Drafts"
         action={shownDrafts.length < drafts.length ? expandAction : undefined}

@@ -22,7 +22,7 @@ interface PhotoStripFieldProps {
   /** Marks the first photo as the cover. */
   hasCover?: boolean;
   /** Runs before the picker opens, during which the system may kill the app. Must not reject. */
-  onBeforePick?: () => Promise<void>;
+  onBeforePick?: () => Promise<unknown>;
 }
 
 /** A form's photos, with tiles that add more. It sits inside the page gutters. */

@@ -1,7 +1,7 @@
-import sql from 'sql-template-tag';
 import { createCatalogItem, type CatalogKind } from '../../services/catalog/catalogItems';
 import { EditorSession } from '../../services/drafts/editorSession';
 import { loadEditorState } from '../../services/drafts/editorState';
+import { listRecipes } from '../../services/glazes/listRecipes';
 import { addJournalEntry } from '../../services/journal/journalEntries';
 import { createPieces } from '../../services/pieces/createPieces';
 import type { PieceValues } from '../../services/pieces/pieceValues';
@@ -57,9 +57,7 @@ async function createValues(
 ): Promise<Partial<PieceValues>> {
   const getId = async (kind: CatalogKind, itemName: string): Promise<string> =>
     (await createCatalogItem(context, { kind, name: itemName })).id;
-  const versions = await context.database.queryAll<{ name: string; id: string }>(sql`
-    SELECT name, recipeVersions.id, max(versionNumber)
-    FROM glazeRecipes JOIN recipeVersions ON recipeId = glazeRecipes.id GROUP BY recipeId`);
+  const recipes = await listRecipes(context.database);
 
   return {
     name,
@@ -71,9 +69,9 @@ async function createValues(
     locationId: piece.location === undefined ? null : await getId('locations', piece.location),
     tagIds: await Promise.all(tags.map(tag => getId('tags', tag))),
     glazeLayers: glazes
-      .flatMap(glaze => versions.filter(version => version.name === glaze))
-      .map((version, index) => ({
-        recipeVersionId: version.id,
+      .flatMap(glaze => recipes.filter(recipe => recipe.name === glaze))
+      .map((recipe, index) => ({
+        recipeVersionId: recipe.latestVersionId,
         applicationNotes: index === 0 ? 'Dipped, 3 seconds' : 'Brushed on the rim',
       })),
   };

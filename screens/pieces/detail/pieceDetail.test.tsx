@@ -3,6 +3,7 @@ import { createPieces } from '../../../services/pieces/createPieces';
 import { insertPieceGlazes, insertRecipe } from '../../../test/builders/glazes';
 import { importTestPhoto } from '../../../test/builders/photos';
 import { insertPiece } from '../../../test/builders/pieces';
+import { insertFiring } from '../../../test/builders/studio';
 import { pressDialogButton } from '../../../test/interactions';
 import { findButton, openFirstPiece } from '../../../test/pieceScreens';
 import { renderApp } from '../../../test/renderApp';
@@ -18,7 +19,7 @@ test('the main button moves an active piece to its next stage, and the journal s
   expect(await screen.findByText('Wet → Leather hard')).toBeOnTheScreen();
 });
 
-test('the main button of a finished piece records its sale', async () => {
+test('a finished piece offers to record its sale', async () => {
   const context = await createTestContext();
   await insertPiece(context, { stageName: 'Finished' });
 
@@ -49,6 +50,31 @@ test('the viewer opens on the tapped photo and steps through the others', async 
   await user.press(await findButton('Previous photo'));
 
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('"Add a check" opens a check for this piece', async () => {
+  const context = await createTestContext();
+  await insertPiece(context, { name: 'Moon jar' });
+  const { user } = await openFirstPiece(context.platform);
+
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Add a check'));
+
+  expect(await findButton(/^Piece, Moon jar/)).toBeOnTheScreen();
+});
+
+test('linking to a firing adds a journal entry that opens it', async () => {
+  const context = await createTestContext();
+  await insertPiece(context, { stageName: 'Dry' });
+  await insertFiring(context, { type: 'bisque', cone: '06' });
+  const { user } = await openFirstPiece(context.platform);
+
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Link to a firing'));
+  await user.press(await screen.findByRole('radio', { name: /^Bisque firing/ }));
+  await user.press(await findButton(/^Open firing, Bisque firing/));
+
+  expect(await screen.findByRole('heading', { name: /^Bisque firing/ })).toBeOnTheScreen();
 });
 
 test('a confirmed deletion returns to a grid without the piece', async () => {

@@ -73,7 +73,12 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
             />
           )}
         />
-        <FormTextField control={control} name="name" label="Name" placeholder="Breakfast mug" />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="What are you making?"
+        />
         <StageField control={control} isLocked={source?.hasSale ?? false} />
         <PieceChoiceRows control={control} />
         <PriceAndQuantityFields control={control} hasQuantity={source === null} />

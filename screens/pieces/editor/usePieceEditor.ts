@@ -22,7 +22,7 @@ interface PieceEditor {
   isTouched: boolean;
   isSaving: boolean;
   saveError: Error | null;
-  flushDraft: () => Promise<void>;
+  flushDraft: () => Promise<DraftStatus>;
   submit: () => void;
   discard: () => Promise<void>;
 }
@@ -114,7 +114,7 @@ export function usePieceEditor(state: EditorState): PieceEditor {
     isTouched,
     isSaving: savePieces.isPending,
     saveError: savePieces.error,
-    flushDraft: async () => void (await flushDraft()),
+    flushDraft,
     submit: () => void handleSubmit(save)(),
     discard,
   };
