@@ -1,6 +1,8 @@
 import { existsSync, renameSync } from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
+import { zipSync } from 'fflate';
 import type { Fault } from '../../dev/faults';
+import type { MemoryFileSystem } from '../../test/fakes/memoryFileSystem';
 import { TEXT_SIZES } from '../../theme/typography';
 import { PREVIEW_DIRECTORY } from './globalSetup';
 
@@ -30,6 +32,14 @@ export class PreviewApp {
   async open({ sample = false }: OpenOptions = {}): Promise<void> {
     if (sample) await this.saveSampleSnapshot();
     await this.launch(sample ? `&snapshot=/${SAMPLE_SNAPSHOT_NAME}` : '&reset');
+  }
+
+  /** Opens a studio that the test has built with `createTestContext`. */
+  async openFiles(files: MemoryFileSystem): Promise<void> {
+    const entries = files.listFiles().map(path => [path, files.readBytes(path)] as const);
+    const body = Buffer.from(zipSync(Object.fromEntries(entries)));
+    await this.page.route('/studio.zip', route => route.fulfill({ body }));
+    await this.launch('&snapshot=/studio.zip');
   }
 
   /** Starts the app again with the same files. */
