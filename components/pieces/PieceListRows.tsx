@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useStages } from '../../contexts/StudioSetupContext';
 import { formatSerialNumber } from '../../domain/serialNumbers';
 import type { PieceSummary } from '../../services/pieces/listPieces';
-import { GUTTER } from '../../theme/layout';
 import { joinDetails } from '../../utils/text';
-import { GroupedRow } from '../display/GroupedRow';
+import { GroupedList } from '../display/GroupedList';
 import { ListRow } from '../display/ListRow';
 import { PiecePhoto } from './PiecePhoto';
 
@@ -19,25 +17,19 @@ interface PieceListRowsProps {
 export function PieceListRows({ pieces, onSelect, onEndReached }: PieceListRowsProps): ReactNode {
   const stages = useStages();
   return (
-    <FlashList
-      data={pieces}
-      keyExtractor={piece => piece.id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}
+    <GroupedList
+      items={pieces}
       onEndReached={onEndReached}
-      renderItem={({ item: piece, index }) => (
-        <GroupedRow isFirst={index === 0} isLast={index === pieces.length - 1}>
-          <ListRow
-            title={piece.name}
-            subtitle={joinDetails([
-              formatSerialNumber(piece.serialNumber),
-              stages.find(stage => stage.id === piece.stageId)?.name,
-            ])}
-            leading={<PiecePhoto piece={piece} />}
-            onPress={() => onSelect(piece.id)}
-          />
-        </GroupedRow>
+      renderRow={piece => (
+        <ListRow
+          title={piece.name}
+          subtitle={joinDetails([
+            formatSerialNumber(piece.serialNumber),
+            stages.find(stage => stage.id === piece.stageId)?.name,
+          ])}
+          leading={<PiecePhoto piece={piece} />}
+          onPress={() => onSelect(piece.id)}
+        />
       )}
     />
   );

@@ -24,7 +24,7 @@ test('acceptance 4: a touch drag carries a piece to a column that starts off scr
   await drag.release();
 
   await getCard(page, 'Bisqued', 'Salad bowl').tap();
-  await expect(page.getByText(/Leather hard.*Bisqued/)).toBeVisible();
+  await expect(page.getByText('Leather hard → Bisqued')).toBeVisible();
 });
 
 test('a stage chip takes a drop', async ({ page }) => {
@@ -68,4 +68,25 @@ test('a drag with a mouse moves the card without opening it', async ({ page }) =
 
   await expect(page.getByText('Salad bowl moved to Dry')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Work Board' })).toBeVisible();
+});
+
+test('React renders nothing while a lifted card follows the finger', async ({ app, page }) => {
+  // React reports each commit to this hook if it exists when React loads.
+  await page.addInitScript(`
+    window.commitCount = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => window.commitCount++,
+    };`);
+  const getCommitCount = (): Promise<number> => page.evaluate('window.commitCount');
+  await app.relaunch();
+  await page.getByRole('tab', { name: 'Board' }).tap();
+  const drag = await TouchDrag.liftCard(page, getCard(page, 'Idea', 'Side-handle teapot'));
+  // Runs the maintenance that follows a launch, which refreshes every query.
+  await page.clock.runFor(2000);
+  const initialCommitCount = await getCommitCount();
+
+  for (const y of [600, 300, 650, 350, 500]) await drag.moveTo({ x: 200, y });
+
+  expect(initialCommitCount).toBeGreaterThan(0);
+  expect(await getCommitCount()).toBe(initialCommitCount);
 });

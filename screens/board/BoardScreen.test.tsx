@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findColumn, launchOnTab } from '../../test/boardInteractions';
-import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { getStageId, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext, type TestContext } from '../../test/testContext';
+import { TodayScreen } from '../today/TodayScreen';
 
 let context: TestContext;
 
@@ -43,6 +44,17 @@ test('a distant column loads its cards only when its chip is pressed', async () 
   await user.press(screen.getByRole('radio', { name: 'Failed 1' }));
 
   expect(await screen.findByText('Cracked jar')).toBeOnTheScreen();
+});
+
+test('the route’s stageId opens the Board at that stage', async () => {
+  await insertPiece(context);
+  const stageId = await getStageId(context, 'Glazed');
+  await renderApp(context.platform);
+  const { navigation } = screen.UNSAFE_getByType(TodayScreen).props;
+
+  act(() => navigation.navigate('Board', { stageId }));
+
+  expect(await screen.findByRole('radio', { name: 'Glazed 0', checked: true })).toBeOnTheScreen();
 });
 
 test('the menu moves a card without dragging', async () => {

@@ -1,12 +1,12 @@
 import {
   getPieceRow,
-  getStockOutcome,
   insertDraftRow,
   insertPendingStock,
   insertSaleRow,
   listJournalRows,
   moveToStageNamed,
 } from '../../test/builders/board';
+import { listStockOutcomes } from '../../test/builders/markets';
 import { getStageId, getStageName, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext, type TestContext } from '../../test/testContext';
@@ -105,7 +105,7 @@ test('returns pending stock that stops being finished', async () => {
 
   await moveToStageNamed(context, [pieceId], 'Failed');
 
-  expect(await getStockOutcome(context, eventId)).toBe('returned');
+  expect(await listStockOutcomes(context, eventId)).toEqual(['returned']);
 });
 
 test('keeps the stage if the journal entry cannot be written', async () => {

@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag';
 import {
   getPieceRow,
-  getStockOutcome,
   insertPendingStock,
   insertSaleRow,
   listJournalRows,
   moveToStageNamed,
 } from '../../test/builders/board';
+import { listStockOutcomes } from '../../test/builders/markets';
 import { getStageName, insertPiece } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { deletePieces } from '../pieces/deletePieces';
@@ -87,7 +87,7 @@ test('returns stock that was added after the move made the piece finished', asyn
 
   await undoStageMove(context, move);
 
-  expect(await getStockOutcome(context, eventId)).toBe('returned');
+  expect(await listStockOutcomes(context, eventId)).toEqual(['returned']);
 });
 
 describe('after a move that returned pending stock', () => {
@@ -102,7 +102,7 @@ describe('after a move that returned pending stock', () => {
 
     await undoStageMove(context, move);
 
-    expect(await getStockOutcome(context, eventId)).toBe('pending');
+    expect(await listStockOutcomes(context, eventId)).toEqual(['pending']);
   });
 
   test('does not change an event that has since closed', async () => {
@@ -111,7 +111,7 @@ describe('after a move that returned pending stock', () => {
 
     await undoStageMove(context, move);
 
-    expect(await getStockOutcome(context, eventId)).toBe('returned');
+    expect(await listStockOutcomes(context, eventId)).toEqual(['returned']);
   });
 
   test('does not take the piece from an event that it has since joined', async () => {
@@ -120,7 +120,7 @@ describe('after a move that returned pending stock', () => {
 
     await undoStageMove(context, move);
 
-    expect(await getStockOutcome(context, eventId)).toBe('returned');
-    expect(await getStockOutcome(context, laterEventId)).toBe('pending');
+    expect(await listStockOutcomes(context, eventId)).toEqual(['returned']);
+    expect(await listStockOutcomes(context, laterEventId)).toEqual(['pending']);
   });
 });

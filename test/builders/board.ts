@@ -5,6 +5,7 @@ import { createCatalogItem, type CatalogKind } from '../../services/catalog/cata
 import { requireRow } from '../../services/errors/serviceError';
 import type { ServiceContext } from '../../services/serviceContext';
 import { movePieces, type StageMove } from '../../services/stages/stageMoves';
+import { insertEvent } from './markets';
 import { getStageId, insertPiece } from './pieces';
 
 export async function insertCatalogItem(
@@ -79,26 +80,12 @@ export function insertSaleRow(
 
 /** Makes the piece pending stock at a new planned event, and returns the event's id. */
 export async function insertPendingStock(
-  { database, platform }: ServiceContext,
+  context: ServiceContext,
   pieceId: string,
 ): Promise<string> {
-  const eventId = platform.createId();
-  await database.execute(sql`
-    INSERT INTO marketEvents (id, name, date, venue, stallFee, openingFloat, status)
-    VALUES (${eventId}, 'Spring fair', '2026-03-14', '', 0, 0, 'planned')`);
-  await database.execute(
+  const eventId = await insertEvent(context);
+  await context.database.execute(
     sql`INSERT INTO eventStock (eventId, pieceId, outcome) VALUES (${eventId}, ${pieceId}, 'pending')`,
   );
   return eventId;
-}
-
-/** The outcome of the one piece that `insertPendingStock` added to the event. */
-export async function getStockOutcome(
-  { database }: ServiceContext,
-  eventId: string,
-): Promise<string> {
-  const row = await database.queryFirst<{ outcome: string }>(
-    sql`SELECT outcome FROM eventStock WHERE eventId = ${eventId}`,
-  );
-  return requireRow(row, `eventId ${eventId}`).outcome;
 }

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { countPieces } from '../../services/pieces/listPieces';
 import { launchOnTab } from '../../test/boardInteractions';
 import { getPieceRow, insertCatalogItem, listTagNames, tagPieces } from '../../test/builders/board';
+import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
 import { pressDialogButton } from '../../test/interactions';
 import type { RenderedApp } from '../../test/renderApp';
@@ -70,6 +72,42 @@ test('a selected batch on the Board can be reduced to some', async () => {
   await press('One fewer Mug');
 
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
+});
+
+test('Android Back ends the selection', async () => {
+  ({ user } = await launchOnTab(context, 'Pieces'));
+  await screen.findByText('3 pieces');
+  const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Select pieces');
+  platformName.restore();
+
+  act(() => void addBackListener.mock.lastCall![1]());
+
+  expect(screen.getByRole('heading', { name: 'Pieces' })).toBeOnTheScreen();
+});
+
+test('glazes the whole selection', async () => {
+  const { recipeId } = await insertRecipe(context);
+  await selectAllInGrid();
+
+  await press('Glaze');
+  await press('Tenmoku', 'checkbox');
+  await press('Done');
+
+  await screen.findByText('Glazes changed on 3 pieces');
+  expect(await countPieces(context.database, { recipeId })).toBe(3);
+});
+
+test('picking no glaze keeps glazes that differ between the pieces', async () => {
+  const { recipeId, versionId } = await insertRecipe(context);
+  await insertPieceGlazes(context, mugIds.slice(0, 1), [versionId]);
+  await selectAllInGrid();
+
+  await press('Glaze');
+  await press('Done');
+
+  expect(await countPieces(context.database, { recipeId })).toBe(1);
 });
 
 test('sets a location', async () => {
