@@ -10,7 +10,7 @@ import {
 } from './materials/oxides';
 import type { RecipeFormula, RecipeRow } from './recipes';
 
-export type UnityFormulaErrorCode = 'FORMULA_UNKNOWN_MATERIAL' | 'FORMULA_NO_FLUX';
+type UnityFormulaErrorCode = 'FORMULA_UNKNOWN_MATERIAL' | 'FORMULA_NO_FLUX';
 
 export type UnityFormulaResult =
   | { ok: true; molesByOxide: OxideAmounts; unknownMaterials: string[] }

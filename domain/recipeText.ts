@@ -1,15 +1,20 @@
 import { createMaterialKey } from './materials/materialCatalog';
 import { MAX_RECIPE_ROWS } from './recipeSchemas';
 import { sumPercents } from './recipes';
-import { chooseColumn, selectAmount } from './recipeTextParser/amountColumns';
+import {
+  chooseColumn,
+  rejectMeshSizeAmounts,
+  selectAmount,
+} from './recipeTextParser/amountColumns';
 import { convertAmounts, type ParsedRow } from './recipeTextParser/amountValues';
 import { listLineItems } from './recipeTextParser/lineItems';
 import { RecipeTextError, type RecipeTextErrorCode } from './recipeTextParser/recipeTextError';
 import { resolveRowLayouts } from './recipeTextParser/rowLayout';
 import { assignSections } from './recipeTextParser/sections';
 import { splitSourceLines } from './recipeTextParser/sourceLines';
+import { demoteTitle } from './recipeTextParser/titleLines';
 
-export const MAX_RECIPE_TEXT_LENGTH = 20_000;
+const MAX_RECIPE_TEXT_LENGTH = 20_000;
 
 /** Additions that weigh this share of the base are a second recipe. */
 const MAX_ADDITIONS_SHARE = 0.9;
@@ -22,7 +27,7 @@ export interface ParsedRecipe {
   ignoredLines: string[];
 }
 
-export type RecipeTextResult =
+type RecipeTextResult =
   ({ ok: true } & ParsedRecipe) | { ok: false; errorCode: RecipeTextErrorCode };
 
 /** Reads a pasted recipe in linear time. Text that has several meanings is refused. Never throws. */
@@ -55,7 +60,7 @@ function readRecipe(text: string): ParsedRecipe {
   const items = resolveRowLayouts(splitSourceLines(text).flatMap(listLineItems));
   if (!items.some(item => item.kind === 'row')) throw new RecipeTextError('RECIPE_TEXT_NO_ROWS');
 
-  const { baseRows, additionRows, ignoredLines } = assignSections(items);
+  const { baseRows, additionRows, ignoredLines } = assignSections(demoteTitle(items));
   if (baseRows.length === 0) {
     throw new RecipeTextError(additionRows[0] ? 'RECIPE_TEXT_NO_BASE' : 'RECIPE_TEXT_NO_ROWS');
   }
@@ -64,8 +69,10 @@ function readRecipe(text: string): ParsedRecipe {
   }
 
   const column = chooseColumn(baseRows);
+  const baseAmounts = baseRows.map(row => selectAmount(row, column));
+  rejectMeshSizeAmounts(baseAmounts);
   const { ingredients, additions } = convertAmounts(
-    baseRows.map(row => selectAmount(row, column)),
+    baseAmounts,
     additionRows.map(row => selectAmount(row, column)),
   );
   if (sumAmounts(ingredients) === 0) throw new RecipeTextError('RECIPE_TEXT_NO_ROWS');

@@ -12,6 +12,7 @@ interface ColumnChoice {
 
 /** Allows for a column that was rounded to whole numbers. */
 const SHARE_TOLERANCE = 0.01;
+const MESH_SIZES = ['200', '325', '400'];
 
 /**
  * Chooses the amount column from the base rows. Several columns must describe one recipe, as a
@@ -33,6 +34,18 @@ export function chooseColumn(baseRows: readonly ResolvedRow[]): ColumnChoice {
     throw new RecipeTextError('RECIPE_TEXT_AMOUNT_AMBIGUOUS', baseRows[0]?.line);
   }
   return { columnCount, amountIndex: columns.indexOf(chosenColumn) };
+}
+
+/** Throws for `Silica 325` among percentages, which is a mesh size with no amount after it. */
+export function rejectMeshSizeAmounts(baseRows: readonly AmountRow[]): void {
+  const meshRow = baseRows.find(
+    ({ material, digits, unit }) =>
+      !unit && MESH_SIZES.includes(digits) && resolveMaterial(`${material} ${digits}`),
+  );
+  const otherAmounts = baseRows.filter(row => row !== meshRow).map(row => Number(row.digits));
+  if (meshRow && sumPercents(otherAmounts) < 100) {
+    throw new RecipeTextError('RECIPE_TEXT_AMOUNT_MISSING', meshRow.line);
+  }
 }
 
 /** Returns the row's amount. A number that is in no column becomes part of the name. */

@@ -3,7 +3,7 @@ import { RecipeTextError, type RecipeTextErrorCode } from './recipeTextError';
 import { listRowReadings, type RowReading } from './rowReadings';
 import { isMaterialRow, splitRowList } from './rowLists';
 import type { SourceLine } from './sourceLines';
-import { groupTokens, hasAmount, isOnlyAmounts, joinTokens, tokenize, type Token } from './tokens';
+import { groupTokens, isOnlyAmounts, joinTokens, tokenize, type Token } from './tokens';
 import { findColorWord, isSentence, mentionsMaterial } from './vocabulary';
 
 type ItemContent =
@@ -20,6 +20,9 @@ const NOTES_HEADING = /^(?:notes?|comments?|description|unity|umf|(?:oxide )?ana
 const ADDITIONS_HEADING =
   /^(?:(?:also|then|and|optional)[ ,]{1,2})?(?:add(?:ed|s|itions?|itives?|itional|[- ]?(?:ins?|ons?))?|plus|colou?rants?|colou?ring oxides|oxides|extras?|zus[aä]tze?|dazu|ajouts?|ajouter|añadir)(?![\p{L}\d])/iu;
 const VARIANT_HEADING = /^(?:for|to make) ([^:\t]{1,40}?)[ ,]{1,2}add\b/i;
+/** A detached `+`, or `plus` and `add` after an earlier row of the same line. */
+const PLUS_MARK = /(?<=\s|^)\+\s|(?<=[\d%,.\t] ?|and )\b(?:plus|add):?\s/gi;
+const STARTS_WITH_AMOUNT = /^\+?[.,]?\d/;
 const LABEL = /^([^:\t]{1,80}):/;
 
 /** Returns a line's heading, if it has one, and then each row that it lists. */
@@ -48,14 +51,7 @@ interface HeadingSplit {
 
 function splitHeading(text: string): HeadingSplit {
   const [labelText = '', label = ''] = LABEL.exec(text) ?? [];
-  const afterLabel = text.slice(labelText.length).trim();
-  // In `Red iron oxide: 4` and `Silica: 27, Whiting: 21` the label is a material.
-  const isMaterialLabel =
-    hasAmount(tokenize(label)) ||
-    (/^\+?[.,]?\d/.test(afterLabel) && !listRowReadings(tokenize(afterLabel)).length) ||
-    (mentionsMaterial(label) && /^\+?[.,]?\d/.test(afterLabel));
-  const hasLabel = label !== '' && !isMaterialLabel;
-
+  const hasLabel = label !== '' && !isRowLabel(label, text.slice(labelText.length).trim());
   const variantMatch = VARIANT_HEADING.exec(text);
   const headingText = hasLabel ? labelText : (variantMatch ?? ADDITIONS_HEADING.exec(text))?.[0];
   if (headingText === undefined) return { body: text };
@@ -68,8 +64,14 @@ function splitHeading(text: string): HeadingSplit {
   return { heading: { content, text: headingText }, body: text.slice(headingText.length) };
 }
 
+/** True in `Red iron oxide: 4` and `Silica: 27, Whiting: 21`, and false in `Blue: 1% cobalt`. */
+function isRowLabel(label: string, textAfterLabel: string): boolean {
+  if (!STARTS_WITH_AMOUNT.test(textAfterLabel)) return false;
+  return mentionsMaterial(label) || listRowReadings(tokenize(textAfterLabel)).length === 0;
+}
+
 function listBodyItems(body: string, line: string): LineItem[] {
-  const tokens = tokenize(body.replace(/:/g, '\t').replace(/(?<=\s|^)\+\s/g, '+'));
+  const tokens = tokenize(body.replace(PLUS_MARK, '+').replaceAll(':', '\t'));
   const segments = splitRowList(tokens);
   if (offersAlternatives(tokens)) throw new RecipeTextError('RECIPE_TEXT_ALTERNATIVES', line);
 

@@ -1,9 +1,10 @@
+import { estimateValue } from './amountValues';
 import type { LineItem } from './lineItems';
 import { RecipeTextError } from './recipeTextError';
 import type { RowReading } from './rowReadings';
 import { isFormulaName } from './vocabulary';
 
-export type RowItem = Extract<LineItem, { kind: 'row' }>;
+type RowItem = Extract<LineItem, { kind: 'row' }>;
 
 /** A row with the one reading that fits the rest of the text. */
 export type ResolvedRow = Omit<RowItem, 'readings'> & RowReading;
@@ -37,13 +38,20 @@ function findPrevailingLayout(rows: readonly RowItem[]): RowReading['layout'] | 
 
 /** In `20% Spar 200` the unit marks the amount. In `20 Spar 200` only the other rows can. */
 function chooseReading(row: RowItem, prevailingLayout: string | undefined): RowReading {
-  const readingsWithUnit = row.readings.filter(({ amountTokens }) =>
-    amountTokens.some(token => token.amount?.unit),
-  );
+  const readingsWithUnit = row.readings.filter(hasUnit);
   const readings = readingsWithUnit.length === 1 ? readingsWithUnit : row.readings;
   const reading = readings.find(
     ({ layout }) => readings.length === 1 || layout === prevailingLayout,
   );
   if (!reading) throw new RecipeTextError('RECIPE_TEXT_AMOUNT_AMBIGUOUS', row.line);
   return reading;
+}
+
+export function hasUnit({ amountTokens }: RowReading): boolean {
+  return amountTokens.some(token => token.amount?.unit);
+}
+
+/** The value of the number furthest from the name, before a column is chosen. */
+export function estimateRowValue({ amountTokens, layout }: RowReading): number {
+  return estimateValue(amountTokens.at(layout === 'amountLast' ? -1 : 0));
 }

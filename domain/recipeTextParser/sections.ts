@@ -1,8 +1,6 @@
-import { resolveMaterial } from '../materials/materialCatalog';
 import { isTotalValid } from '../recipes';
-import { estimateValue } from './amountValues';
 import { RecipeTextError } from './recipeTextError';
-import type { ResolvedItem, ResolvedRow } from './rowLayout';
+import { estimateRowValue, hasUnit, type ResolvedItem, type ResolvedRow } from './rowLayout';
 import { findColorWord, mentionsMaterial } from './vocabulary';
 
 interface RecipeSections {
@@ -11,81 +9,90 @@ interface RecipeSections {
   ignoredLines: string[];
 }
 
-/** Assigns each row to the base or the additions, and everything else to `ignoredLines`. */
-export function assignSections(allItems: readonly ResolvedItem[]): RecipeSections {
-  const items = demoteTitleRows(allItems);
-  const sections: RecipeSections = { baseRows: [], additionRows: [], ignoredLines: [] };
-  const variantNames = new Set<string>();
-  let section: 'base' | 'additions' | 'notes' = 'base';
-  let variantName: string | undefined;
-  let baseTotal = 0;
+interface ReaderState extends RecipeSections {
+  section: 'base' | 'additions' | 'notes';
+  baseTotal: number;
+  /** The variant that the current heading names, as in `For blue add:`. */
+  headingVariantName?: string;
+  /** The variant of the additions read so far. */
+  recipeVariantName?: string;
+}
 
-  for (const [index, item] of items.entries()) {
-    const hasBase = sections.baseRows.length > 0;
-    const isBaseComplete = section !== 'base' || isTotalValid(baseTotal);
+/** Assigns each row to the base or the additions, and other text to `ignoredLines`. */
+export function assignSections(items: readonly ResolvedItem[]): RecipeSections {
+  const state: ReaderState = {
+    section: 'base',
+    baseTotal: 0,
+    baseRows: [],
+    additionRows: [],
+    ignoredLines: [],
+  };
+  items.forEach((item, index) => {
+    if (item.kind === 'row') readRow(state, item, items[index - 1]);
+    else readOtherItem(state, item, items[index + 1]);
+  });
+  return state;
+}
 
-    if (item.kind === 'additionsHeading' && hasBase) {
-      section = 'additions';
-      variantName = item.variantName;
-    } else if (item.kind === 'total' && hasBase) {
-      if (section === 'base') section = 'additions';
-    } else if (item.kind !== 'row') {
-      if (item.kind === 'notesHeading' && isBaseComplete) section = 'notes';
-      const isTitle = index === 0 && reachesHundred(items.filter(other => other.kind === 'row'));
-      if (item.kind === 'unreadRow' && section !== 'notes' && !isTitle) {
-        throw new RecipeTextError(item.errorCode, item.text);
-      }
-      sections.ignoredLines.push(item.text);
-    } else if (section === 'notes' || (isBaseComplete && isStrayRow(item, items[index - 1]))) {
-      sections.ignoredLines.push(item.text);
-    } else {
-      const isAddition = section === 'additions' || item.hasPlusSign;
-      (isAddition ? sections.additionRows : sections.baseRows).push(item);
-      if (!isAddition) baseTotal += estimateRowValue(item);
-      if (item.note !== '') sections.ignoredLines.push(`${item.name}: ${item.note}`);
+function isBaseComplete({ section, baseTotal }: ReaderState): boolean {
+  return section !== 'base' || isTotalValid(baseTotal);
+}
 
-      const rowVariantName = /^\(?for /i.test(item.note) ? findColorWord(item.note) : variantName;
-      if (rowVariantName !== undefined) variantNames.add(rowVariantName);
-      if (variantNames.size > 1) throw new RecipeTextError('RECIPE_TEXT_ALTERNATIVES', item.line);
-    }
+function readRow(state: ReaderState, row: ResolvedRow, previousItem?: ResolvedItem): void {
+  // Such as `Rack 4` among the notes below a recipe.
+  const isStray = previousItem?.kind === 'text' && !hasUnit(row) && !mentionsMaterial(row.name);
+  if (state.section === 'notes' || (isStray && isBaseComplete(state))) {
+    state.ignoredLines.push(row.text);
+    return;
   }
-  return sections;
+
+  if (state.section === 'additions' || row.hasPlusSign) {
+    state.additionRows.push(row);
+  } else {
+    state.baseRows.push(row);
+    state.baseTotal += estimateRowValue(row);
+  }
+  if (row.note !== '') state.ignoredLines.push(`${row.name}: ${row.note}`);
+
+  const variantName = /^\(?for /i.test(row.note)
+    ? findColorWord(row.note)
+    : state.headingVariantName;
+  state.recipeVariantName ??= variantName;
+  if (variantName !== undefined && variantName !== state.recipeVariantName) {
+    throw new RecipeTextError('RECIPE_TEXT_ALTERNATIVES', row.line);
+  }
 }
 
-function estimateRowValue(row: ResolvedRow): number {
-  return estimateValue(row.amountTokens.at(row.layout === 'amountLast' ? -1 : 0));
+function readOtherItem(
+  state: ReaderState,
+  item: Exclude<ResolvedItem, ResolvedRow>,
+  nextItem?: ResolvedItem,
+): void {
+  const hasBase = state.baseRows.length > 0;
+  const isInNotes = state.section === 'notes';
+
+  if (item.kind === 'total' && hasBase) {
+    if (!isInNotes) state.section = 'additions';
+    return;
+  }
+  // Among notes, `Add 2% bentonite if it settles` is advice, and only `Add:` is a heading.
+  const isAdvice = isInNotes && item.text !== item.line && !item.text.endsWith(':');
+  if (item.kind === 'additionsHeading' && hasBase) {
+    if (!isAdvice) state.section = 'additions';
+    state.headingVariantName = item.variantName;
+    return;
+  }
+
+  if (item.kind === 'unreadRow' && !isInNotes) throw new RecipeTextError(item.errorCode, item.text);
+  const interruptsBase = hasBase && !isBaseComplete(state) && nextItem?.kind === 'row';
+  if (item.kind === 'text' && interruptsBase && isAboutMaterial(item.text)) {
+    throw new RecipeTextError('RECIPE_TEXT_AMOUNT_MISSING', item.text);
+  }
+  if (item.kind === 'notesHeading' && isBaseComplete(state)) state.section = 'notes';
+  state.ignoredLines.push(item.text);
 }
 
-function hasUnit(row: ResolvedRow): boolean {
-  return row.amountTokens.some(token => token.amount?.unit);
-}
-
-/** True for a line such as `Rhodes 32`, which only its position can show to be a material. */
-function isDoubtfulRow(row: ResolvedRow): boolean {
-  return !hasUnit(row) && !mentionsMaterial(row.name);
-}
-
-function isStrayRow(row: ResolvedRow, previousItem: ResolvedItem | undefined): boolean {
-  return isDoubtfulRow(row) && previousItem?.kind === 'text';
-}
-
-/** Turns a title that ends in a number, such as `Leach 4321`, into text. */
-function demoteTitleRows(items: readonly ResolvedItem[]): readonly ResolvedItem[] {
-  const [firstRow, ...otherRows] = items.filter(item => item.kind === 'row');
-  if (!firstRow || hasUnit(firstRow) || resolveMaterial(firstRow.name)) return items;
-
-  const isSetApart = items[items.indexOf(firstRow) + 1]?.kind === 'text';
-  const isTitle = mentionsMaterial(firstRow.name)
-    ? isSetApart && reachesHundred(otherRows)
-    : isSetApart ||
-      otherRows.every(hasUnit) ||
-      (reachesHundred(otherRows) && !reachesHundred([firstRow, ...otherRows]));
-  if (!isTitle) return items;
-  return items.map(item => (item === firstRow ? { ...item, kind: 'text' } : item));
-}
-
-/** True if some leading part of `rows` sums to 100. */
-function reachesHundred(rows: readonly ResolvedRow[]): boolean {
-  let total = 0;
-  return rows.some(row => isTotalValid((total += estimateRowValue(row))));
+/** False for a subheading such as `Clay:`. */
+function isAboutMaterial(text: string): boolean {
+  return mentionsMaterial(text) && !text.endsWith(':');
 }

@@ -12,10 +12,13 @@ export interface SourceLine {
 
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_CHARACTER = /[\0\u00ad\u200b-\u200f\u2060\ufeff]/g;
-const DECIMALS_BY_FRACTION: Record<string, string> = { '¼': '.25', '½': '.5', '¾': '.75' };
+/** The fraction in `33½`, `33 1/2` or `½`. */
+const FRACTION = /(?:(?<=\d) )?[¼½¾]|(?<=\b\d{1,2}) (?:1\/[24]|3\/4)\b/g;
 
 /** Quote marks, bullets, Markdown headings and list numbers. `+`, `.4` and `#6 Tile` remain. */
 const LINE_PREFIX = /^(?:[^\p{L}\d+.,#(^∆]|#{1,6} |\d{1,2}[.)]\s|[.,](?!\d))+/u;
+/** `Silica-30`. `OM-4` has the same form, so the name must be a known one. */
+const HYPHENATED_AMOUNT = /^(.{1,40}\S)-(?=[\d.,]+%?$)/;
 const CELL_SEPARATOR = /[._·]{2,}|(?:\. ){2,}\.?|-{2,}|(?<=\s)[-–—](?=\s)|[–—](?<!\d.)|[=→]/g;
 
 export function splitSourceLines(text: string): SourceLine[] {
@@ -32,13 +35,20 @@ export function splitSourceLines(text: string): SourceLine[] {
 
 function normalizeCharacters(line: string): string {
   return line
-    .replace(/(?:(?<=\d) )?([¼½¾])/g, (_, fraction: string) => DECIMALS_BY_FRACTION[fraction] ?? '')
+    .replace(FRACTION, convertFraction)
     .replace(/[™®]/g, '')
+    .replaceAll('➕', '+')
     .normalize('NFKC')
     .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
     .replace(/\*\*|`/g, '')
     .replace(/(?<=\d)’(?=\d)/g, "'")
     .replace(/ +/g, ' ');
+}
+
+/** Returns the decimals of `fraction`, such as `.5`. */
+function convertFraction(fraction: string): string {
+  const [numerator, denominator] = fraction.normalize('NFKC').split(/[/⁄]/);
+  return String(Number(numerator) / Number(denominator)).slice(1);
 }
 
 function normalizeSeparators(line: string): string {
@@ -47,7 +57,7 @@ function normalizeSeparators(line: string): string {
     .replace(/(?<=\.\.)\.(?=\d)/g, ' ')
     .replace(CELL_SEPARATOR, '\t')
     .replace(/(?<=[\p{L})%]),(?=\S)|,(?=\p{L})|%(?=\p{L})/gu, '$& ')
-    .replace(/^([\p{L} ]+)-(?=\d)/u, (match, name: string) =>
+    .replace(HYPHENATED_AMOUNT, (match, name: string) =>
       isBuiltInName(name) ? `${name}\t` : match,
     )
     .replace(/\s+/g, whitespace => (whitespace.includes('\t') ? '\t' : ' '))

@@ -22,11 +22,11 @@ const SENTENCE_WORDS = createWordSet(`
 
 /** These mark a note unless a material word is present too, as in `fire clay`. */
 const NOTE_WORDS = createWordSet(`
-  ago apply atmosphere author batch bisque brush c celsius coat coats coe color colour comments cone
-  cones cool cost date day days deg degrees density dip expansion f fire fired firing gravity hold
+  ago apply atmosphere author batch bisque brush celsius coat coats coe color colour comments cone
+  cones cool cost date day days deg degrees density dip expansion fire fired firing gravity hold
   hour hours hr hrs id kegel kiln layers likes loi makes mesh min mins minutes mix mm name note notes
   orton oxidation page ph posted price ramp rating ratio reduction sec seconds segment sg sieve soak
-  source step surface temp temperature thick thickness updated v wasser water x year yield
+  source step surface temp temperature thick thickness updated wasser water year yield
   january february march april may june july august september october november december`);
 
 const COLOR_WORDS = createWordSet(`
@@ -35,6 +35,8 @@ const COLOR_WORDS = createWordSet(`
 
 const FORMULA_WORDS = createWordSet(`${OXIDES.join(' ').toLowerCase()} knao r2o ro r2o3 si al`);
 
+/** What follows the number in `1222 C`, `100 C/hr` and `5 x 20`, or precedes it in `v 2`. */
+const NOTE_ABBREVIATION = /^[cfvx](?:$|[ /])/i;
 const MAX_NAME_WORD_COUNT = 8;
 
 /** Returns the folded words of `text` that are outside parentheses. */
@@ -59,7 +61,7 @@ export function canBeMaterialName(text: string): boolean {
   if (resolveMaterial(text)) return true;
   if (!/\p{L}/u.test(text) || /[°@^∆Δ]|\/\/|www\./.test(text)) return false;
   if (isSentence(text) || splitWords(text).length > MAX_NAME_WORD_COUNT) return false;
-  return mentionsMaterial(text) || !hasWordOf(NOTE_WORDS, text);
+  return mentionsMaterial(text) || !(hasWordOf(NOTE_WORDS, text) || NOTE_ABBREVIATION.test(text));
 }
 
 export function findColorWord(text: string): string | undefined {

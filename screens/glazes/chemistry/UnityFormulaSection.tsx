@@ -14,7 +14,7 @@ const OXIDE_GROUPS = [
   { title: 'Fluxes', barClass: 'bg-primary', oxides: FLUXES },
   { title: 'Glass formers and alumina', barClass: 'bg-info', oxides: GLASS_OXIDES },
   {
-    title: 'Colorants and others',
+    title: 'Colourants and others',
     barClass: 'bg-success',
     oxides: OXIDES.filter(oxide => !FLUXES.includes(oxide) && !GLASS_OXIDES.includes(oxide)),
   },
