@@ -80,6 +80,12 @@ test.each([
   });
 });
 
+test('keeps a phrase that describes the material in a table', () => {
+  expect(parseRecipeText('Feldspar from the old bag\t300\nSilica\t200')).toMatchObject({
+    ingredients: toRows({ 'Feldspar from the old bag': 300, Silica: 200 }),
+  });
+});
+
 test('converts a percentage on top of a weighed base to a weight', () => {
   expect(parseRecipeText('Custer 3000 g\nSilica 2000 g\nAdd 2% Rutile')).toMatchObject({
     additions: toRows({ Rutile: 100 }),

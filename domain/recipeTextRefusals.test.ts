@@ -15,6 +15,7 @@ test.each([
   ['AMOUNT_MISSING', 'Custer 40\nSilica 325\nEPK 30'],
   ['AMOUNT_MISSING', 'Custer 40\nWood ash\nEPK 30'],
   ['AMOUNT_MISSING', 'Custer 40, Silica, EPK 30'],
+  ['AMOUNT_MISSING', 'Feldspar from the old bag 3000 g\nSilica 2000 g'],
   ['AMOUNT_RANGE', `${BASE}Add rutile 3-5%`],
   ['AMOUNT_INVALID', `${BASE}Whiting 2O`],
   ['AMOUNT_INVALID', `${BASE}Whiting -5`],

@@ -17,7 +17,7 @@ export interface ResolvedMaterial {
   source: 'named' | 'assumed' | 'matched';
 }
 
-const MESH_SIZE = /\b\d{2,3}\s?(?:mesh\b|m\b|#)|(?<=silica|flint|quartz)\W{1,2}[234]\d\d\b/gi;
+const MESH_SIZE = /\b\d{2,3}[ -]?(?:mesh\b|m\b|#)|(?<=(?:silica|flint|quartz)\W{1,2})[234]\d\d\b/gi;
 
 /** Ignores case, accents, punctuation and word order: `Ball clay, OM4` equals `OM-4 Ball Clay`. */
 export function createMaterialKey(name: string): string {

@@ -39,7 +39,7 @@ export function estimateValue(token: Token | undefined): number {
   return parseNumber(token?.amount?.digits ?? '', '.');
 }
 
-/** Converts the amounts to numbers in one unit. Rows with an amount of zero remain. */
+/** Converts the amounts to numbers in one unit. */
 export function convertAmounts(
   baseRows: readonly AmountRow[],
   additionRows: readonly AmountRow[],

@@ -20,9 +20,16 @@ export function listRowReadings(tokens: readonly Token[]): RowReading[] {
   const readings = cells.some(isOnlyAmounts)
     ? [readCells(cells)]
     : [readAmountFirst(tokens), readAmountLast(tokens)];
-  return readings
-    .filter(reading => reading !== undefined)
-    .filter(({ name }) => name.length <= MAX_NAME_LENGTH && canBeMaterialName(name));
+  return readings.filter(reading => reading !== undefined).filter(hasMaterialName);
+}
+
+/** A table's cell may describe its material in a phrase, as in `Feldspar from the old bag`. */
+function hasMaterialName({ name, layout }: RowReading): boolean {
+  if (name.length > MAX_NAME_LENGTH) return false;
+  const [firstWord = ''] = name.split(' ');
+  const isDescribedMaterial =
+    layout === 'cells' && mentionsMaterial(name) && !isSentence(firstWord);
+  return isDescribedMaterial || canBeMaterialName(name);
 }
 
 function readCells(cells: readonly Token[][]): RowReading {

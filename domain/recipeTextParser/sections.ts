@@ -1,6 +1,7 @@
 import { isTotalValid } from '../recipes';
 import { RecipeTextError } from './recipeTextError';
 import { estimateRowValue, hasUnit, type ResolvedItem, type ResolvedRow } from './rowLayout';
+import { tokenize } from './tokens';
 import { findColorWord, mentionsMaterial } from './vocabulary';
 
 interface RecipeSections {
@@ -12,6 +13,8 @@ interface RecipeSections {
 interface ReaderState extends RecipeSections {
   section: 'base' | 'additions' | 'notes';
   baseTotal: number;
+  /** Ignored text that may be a row. Only a base that totals 100 shows that it was not. */
+  skippedMaterialText?: string;
   /** The variant that the current heading names, as in `For blue add:`. */
   headingVariantName?: string;
   /** The variant of the additions read so far. */
@@ -31,6 +34,9 @@ export function assignSections(items: readonly ResolvedItem[]): RecipeSections {
     if (item.kind === 'row') readRow(state, item, items[index - 1]);
     else readOtherItem(state, item, items[index + 1]);
   });
+  if (state.skippedMaterialText !== undefined && !isTotalValid(state.baseTotal)) {
+    throw new RecipeTextError('RECIPE_TEXT_AMOUNT_MISSING', state.skippedMaterialText);
+  }
   return state;
 }
 
@@ -84,15 +90,17 @@ function readOtherItem(
   }
 
   if (item.kind === 'unreadRow' && !isInNotes) throw new RecipeTextError(item.errorCode, item.text);
-  const interruptsBase = hasBase && !isBaseComplete(state) && nextItem?.kind === 'row';
-  if (item.kind === 'text' && interruptsBase && isAboutMaterial(item.text)) {
-    throw new RecipeTextError('RECIPE_TEXT_AMOUNT_MISSING', item.text);
+  const isBetweenRows = hasBase && nextItem?.kind === 'row';
+  if (item.kind === 'text' && state.section === 'base' && resemblesRow(item.text, isBetweenRows)) {
+    state.skippedMaterialText ??= item.text;
   }
   if (item.kind === 'notesHeading' && isBaseComplete(state)) state.section = 'notes';
   state.ignoredLines.push(item.text);
 }
 
-/** False for a subheading such as `Clay:`. */
-function isAboutMaterial(text: string): boolean {
-  return mentionsMaterial(text) && !text.endsWith(':');
+/** False for a subheading such as `Clay:`, and for a title with no amount at either end. */
+function resemblesRow(text: string, isBetweenRows: boolean): boolean {
+  if (!mentionsMaterial(text) || text.endsWith(':')) return false;
+  const tokens = tokenize(text);
+  return isBetweenRows || !!tokens[0]?.amount || !!tokens.at(-1)?.amount;
 }

@@ -15,8 +15,9 @@ const UNIT_HEADER = /^units?$/i;
 const ADDITION_HEADER = /^(?:is[ _]?)?(?:addition(?:al|s)?|additive|added|type|section|role)\??$/i;
 const ADDITION_VALUE = /^(?:true|yes|y|x|1|\+|add\w*|colou?rants?)$/i;
 
-/** A comma that cannot be a decimal comma: `Silica,30`, `30,Silica` or `Frit 3134,30`. */
-const CSV_ROW = /[\p{L})"],"?[\d.]{1,12} ?[%g]?"?(?:,|$)|^[\d.]{1,12}%?,"?\p{L}|frit \d{4},\d/iu;
+/** A comma that cannot be a decimal comma: `Silica,30`, `30,Silica`, `"30","Silica"` or `Frit 3134,30`. */
+const CSV_ROW =
+  /[\p{L})"],"?[\d.]{1,12} ?[%g]?"?(?:,|$)|^[\d.]{1,12}%?,"?\p{L}|","|frit \d{4},\d/iu;
 
 /**
  * Rewrites delimited lines with a tab between their cells. Below a header that names its columns,

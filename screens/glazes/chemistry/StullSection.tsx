@@ -20,8 +20,8 @@ export function StullSection({ versions }: { versions: readonly PlottedVersion[]
         <View className="gap-2 py-3.5">
           <StullChart versions={versions} />
           <AppText variant="caption" color="textMuted">
-            Stull mapped glazes fired to cone 11 with 0.3 K₂O and 0.7 CaO. At other cones and with
-            other fluxes it’s only a guide, so fire a tile.
+            The hatched area tends to craze. Stull mapped glazes fired to cone 11 with 0.3 K₂O and
+            0.7 CaO. At other cones and with other fluxes it’s only a guide, so fire a tile.
           </AppText>
         </View>
         {[...versions].reverse().map(({ versionNumber, point, isSelected }) => (

@@ -4,21 +4,20 @@ import { STULL_BOUNDS, type StullPoint } from '../../../domain/stullRegions';
 export const CHART_SIZE = { width: 330, height: 280 };
 export const PLOT = { left: 28, top: 22, right: 324, bottom: 244 };
 
-export interface ChartPosition {
+interface ChartPosition {
   x: number;
   y: number;
 }
 
-function interpolate(value: number, min: number, max: number): number {
-  return Math.min(1, Math.max(0, (value - min) / (max - min)));
+function normalizeValue(value: number, min: number, max: number): number {
+  return (value - min) / (max - min);
 }
 
-/** A point outside the chart is placed on the nearest edge. */
 export function projectPoint([silica, alumina]: StullPoint): ChartPosition {
   const { minSilica, maxSilica, minAlumina, maxAlumina } = STULL_BOUNDS;
   return {
-    x: PLOT.left + interpolate(silica, minSilica, maxSilica) * (PLOT.right - PLOT.left),
-    y: PLOT.bottom - interpolate(alumina, minAlumina, maxAlumina) * (PLOT.bottom - PLOT.top),
+    x: PLOT.left + normalizeValue(silica, minSilica, maxSilica) * (PLOT.right - PLOT.left),
+    y: PLOT.bottom - normalizeValue(alumina, minAlumina, maxAlumina) * (PLOT.bottom - PLOT.top),
   };
 }
 

@@ -18,7 +18,8 @@ interface Review {
   ignoredLines: string[];
 }
 
-const EXAMPLE_TEXT = 'Potash feldspar 40\nSilica 30\nWhiting 20\nKaolin 10\n+ Red iron oxide 2';
+const EXAMPLE_TEXT =
+  'Such as:\nPotash feldspar 40\nSilica 30\nWhiting 20\nKaolin 10\n+ Red iron oxide 2';
 
 /** Takes pasted text, shows how it was read, and passes the rows on. */
 export function PasteRecipeSheet({

@@ -39,7 +39,7 @@ export function PastedRecipeReview(props: PastedRecipeReviewProps): ReactNode {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-4">
       {options.length > 1 && (
         <View>
           <SectionHeader title={`The amounts add up to ${writtenTotal}`} />
