@@ -65,7 +65,7 @@ function selectCells(cells: readonly string[], columns: TableColumns): readonly 
   if (!/\p{L}/u.test(name) || amount === undefined) return cells;
 
   const marker = ADDITION_VALUE.test(cells[columns.additionIndex] ?? '') ? '+' : '';
-  const selectedIndexes: number[] = Object.values(columns);
+  const selectedIndexes = Object.values(columns);
   const notes = cells.filter(
     (cell, index) => !selectedIndexes.includes(index) && /^\p{L}/u.test(cell),
   );

@@ -30,6 +30,8 @@ test('chemistry', async ({ app, page, captureScreen }) => {
   await page.getByRole('tab', { name: 'Glaze Lab' }).click();
   await openChemistry(page, 'Tenmoku');
   await captureScreen('chemistry-formula');
+  await scrollToText(page, 'Unity formula');
+  await captureScreen('chemistry-oxides');
   await scrollToText(page, 'Stull chart');
   await captureScreen('chemistry-chart');
   await getButton(page, 'Back').click();

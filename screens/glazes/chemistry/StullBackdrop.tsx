@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ClipPath, Defs, G, Line, Polygon, Rect, Text } from 'react-native-svg';
+import { ClipPath, Defs, G, Line, Polygon, Rect } from 'react-native-svg';
 import {
   CRAZED_POLYGON,
   SURFACE_REGIONS,
@@ -7,8 +7,8 @@ import {
   type StullSurface,
 } from '../../../domain/stullRegions';
 import type { ColorToken } from '../../../theme/colors';
-import { FONT_FAMILIES } from '../../../theme/typography';
 import { useThemeColors } from '../../../theme/useThemeColors';
+import { ChartLabel } from './ChartLabel';
 import { SURFACE_NAMES } from './chemistryLabels';
 import { CHART_SIZE, formatPoints, PLOT, projectPoint } from './stullGeometry';
 import { useFormatFixed } from './useFormatFixed';
@@ -50,12 +50,6 @@ const HATCH_OFFSETS = Array.from(
 export function StullBackdrop(): ReactNode {
   const colors = useThemeColors();
   const formatFixed = useFormatFixed();
-  const tickFont = {
-    fontFamily: FONT_FAMILIES['sans-medium'],
-    fontSize: 11,
-    fill: colors.textMuted,
-  };
-  const labelFont = { fontFamily: FONT_FAMILIES['sans-semibold'], fontSize: 11, fill: colors.text };
 
   return (
     <>
@@ -85,45 +79,34 @@ export function StullBackdrop(): ReactNode {
         </G>
       </G>
 
-      {REGION_LABELS.map(({ text, point, color, angle = 0 }) => {
-        const { x, y } = projectPoint(point);
-        return (
-          <G key={text} transform={`translate(${x} ${y}) rotate(${angle})`}>
-            <Text {...labelFont} y={4} fill={colors[color]} textAnchor="middle">
-              {text}
-            </Text>
-          </G>
-        );
-      })}
-
+      {REGION_LABELS.map(({ point, ...label }) => (
+        <ChartLabel key={label.text} {...label} {...projectPoint(point)} />
+      ))}
       {SILICA_TICKS.map(silica => (
-        <Text
+        <ChartLabel
           key={silica}
-          {...tickFont}
+          text={silica}
           x={projectPoint([silica, 0]).x}
-          y={PLOT.bottom + 15}
-          textAnchor="middle"
-        >
-          {silica}
-        </Text>
+          y={PLOT.bottom + 11}
+        />
       ))}
       {ALUMINA_TICKS.map(alumina => (
-        <Text
+        <ChartLabel
           key={alumina}
-          {...tickFont}
+          text={formatFixed(alumina, 1)}
           x={PLOT.left - 6}
-          y={projectPoint([0, alumina]).y + 4}
-          textAnchor="end"
-        >
-          {formatFixed(alumina, 1)}
-        </Text>
+          y={projectPoint([0, alumina]).y}
+          anchor="end"
+        />
       ))}
-      <Text {...labelFont} x={4} y={11}>
-        Alumina (Al₂O₃)
-      </Text>
-      <Text {...labelFont} x={PLOT.right} y={CHART_SIZE.height - 4} textAnchor="end">
-        Silica (SiO₂)
-      </Text>
+      <ChartLabel text="Alumina (Al₂O₃)" x={4} y={6} color="text" anchor="start" />
+      <ChartLabel
+        text="Silica (SiO₂)"
+        x={PLOT.right}
+        y={CHART_SIZE.height - 8}
+        color="text"
+        anchor="end"
+      />
     </>
   );
 }

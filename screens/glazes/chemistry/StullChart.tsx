@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
+import Svg, { Circle, G, Polyline } from 'react-native-svg';
 import { classifyStullPoint, type StullPoint } from '../../../domain/stullRegions';
-import { FONT_FAMILIES } from '../../../theme/typography';
 import { useThemeColors } from '../../../theme/useThemeColors';
+import { ChartLabel } from './ChartLabel';
 import { describeStullPoint } from './chemistryLabels';
 import { StullBackdrop } from './StullBackdrop';
 import { CHART_SIZE, formatPoints, projectPoint } from './stullGeometry';
@@ -57,20 +57,12 @@ function VersionMarker({ versionNumber, point, isSelected }: PlottedVersion): Re
     <G transform={`translate(${x} ${y})`}>
       {isSelected && <Circle r={14} fill={colors.primary} fillOpacity={0.2} />}
       <Circle
-        r={isSelected ? 9 : 7.5}
+        r={isSelected ? 9.5 : 8}
         fill={isSelected ? colors.primary : colors.surface}
         stroke={isSelected ? colors.surface : colors.textMuted}
         strokeWidth={1.25}
       />
-      <Text
-        y={3.6}
-        fontFamily={FONT_FAMILIES['sans-bold']}
-        fontSize={10}
-        fill={isSelected ? colors.onPrimary : colors.text}
-        textAnchor="middle"
-      >
-        {versionNumber}
-      </Text>
+      <ChartLabel text={versionNumber} x={0} y={0} color={isSelected ? 'onPrimary' : 'text'} />
     </G>
   );
 }

@@ -32,13 +32,14 @@ export function PasteRecipeSheet({
   const [review, setReview] = useState<Review | null>(null);
 
   function readText(): void {
+    // With the keyboard open, a long paste would push its error out of view.
+    Keyboard.dismiss();
     const result = parseRecipeText(text);
     if (!result.ok) {
       const line = findRefusedLine(text);
       setErrorMessage(getCodeMessage(result.errorCode, line === undefined ? {} : { line }));
       return;
     }
-    Keyboard.dismiss();
     const options = listFormulaOptions(result);
     setReview({ options, selectedOption: options[0], ignoredLines: result.ignoredLines });
   }
