@@ -37,7 +37,7 @@ export function createEventSchema(
       openingFloat: amountOrZeroSchema,
     })
     .refine(event => getLastDay(event) >= event.date, {
-      message: 'EVENT_ENDS_BEFORE_START',
+      error: 'EVENT_ENDS_BEFORE_START',
       path: ['endDate'],
     })
     .transform(event => (event.endDate === event.date ? { ...event, endDate: null } : event));

@@ -85,6 +85,20 @@ test('stock', async ({ app, page, captureScreen }) => {
   await captureScreen('markets-selling-failed');
 });
 
+test('a sale with no event', async ({ app, page, captureScreen }) => {
+  await app.open({ sample: true });
+  await openEvent(page, 'Spring Makers Fair');
+  await getButton(page, 'Reconcile').click();
+  await scrollBy(page, 900);
+  await getButton(page, 'Celadon mug').click();
+  await getButton(page, 'Record a forgotten sale').click();
+  await getButton(page, 'Sold 2').click();
+  await getButton(page, 'Event').click();
+  await captureScreen('markets-record-sale-event');
+  await page.getByRole('radio', { name: 'No event' }).click();
+  await captureScreen('markets-record-sale-batch');
+});
+
 test('selling', async ({ app, page, captureScreen }) => {
   await app.open({ sample: true });
   await openEvent(page, 'Spring Makers Fair');

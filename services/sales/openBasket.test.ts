@@ -9,6 +9,9 @@ import { createTestContext, relaunchContext } from '../../test/testContext';
 import { reopenEvent } from '../markets/eventChanges';
 import { addStock, removeStock, setStockPrice } from '../markets/stockChanges';
 import { deletePieces } from '../pieces/deletePieces';
+import { createManualRecoveryCopy } from '../recovery/recoveryCopies';
+import { listRecoveryCopies } from '../recovery/recoveryFiles';
+import { restoreStudio } from '../restore/restoreStudio';
 import { changeCurrency } from '../settings/changeCurrency';
 import { movePieces } from '../stages/stageMoves';
 import { loadBasket, saveBasket } from './openBasket';
@@ -93,6 +96,22 @@ test('an item whose price the new currency cannot express is dropped, not rounde
   await changeCurrency(context, 'JPY');
 
   expect((await loadBasket(context, eventId)).items).toEqual([]);
+});
+
+test('a restore drops the pieces that the restored studio does not have', async () => {
+  await createManualRecoveryCopy(context);
+  const [copy] = await listRecoveryCopies(context.platform.fileStore);
+  const [laterId] = await insertStock(context, eventId, { name: 'Bowl', price: 4500 });
+  const items = [...basket.items, { pieceId: laterId, description: 'Bowl', price: 4500 }];
+  await saveBasket(context, { eventId, basket: { ...basket, items } });
+
+  await restoreStudio(
+    context,
+    { kind: 'recoveryCopy', copy },
+    { confirmPreview: async () => true },
+  );
+
+  expect(await loadBasket(context, eventId)).toEqual({ ...basket, adjustedTotal: null });
 });
 
 test('closing the event discards its basket', async () => {

@@ -5,11 +5,12 @@ import {
   listStockOutcomes,
   sellPieces,
 } from '../../test/builders/markets';
-import { getStageName, insertPiece } from '../../test/builders/pieces';
+import { getStageId, getStageName, insertPiece } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
 import { deleteEvent } from '../markets/eventChanges';
 import { getEvent } from '../markets/eventQueries';
 import { returnStock } from '../markets/stockChanges';
+import { createStage, deleteStage } from '../stages/editStages';
 import { deleteSale, undoSale, updateSale } from './saleChanges';
 import { getSale, listEventSales } from './saleQueries';
 
@@ -120,4 +121,14 @@ test('undoSale works after the event has been deleted', async () => {
   await undoSale(context, sale);
 
   expect(await getStageName(context, pieceId)).toBe('Finished');
+});
+
+test('undoSale falls back to a stage of the same kind if the previous one was deleted', async () => {
+  const sale = await sellPieces(context, [pieceId], { eventId });
+  await createStage(context, { name: 'Ready', kind: 'finished', color: '#6E9468' });
+  await deleteStage(context, await getStageId(context, 'Finished'));
+
+  await undoSale(context, sale);
+
+  expect(await getStageName(context, pieceId)).toBe('Ready');
 });

@@ -7,7 +7,7 @@ import { parseInput } from '../errors/serviceError';
 import { requireUnclosedEvent } from '../markets/eventQueries';
 import type { ServiceContext } from '../serviceContext';
 import { getMoneyFormat } from '../settings/getSettings';
-import { applyStageMove } from '../stages/stageMoves';
+import { applyStageMove, type StageMove } from '../stages/stageMoves';
 import { getFirstStageOfKind, getStage } from '../stages/stageQueries';
 import { revertStageMove } from '../stages/undoStageMove';
 import type { RecordedSale } from './recordSale';
@@ -62,17 +62,14 @@ export function undoSale({ database }: ServiceContext, recordedSale: RecordedSal
     // The sales have no eventId if the event has been deleted. A throw rolls back the DELETE.
     if (sales[0]?.eventId) await requireUnclosedEvent(transaction, sales[0].eventId);
 
-    const pieceIds = new Set(sales.flatMap(sale => sale.pieceId ?? []));
-    const isUndoneRow = sql`eventId = ${eventId} AND pieceId IN ${selectValues([...pieceIds])}`;
+    const pieceIds = sales.map(sale => sale.pieceId);
+    const isUndoneRow = sql`eventId = ${eventId} AND pieceId IN ${selectValues(pieceIds)}`;
     await transaction.execute(
       sql`DELETE FROM eventStock WHERE ${isUndoneRow} AND pieceId IN ${selectValues(joinedPieceIds)}`,
     );
     // revertStageMove then makes pending whatever was pending before the sale, at any event.
     await transaction.execute(sql`UPDATE eventStock SET outcome = 'returned' WHERE ${isUndoneRow}`);
-    await revertStageMove(transaction, {
-      ...stageMove,
-      movedPieces: stageMove.movedPieces.filter(piece => pieceIds.has(piece.pieceId)),
-    });
+    await revertStageMove(transaction, restrictMoveToSales(stageMove, sales));
 
     if (!didOpenEvent) return;
     await transaction.execute(sql`
@@ -80,6 +77,16 @@ export function undoSale({ database }: ServiceContext, recordedSale: RecordedSal
       WHERE id = ${eventId} AND status = 'open'
         AND NOT EXISTS (SELECT 1 FROM sales WHERE eventId = ${eventId})`);
   });
+}
+
+/** Takes `previousStageId` from each sale, where it is kept valid when a stage is deleted. */
+function restrictMoveToSales(stageMove: StageMove, sales: readonly SaleRow[]): StageMove {
+  const previousStageIds = new Map(sales.map(sale => [sale.pieceId, sale.previousStageId]));
+  const movedPieces = stageMove.movedPieces.flatMap(piece => {
+    const previousStageId = previousStageIds.get(piece.pieceId);
+    return previousStageId ? { ...piece, previousStageId } : [];
+  });
+  return { ...stageMove, movedPieces };
 }
 
 async function requireUnlockedSale(transaction: SqlExecutor, saleId: string): Promise<SaleRow> {

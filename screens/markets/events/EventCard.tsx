@@ -46,16 +46,14 @@ export function EventCard({ event, onPress }: EventCardProps): ReactNode {
               {description}
             </AppText>
           </View>
-          {event.status === 'open' && <EventStatusBadge status={event.status} />}
+          <EventStatusBadge status={event.status} />
         </View>
         {coverFileNames.length > 0 && (
-          <View className="flex-row gap-[2.5%]">
+          <View className="-mx-1 flex-row">
             {coverFileNames.map(fileName => (
-              <Photo
-                key={fileName}
-                fileName={fileName}
-                className="aspect-square w-[18%] rounded-xl"
-              />
+              <View key={fileName} className="w-1/5 px-1">
+                <Photo fileName={fileName} className="aspect-square w-full rounded-xl" />
+              </View>
             ))}
           </View>
         )}

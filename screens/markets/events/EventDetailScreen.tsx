@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -15,6 +15,7 @@ import { getEventTiming } from '../../../domain/marketEvents';
 import { useEventQuery } from '../../../hooks/markets/useEventQueries';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { EventOverview } from '../../../services/markets/eventQueries';
+import { DocumentsTab } from '../documents/DocumentsTab';
 import { ClosedSalesTab } from '../selling/ClosedSalesTab';
 import { SalesTab } from '../selling/SalesTab';
 import { StockTab } from '../stock/StockTab';
@@ -27,6 +28,9 @@ const TAB_OPTIONS = [
   { value: 'sales', label: 'Sales' },
 ] as const;
 
+/** In points at the default text size. Below it, the badge would crowd out the event's name. */
+const MIN_WIDTH_FOR_BADGE = 350;
+
 type TabName = (typeof TAB_OPTIONS)[number]['value'];
 
 export function EventDetailScreen({
@@ -37,6 +41,8 @@ export function EventDetailScreen({
   const eventQuery = useEventQuery(eventId);
   const dateFormatter = useDateFormatter();
   const { showMenu, confirmReopen } = useEventActions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const event = eventQuery.data;
 
   const closedBar = event?.status === 'closed' && (
@@ -66,7 +72,7 @@ export function EventDetailScreen({
       >
         {event && (
           <View className="-mr-4 flex-row items-center">
-            <EventStatusBadge status={event.status} />
+            {hasRoomForBadge && <EventStatusBadge status={event.status} />}
             <IconButton
               icon={EllipsisVertical}
               label="Event options"
@@ -101,6 +107,7 @@ function EventTabs({
       </View>
       <View className="flex-1">
         {tabName === 'stock' && <StockTab event={event} />}
+        {tabName === 'documents' && <DocumentsTab eventId={event.id} />}
         {tabName === 'sales' &&
           (event.status === 'closed' ? (
             <ClosedSalesTab event={event} />

@@ -17,13 +17,13 @@ interface ForgottenSaleBannerProps {
   eventId: string;
   stock: UnsoldStock;
   method: 'cash' | 'card';
-  difference: number | null;
+  differenceAmount: number | null;
 }
 
 /** Offers to record the sale of an unsold piece whose price equals a surplus. */
 export function ForgottenSaleBanner(props: ForgottenSaleBannerProps): ReactNode {
-  const { eventId, stock, method, difference } = props;
-  const { createId } = usePlatform();
+  const { eventId, stock, method, differenceAmount } = props;
+  const platform = usePlatform();
   const { formatAmount } = useMoneyFormatter();
   const showSheet = useShowSheet();
   const announceSale = useAnnounceSale();
@@ -32,8 +32,8 @@ export function ForgottenSaleBanner(props: ForgottenSaleBannerProps): ReactNode 
   const intactGroups = [...stock.pending, ...stock.returned].filter(
     group => !failedStageIds.includes(group.stageId),
   );
-  const candidates = findForgottenSaleCandidates(difference, intactGroups);
-  if (difference === null || candidates.length === 0) return null;
+  const candidates = findForgottenSaleCandidates(differenceAmount, intactGroups);
+  if (differenceAmount === null || candidates.length === 0) return null;
   const onlyCandidate = candidates.length === 1 ? candidates[0] : undefined;
 
   async function pickCandidate(): Promise<PieceGroup | undefined> {
@@ -54,7 +54,7 @@ export function ForgottenSaleBanner(props: ForgottenSaleBannerProps): ReactNode 
     if (!group) return;
     const items = [{ pieceId: group.id, description: group.name, price }];
     recordSale.mutate(
-      { basketId: createId(), eventId, items, method },
+      { basketId: platform.createId(), eventId, items, method },
       { onSuccess: sale => sale && announceSale(sale) },
     );
   }
@@ -64,10 +64,10 @@ export function ForgottenSaleBanner(props: ForgottenSaleBannerProps): ReactNode 
     <Banner
       icon={Lightbulb}
       title="Forgot a sale?"
-      message={`The extra ${formatAmount(difference)} is the price of ${subject}.`}
+      message={`The extra ${formatAmount(differenceAmount)} is the price of ${subject}.`}
       action={{
         label: onlyCandidate ? `Record it as a ${method} sale` : 'Choose the one that sold',
-        onPress: () => void recordForgottenSale(difference),
+        onPress: () => void recordForgottenSale(differenceAmount),
       }}
     />
   );

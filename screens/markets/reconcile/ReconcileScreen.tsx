@@ -125,7 +125,7 @@ function ReconcileForm({ event, stock, onClosed }: ReconcileFormProps): ReactNod
   );
 }
 
-/** Keeps the focused field above the keyboard. A decimal keypad has no Done key, so a drag hides it. */
+/** Keeps the focused field above the keyboard. */
 function FormScrollView(props: ScrollViewProps): ReactNode {
   return (
     <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_GAP} keyboardDismissMode="on-drag" />

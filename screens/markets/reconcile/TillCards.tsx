@@ -24,7 +24,7 @@ interface CountCardProps {
 export function CashCountCard({ event, counted, children }: CountCardProps): ReactNode {
   const expectedCash = calculateExpectedCash(event);
   return (
-    <TitledCard title="Cash" difference={calculateDifference(counted, expectedCash)}>
+    <TitledCard title="Cash" differenceAmount={calculateDifference(counted, expectedCash)}>
       <AmountLine label="Opening float" amount={event.openingFloat} />
       <AmountLine label="Cash sales" amount={event.cashSales} />
       <AmountLine label="Expected" amount={expectedCash} />
@@ -35,7 +35,7 @@ export function CashCountCard({ event, counted, children }: CountCardProps): Rea
 
 export function CardCountCard({ event, counted, children }: CountCardProps): ReactNode {
   return (
-    <TitledCard title="Card" difference={calculateDifference(counted, event.cardSales)}>
+    <TitledCard title="Card" differenceAmount={calculateDifference(counted, event.cardSales)}>
       <AmountLine label="Expected" amount={event.cardSales} />
       {children}
     </TitledCard>
@@ -44,7 +44,7 @@ export function CardCountCard({ event, counted, children }: CountCardProps): Rea
 
 export function TakingsCard({ event }: { event: EventOverview }): ReactNode {
   return (
-    <TitledCard title="Takings" difference={null}>
+    <TitledCard title="Takings" differenceAmount={null}>
       <AmountLine label="Cash" amount={event.cashSales} />
       <AmountLine label="Card" amount={event.cardSales} />
       {event.otherSales > 0 && <AmountLine label="Other" amount={event.otherSales} />}
@@ -57,29 +57,31 @@ export function TakingsCard({ event }: { event: EventOverview }): ReactNode {
 
 interface TitledCardProps {
   title: string;
-  difference: number | null;
+  differenceAmount: number | null;
   children: ReactNode;
 }
 
-function TitledCard({ title, difference, children }: TitledCardProps): ReactNode {
+function TitledCard({ title, differenceAmount, children }: TitledCardProps): ReactNode {
   return (
     <Card className="gap-2 p-4">
       <View
         aria-live="polite"
-        className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-3"
+        className="min-h-7 flex-row flex-wrap content-center items-center justify-between gap-x-3"
       >
         <AppText variant="heading" role="heading">
           {title}
         </AppText>
-        {difference !== null && <DifferenceBadge difference={difference} />}
+        {differenceAmount !== null && <DifferenceBadge differenceAmount={differenceAmount} />}
       </View>
       {children}
     </Card>
   );
 }
 
-function DifferenceBadge({ difference }: { difference: number }): ReactNode {
-  const amountText = useMoneyFormatter().formatAmount(difference);
-  if (difference > 0) return <Badge tone="warning" label={`Difference +${amountText}`} />;
-  return <Badge tone={difference < 0 ? 'danger' : 'success'} label={`Difference ${amountText}`} />;
+function DifferenceBadge({ differenceAmount }: { differenceAmount: number }): ReactNode {
+  const amountText = useMoneyFormatter().formatAmount(differenceAmount);
+  if (differenceAmount > 0) return <Badge tone="warning" label={`Difference +${amountText}`} />;
+  return (
+    <Badge tone={differenceAmount < 0 ? 'danger' : 'success'} label={`Difference ${amountText}`} />
+  );
 }

@@ -53,7 +53,7 @@ export function TillCountFields(props: TillCountFieldsProps): ReactNode {
         eventId={event.id}
         stock={stock}
         method="cash"
-        difference={calculateDifference(countedCash, calculateExpectedCash(event))}
+        differenceAmount={calculateDifference(countedCash, calculateExpectedCash(event))}
       />
       <CardCountCard event={event} counted={cardTotal}>
         {renderField('cardTotal', 'Card total')}
@@ -62,7 +62,7 @@ export function TillCountFields(props: TillCountFieldsProps): ReactNode {
         eventId={event.id}
         stock={stock}
         method="card"
-        difference={calculateDifference(cardTotal, event.cardSales)}
+        differenceAmount={calculateDifference(cardTotal, event.cardSales)}
       />
       <TakingsCard event={event} />
     </View>

@@ -6,6 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import pluralize from 'pluralize';
 import { CatalogSheet } from '../../../components/catalog/CatalogSheet';
 import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
+import { usePickFromGroup } from '../../../components/pieces/usePickFromGroup';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useShowSheet } from '../../../contexts/SheetContext';
 import { useShowToast } from '../../../contexts/ToastContext';
@@ -16,7 +17,6 @@ import {
 } from '../../../hooks/markets/useStockMutations';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import type { StageMove } from '../../../services/stages/stageMoves';
-import { usePickFromGroup } from '../usePickFromGroup';
 
 interface UnsoldActions {
   relocatePieces: (pieceIds: string[]) => Promise<void>;

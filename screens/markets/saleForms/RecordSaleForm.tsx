@@ -43,7 +43,7 @@ interface RecordSaleFormProps {
 
 export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
   const { pieces, events, onRecorded } = props;
-  const { createId } = usePlatform();
+  const platform = usePlatform();
   const money = useMoneyFormatter();
   const today = useToday();
   const announceSale = useAnnounceSale();
@@ -55,7 +55,7 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
       pieces.every(piece => piece.pendingEventId === event.id),
   );
 
-  const [basketId] = useState(createId);
+  const [basketId] = useState(() => platform.createId());
   const [method, setMethod] = useState<PaymentMethod>('cash');
   const [eventId, setEventId] = useState(props.initialEventId ?? currentEvent?.id ?? null);
   const [localDate, setLocalDate] = useState<LocalDate>();

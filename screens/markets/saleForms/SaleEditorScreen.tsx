@@ -23,8 +23,8 @@ export function SaleEditorScreen({ navigation, route }: RootScreenProps<'SaleEdi
     <Screen>
       <ScreenHeader title="Sale" subtitle={saleQuery.data?.eventName ?? undefined} exit="close" />
       <QueryView query={saleQuery} keepsDataOnError>
-        {({ eventId, ...sale }) =>
-          eventId !== null && sale.eventStatus === 'closed' ? (
+        {sale =>
+          sale.eventStatus === 'closed' ? (
             <ScreenBody>
               <RowGroup>
                 <ValueRow label="Description" value={sale.description} />
@@ -38,12 +38,13 @@ export function SaleEditorScreen({ navigation, route }: RootScreenProps<'SaleEdi
                 message="This sale’s event is closed. Reopen it to change or delete the sale."
                 action={{
                   label: 'Go to the event',
-                  onPress: () => navigation.popTo('EventDetail', { eventId }),
+                  onPress: () =>
+                    sale.eventId && navigation.popTo('EventDetail', { eventId: sale.eventId }),
                 }}
               />
             </ScreenBody>
           ) : (
-            <SaleForm sale={{ ...sale, eventId }} onDone={() => navigation.goBack()} />
+            <SaleForm sale={sale} onDone={() => navigation.goBack()} />
           )
         }
       </QueryView>

@@ -56,7 +56,7 @@ function BasketTotal({ checkout: { basket, showBasket } }: { checkout: Checkout 
       aria-label={`Basket, ${countText}, ${totalText}`}
       accessibilityHint="Adjusts the price or works out change"
       onPress={showBasket}
-      className="min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3 active:opacity-60"
+      className="min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-3 active:opacity-60"
     >
       <View className="max-w-full">
         <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>

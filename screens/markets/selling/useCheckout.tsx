@@ -39,7 +39,7 @@ export interface Checkout {
 }
 
 export function useCheckout(eventId: string, savedBasket: Basket, onSold: () => void): Checkout {
-  const { createId } = usePlatform();
+  const platform = usePlatform();
   const { formatAmount } = useMoneyFormatter();
   const showSheet = useShowSheet();
   const announceSale = useAnnounceSale();
@@ -80,7 +80,7 @@ export function useCheckout(eventId: string, savedBasket: Basket, onSold: () => 
       .mutateAsync({ basketId, eventId, items, adjustedTotal, method })
       .catch(() => null);
     if (!sale) return;
-    setBasket(createBasket(createId(), currencyCode));
+    setBasket(createBasket(platform.createId(), currencyCode));
     setLastPayment({ sale, basket: paidBasket });
     if (sale.withdrawnEventNames.length > 0) announceSale(sale);
     else AccessibilityInfo.announceForAccessibility(`Sold for ${formatAmount(sale.total)}`);

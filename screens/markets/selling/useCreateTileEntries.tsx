@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { listItemsOfPieces } from '../../../domain/basket';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../../theme/layout';
+import { splitIntoChunks } from '../../../utils/chunks';
 import type { ListEntry } from '../EntryList';
 import { PieceTile } from './PieceTile';
 import type { Checkout } from './useCheckout';
@@ -39,8 +40,5 @@ export function useCreateTileEntries(checkout: Checkout): (groups: PieceGroup[])
     };
   }
 
-  return groups =>
-    Array.from({ length: Math.ceil(groups.length / columnCount) }, (_, rowIndex) =>
-      createRowEntry(groups.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)),
-    );
+  return groups => splitIntoChunks(groups, columnCount).map(createRowEntry);
 }

@@ -56,6 +56,7 @@ export function PendingStockRow(props: PendingStockRowProps): ReactNode {
 
 interface SettledStockRowProps {
   group: PieceGroup;
+  /** Names the stage of a returned piece that is no longer finished. */
   showsStage?: boolean;
 }
 
@@ -68,7 +69,7 @@ export function SettledStockRow({ group, showsStage }: SettledStockRowProps): Re
       title={group.name}
       subtitle={joinDetails([
         describePieceGroup(group),
-        showsStage && stage && `Now ${stage.name}`,
+        showsStage && stage?.kind !== 'finished' && stage?.name,
       ])}
       leading={<PiecePhoto piece={group} />}
       onPress={() => navigation.navigate('PieceDetail', { pieceId: group.id })}

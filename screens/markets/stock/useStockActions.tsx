@@ -6,6 +6,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
+import { usePickFromGroup } from '../../../components/pieces/usePickFromGroup';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useCurrentSheet, useShowSheet } from '../../../contexts/SheetContext';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
@@ -19,7 +20,6 @@ import {
 } from '../../../hooks/markets/useStockMutations';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import { PriceSheet } from '../PriceSheet';
-import { usePickFromGroup } from '../usePickFromGroup';
 
 interface StockActions {
   setPacked: (pieceIds: string[], isPacked: boolean) => void;
