@@ -5,11 +5,13 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { useImportPhotosMutation } from '../../hooks/photos/useImportPhotosMutation';
 import type { PhotoSource } from '../../platform/photos';
 import type { PhotoFile } from '../../services/photos/photoRows';
+import { GUTTER } from '../../theme/layout';
 import { AppText } from '../display/AppText';
 import { PhotoImportNotice } from './PhotoImportNotice';
-import { AddPhotoTile, PhotoTile } from './PhotoTiles';
+import { AddPhotoTile, PhotoTile, TILE_SIZE } from './PhotoTiles';
 import { usePhotoMenu } from './usePhotoMenu';
 
+const TILE_GAP = 8;
 const SOURCE_TILES = [
   { source: 'camera', label: 'Camera', icon: Camera },
   { source: 'library', label: 'Library', icon: Images },
@@ -31,7 +33,7 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
   const photoImport = useImportPhotosMutation();
   const showPhotoMenu = usePhotoMenu({ photos, onChange, hasCover });
   const scrollView = useRef<ScrollView>(null);
-  const shouldScrollToEnd = useRef(false);
+  const hasAddedPhotos = useRef(false);
   const remainingCount = maxCount - photos.length;
 
   async function pickPhotos(source: PhotoSource): Promise<void> {
@@ -42,16 +44,17 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
       {
         onSuccess: result => {
           if (result.status !== 'imported') return;
-          shouldScrollToEnd.current = true;
+          hasAddedPhotos.current = true;
           onChange([...photos, ...result.photos]);
         },
       },
     );
   }
 
-  function revealAddedPhotos(): void {
-    if (shouldScrollToEnd.current) scrollView.current?.scrollToEnd();
-    shouldScrollToEnd.current = false;
+  function revealLastPhoto(): void {
+    const lastPhotoOffset = (photos.length - 1) * (TILE_SIZE + TILE_GAP);
+    if (hasAddedPhotos.current) scrollView.current?.scrollTo({ x: lastPhotoOffset });
+    hasAddedPhotos.current = false;
   }
 
   return (
@@ -61,9 +64,9 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={revealAddedPhotos}
+        onContentSizeChange={revealLastPhoto}
         className="-mx-5 shrink-0 grow-0"
-        contentContainerClassName="gap-2 px-5"
+        contentContainerStyle={{ gap: TILE_GAP, paddingHorizontal: GUTTER }}
       >
         {photos.map((photo, index) => (
           <PhotoTile

@@ -6,6 +6,8 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Photo } from '../display/Photo';
 
+export const TILE_SIZE = 104;
+
 interface TileProps {
   label: string;
   isDisabled: boolean;
@@ -21,8 +23,9 @@ export function PhotoTile(props: TileProps & { fileName: string; isCover: boolea
       disabled={isDisabled}
       onPress={onPress}
       className="active:opacity-70"
+      style={{ width: TILE_SIZE, height: TILE_SIZE }}
     >
-      <Photo fileName={fileName} className="h-[104px] w-[104px] rounded-2xl">
+      <Photo fileName={fileName} className="flex-1 rounded-2xl">
         {isCover && (
           <View className="absolute bottom-1.5 left-1.5 rounded-full bg-surface px-2.5 py-0.5">
             <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
@@ -45,7 +48,8 @@ export function AddPhotoTile(props: TileProps & { icon: LucideIcon; isBusy: bool
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
-      className="h-[104px] min-w-[104px] items-center justify-center gap-1 rounded-2xl bg-primarySubtle px-3 active:opacity-70"
+      style={{ minWidth: TILE_SIZE, height: TILE_SIZE }}
+      className="items-center justify-center gap-1 rounded-2xl bg-primarySubtle px-3 active:opacity-70"
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.primary} />

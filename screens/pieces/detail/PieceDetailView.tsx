@@ -16,7 +16,8 @@ import { usePieceActions } from './usePieceActions';
 
 /** The carousel's height, as a share of the window's. */
 const PHOTO_HEIGHT_RATIO = 0.46;
-const PLACEHOLDER_HEIGHT_RATIO = 0.34;
+const PLACEHOLDER_HEIGHT_RATIO = 0.36;
+const MIN_CAROUSEL_HEIGHT = 260;
 
 /** One virtualized list: the photos and fields are its header, and the journal is its rows. */
 export function PieceDetailView({ piece }: { piece: PieceDetail }): ReactNode {
@@ -29,7 +30,7 @@ export function PieceDetailView({ piece }: { piece: PieceDetail }): ReactNode {
   const heightRatio = piece.photos.length > 0 ? PHOTO_HEIGHT_RATIO : PLACEHOLDER_HEIGHT_RATIO;
   const carouselSize = {
     width: Math.min(window.width - insets.left - insets.right, MAX_CONTENT_WIDTH),
-    height: Math.round(window.height * heightRatio),
+    height: Math.max(MIN_CAROUSEL_HEIGHT, Math.round(window.height * heightRatio)),
   };
   const collapseOffset = carouselSize.height - insets.top - TOP_BAR_HEIGHT;
 

@@ -36,7 +36,7 @@ export function PieceTopBar({ title, isCollapsed, actions }: PieceTopBarProps): 
       style={{ paddingTop: topInset, height: topInset + TOP_BAR_HEIGHT }}
     >
       <LinearGradient
-        colors={[`${background}99`, `${background}00`]}
+        colors={[`${background}B3`, `${background}66`, `${background}00`]}
         style={[styles.gradient, { height: topInset + TOP_BAR_HEIGHT / 2 }]}
       />
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
