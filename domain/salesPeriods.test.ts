@@ -1,5 +1,5 @@
 import { setTimeZone } from '../test/time';
-import { fillMonthGaps, getDateRange } from './salesPeriods';
+import { fillMonthGaps, getDateRange, sumByYear } from './salesPeriods';
 
 describe('getDateRange', () => {
   test.each([
@@ -19,13 +19,13 @@ describe('getDateRange', () => {
 });
 
 describe('fillMonthGaps', () => {
-  const createTotal = (month: string) => ({ month, saleCount: 1, revenue: 100 });
+  const createTotal = (startDate: string) => ({ startDate, saleCount: 1, revenue: 100 });
 
   test('adds a zero total for each month between two sales', () => {
     expect(fillMonthGaps([createTotal('2025-11-01'), createTotal('2026-02-01')])).toEqual([
       createTotal('2025-11-01'),
-      { month: '2025-12-01', saleCount: 0, revenue: 0 },
-      { month: '2026-01-01', saleCount: 0, revenue: 0 },
+      { startDate: '2025-12-01', saleCount: 0, revenue: 0 },
+      { startDate: '2026-01-01', saleCount: 0, revenue: 0 },
       createTotal('2026-02-01'),
     ]);
   });
@@ -40,4 +40,17 @@ describe('fillMonthGaps', () => {
   test('returns no months for no totals', () => {
     expect(fillMonthGaps([])).toEqual([]);
   });
+});
+
+test('sumByYear adds up the months of each calendar year', () => {
+  const months = ['2025-11-01', '2025-12-01', '2026-01-01'].map(startDate => ({
+    startDate,
+    saleCount: 2,
+    revenue: 100,
+  }));
+
+  expect(sumByYear(months)).toEqual([
+    { startDate: '2025-01-01', saleCount: 4, revenue: 200 },
+    { startDate: '2026-01-01', saleCount: 2, revenue: 100 },
+  ]);
 });

@@ -59,9 +59,9 @@ function createYearRange(date: Date): DateRange {
   return createMonthRange(startOfYear(date), endOfYear(date));
 }
 
-export interface MonthTotal {
-  /** The first day of the month. */
-  month: LocalDate;
+export interface PeriodTotal {
+  /** The first day of the month or year. */
+  startDate: LocalDate;
   saleCount: number;
   revenue: number;
 }
@@ -70,18 +70,34 @@ export function getMonthStart(localDate: LocalDate): LocalDate {
   return `${localDate.slice(0, 'YYYY-MM'.length)}-01`;
 }
 
+export function getYearStart(localDate: LocalDate): LocalDate {
+  return `${localDate.slice(0, 'YYYY'.length)}-01-01`;
+}
+
+export function sumByYear(months: readonly PeriodTotal[]): PeriodTotal[] {
+  const totalsByYear = new Map<LocalDate, PeriodTotal>();
+  for (const month of months) {
+    const startDate = getYearStart(month.startDate);
+    const total = totalsByYear.get(startDate) ?? { startDate, saleCount: 0, revenue: 0 };
+    total.saleCount += month.saleCount;
+    total.revenue += month.revenue;
+    totalsByYear.set(startDate, total);
+  }
+  return [...totalsByYear.values()];
+}
+
 /** Adds a zero total for each month missing between the ends of `totals`, which is in order. */
-export function fillMonthGaps(totals: readonly MonthTotal[]): MonthTotal[] {
+export function fillMonthGaps(totals: readonly PeriodTotal[]): PeriodTotal[] {
   const firstTotal = totals[0];
   const lastTotal = totals.at(-1);
   if (!firstTotal || !lastTotal) return [];
 
-  const totalsByMonth = new Map(totals.map(total => [total.month, total]));
+  const totalsByMonth = new Map(totals.map(total => [total.startDate, total]));
   return eachMonthOfInterval({
-    start: parseLocalDate(firstTotal.month),
+    start: parseLocalDate(firstTotal.startDate),
     // A month can start at 01:00 on a clock change, and each later step keeps that time.
-    end: endOfMonth(parseLocalDate(lastTotal.month)),
+    end: endOfMonth(parseLocalDate(lastTotal.startDate)),
   })
     .map(toLocalDate)
-    .map(month => totalsByMonth.get(month) ?? { month, saleCount: 0, revenue: 0 });
+    .map(month => totalsByMonth.get(month) ?? { startDate: month, saleCount: 0, revenue: 0 });
 }

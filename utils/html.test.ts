@@ -1,7 +1,9 @@
 import { html } from './html';
 
 test('escapes interpolated text', () => {
-  expect(html`<p>${`<b>"A" & 'B'`}</p>`.markup).toBe('<p>&#60;b&#62;&#34;A&#34; &#38; &#39;B&#39;</p>');
+  expect(html`<p>${`<b>"A" & 'B'`}</p>`.markup).toBe(
+    '<p>&#60;b&#62;&#34;A&#34; &#38; &#39;B&#39;</p>',
+  );
 });
 
 test('embeds nested markup unchanged', () => {

@@ -49,8 +49,6 @@ export function BarRow({ name, detail, valueText, value, maxValue }: BarRowProps
           barWidth={BAR_THICKNESS}
           barBorderRadius={BAR_THICKNESS / 2}
           frontColor={colors.primary}
-          initialSpacing={0}
-          spacing={0}
           yAxisExtraHeight={0}
         />
       </View>

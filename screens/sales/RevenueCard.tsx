@@ -1,12 +1,23 @@
 import pluralize from 'pluralize';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { AppText } from '../../components/display/AppText';
 import { Card } from '../../components/display/Card';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
+import { useToday } from '../../contexts/TodayContext';
+import { getYearStart, sumByYear, type PeriodTotal } from '../../domain/salesPeriods';
 import type { SalesSummary } from '../../services/salesHistory/salesSummary';
 import { joinDetails } from '../../utils/text';
-import { MonthlyChart } from './MonthlyChart';
+import { RevenueChart } from './RevenueChart';
+
+const UNIT_OPTIONS = [
+  { value: 'month', label: 'Months' },
+  { value: 'year', label: 'Years' },
+] as const;
+
+/** A longer history can also be charted by year. */
+const MAX_MONTHS_WITHOUT_YEARS = 12;
 
 export function RevenueCard({ summary }: { summary: SalesSummary }): ReactNode {
   const { formatAmount } = useMoneyFormatter();
@@ -27,7 +38,28 @@ export function RevenueCard({ summary }: { summary: SalesSummary }): ReactNode {
           ])}
         </AppText>
       </View>
-      <MonthlyChart months={months} />
+      <RevenueTrend months={months} />
     </Card>
+  );
+}
+
+function RevenueTrend({ months }: { months: PeriodTotal[] }): ReactNode {
+  const [unit, setUnit] = useState<'month' | 'year'>('month');
+  const currentYearStart = getYearStart(useToday());
+  const isCurrentYear = months.every(total => getYearStart(total.startDate) === currentYearStart);
+  const offersYears = months.length > MAX_MONTHS_WITHOUT_YEARS;
+  return (
+    <>
+      {offersYears && unit === 'year' ? (
+        <RevenueChart key="year" totals={sumByYear(months)} labelFormat="year" />
+      ) : (
+        <RevenueChart
+          key="month"
+          totals={months}
+          labelFormat={isCurrentYear ? 'month' : 'monthAndYear'}
+        />
+      )}
+      {offersYears && <SegmentedControl options={UNIT_OPTIONS} value={unit} onChange={setUnit} />}
+    </>
   );
 }

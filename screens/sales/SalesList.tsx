@@ -8,7 +8,7 @@ import { useEditSale } from '../../components/sales/useEditSale';
 import { QueryView } from '../../components/states/QueryView';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useDateFormatter } from '../../contexts/TodayContext';
-import { getMonthStart, type MonthTotal } from '../../domain/salesPeriods';
+import { getMonthStart, type PeriodTotal } from '../../domain/salesPeriods';
 import { useSalesQuery } from '../../hooks/salesHistory/useSalesHistoryQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { SaleSummary } from '../../services/sales/saleQueries';
@@ -17,7 +17,7 @@ import { GUTTER } from '../../theme/layout';
 
 interface SalesListProps {
   filter: SalesFilter;
-  months: MonthTotal[];
+  months: PeriodTotal[];
   /** Scrolls with the list, above it. */
   children: ReactNode;
 }
@@ -32,7 +32,7 @@ export function SalesList({ filter, months, children }: SalesListProps): ReactNo
     const month = getMonthStart(sale.localDate);
     const isInMonth = (other?: SaleSummary) => !!other && getMonthStart(other.localDate) === month;
     const isFirst = !isInMonth(sales[index - 1]);
-    const total = isFirst && months.find(candidate => candidate.month === month);
+    const total = isFirst && months.find(candidate => candidate.startDate === month);
     return (
       <>
         {total && <MonthHeading total={total} />}
@@ -47,6 +47,8 @@ export function SalesList({ filter, months, children }: SalesListProps): ReactNo
     <QueryView query={query}>
       {sales => (
         <FlashList
+          // A new filter starts at the top, where its totals are.
+          key={JSON.stringify(filter)}
           data={sales}
           extraData={months}
           keyExtractor={sale => sale.id}
@@ -61,13 +63,13 @@ export function SalesList({ filter, months, children }: SalesListProps): ReactNo
   );
 }
 
-function MonthHeading({ total }: { total: MonthTotal }): ReactNode {
+function MonthHeading({ total }: { total: PeriodTotal }): ReactNode {
   const { formatAmount } = useMoneyFormatter();
   const { formatWith } = useDateFormatter();
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pb-2.5 pt-[26px]">
       <AppText variant="heading" role="heading">
-        {formatWith(total.month, { month: 'long', year: 'numeric' })}
+        {formatWith(total.startDate, { month: 'long', year: 'numeric' })}
       </AppText>
       <AppText variant="captionStrong" color="textMuted" isNumeric>
         {formatAmount(total.revenue)}

@@ -14,13 +14,15 @@ export function useChartWidth(): number {
   return contentWidth - 2 * (GUTTER + CARD_PADDING);
 }
 
-/** Leaves only the bars: no axes, rules, axis labels, scrolling or presses. */
+/** Leaves only the bars: no axes, rules, axis labels, gaps, scrolling or presses. */
 export const BARS_ONLY_PROPS = {
   hideAxesAndRules: true,
   xAxisThickness: 0,
   yAxisThickness: 0,
   xAxisLabelsHeight: 0,
   yAxisLabelWidth: 0,
+  initialSpacing: 0,
+  spacing: 0,
   endSpacing: 0,
   disableScroll: true,
   disablePress: true,

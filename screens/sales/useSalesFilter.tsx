@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { PickerSheet } from '../../components/sheets/PickerSheet';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useDateFormatter, useToday } from '../../contexts/TodayContext';
-import { getDateRange, PERIOD_PRESETS, type PeriodPreset, type SalesPeriod } from '../../domain/salesPeriods';
+import {
+  getDateRange,
+  PERIOD_PRESETS,
+  type PeriodPreset,
+  type SalesPeriod,
+} from '../../domain/salesPeriods';
 import type { SalesFilter } from '../../services/salesHistory/salesFilter';
 import { DateRangeSheet } from './DateRangeSheet';
 import { ALL_EVENTS, EventFilterSheet, type EventChoice } from './EventFilterSheet';

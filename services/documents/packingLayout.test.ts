@@ -39,7 +39,11 @@ const stockArbitrary = fc
 test('orders locations by name, with no location last', () => {
   const sections = listSections([{}, { locationName: 'Shelf' }, { locationName: 'gallery' }]);
 
-  expect(sections.map(section => section.locationName)).toEqual(['gallery', 'Shelf', 'No location']);
+  expect(sections.map(section => section.locationName)).toEqual([
+    'gallery',
+    'Shelf',
+    'No location',
+  ]);
 });
 
 test('puts identical pieces with consecutive numbers on one row', () => {

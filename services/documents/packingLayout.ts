@@ -24,7 +24,14 @@ export interface PackingSection {
 
 const NO_LOCATION_NAME = 'No location';
 
-const ROW_FIELDS = ['name', 'price', 'clayName', 'glazeNames', 'coverFileName', 'isPacked'] as const;
+const ROW_FIELDS = [
+  'name',
+  'price',
+  'clayName',
+  'glazeNames',
+  'coverFileName',
+  'isPacked',
+] as const;
 
 /** Returns the sections of each page. A heading or the total is never alone at a page break. */
 export function paginatePackingList(

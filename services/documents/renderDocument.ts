@@ -23,22 +23,54 @@ const BASE_STYLES = html`<style>
     --tint: ${LIGHT_COLORS.surfaceMuted};
     --serif: 'Iowan Old Style', Palatino, 'Noto Serif', Georgia, serif;
   }
-  * { box-sizing: border-box; margin: 0; }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+  }
   body {
     color: var(--text);
     background: white;
-    font: 9.5pt/1.25 -apple-system, Roboto, Helvetica, sans-serif;
+    font:
+      9.5pt/1.25 -apple-system,
+      Roboto,
+      Helvetica,
+      sans-serif;
     overflow-wrap: break-word;
     -webkit-text-size-adjust: none;
     -webkit-print-color-adjust: exact;
   }
-  .page { position: relative; page-break-after: always; }
-  .page:last-child { page-break-after: auto; }
-  .muted { color: var(--muted); }
-  .one-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-  .two-lines { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
-  footer { position: absolute; bottom: 0; display: flex; width: 100%; font-size: 7.5pt; }
-  footer .one-line { flex: 1; margin-right: 18pt; }
+  .page {
+    position: relative;
+    page-break-after: always;
+  }
+  .page:last-child {
+    page-break-after: auto;
+  }
+  .muted {
+    color: var(--muted);
+  }
+  .one-line {
+    overflow: hidden;
+    white-space: nowrap;
+    text-overflow: ellipsis;
+  }
+  .two-lines {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+    overflow: hidden;
+  }
+  footer {
+    position: absolute;
+    bottom: 0;
+    display: flex;
+    width: 100%;
+    font-size: 7.5pt;
+  }
+  footer .one-line {
+    flex: 1;
+    margin-right: 18pt;
+  }
 </style>`;
 
 interface DocumentParts {
@@ -52,8 +84,8 @@ interface DocumentParts {
 /** Returns a complete HTML document, with `title` and the page number at the foot of each page. */
 export function renderDocument({ title, paperSize, styles, pages }: DocumentParts): string {
   const sections = pages.map(
-    (page, index) => html`
-      <section class="page" style="height: ${CONTENT_HEIGHT_POINTS[paperSize]}pt">
+    (page, index) =>
+      html` <section class="page" style="height: ${CONTENT_HEIGHT_POINTS[paperSize]}pt">
         ${page}
         <footer class="muted">
           <p class="one-line">${title}</p>
@@ -68,6 +100,8 @@ export function renderDocument({ title, paperSize, styles, pages }: DocumentPart
         <title>${title}</title>
         ${BASE_STYLES} ${styles}
       </head>
-      <body>${sections}</body>
+      <body>
+        ${sections}
+      </body>
     </html>`.markup;
 }

@@ -15,18 +15,62 @@ const MAX_LARGE_NAME_LENGTH = 32;
 const MAX_LARGE_PRICE_LENGTH = 9;
 
 const STYLES = html`<style>
-  .cards { display: flex; height: 127pt; }
-  .card { display: flex; flex-direction: column; width: ${100 / CARDS_PER_ROW}%; padding: 12pt 12pt 9pt; border: 0.75pt dashed var(--outline); border-width: 0 0.75pt 0.75pt 0; text-align: center; overflow: hidden; }
-  .cards:first-child .card { border-top-width: 0.75pt; }
-  .card:first-child { border-left-width: 0.75pt; }
-  .description { display: flex; flex: 1; flex-direction: column; justify-content: center; }
-  h2 { font: 700 13.5pt/1.15 var(--serif); }
-  h2.long { font-size: 9.5pt; -webkit-line-clamp: 3; }
-  .materials { margin-top: 3pt; font-size: 8pt; }
-  .price { height: 30pt; color: var(--accent); font: 700 21pt/30pt var(--serif); white-space: nowrap; }
-  .price.long { font-size: 13pt; }
-  .price.blank { width: 72pt; margin: 0 auto 3pt; height: 27pt; border-bottom: 0.75pt solid var(--outline); }
-  .number { font-size: 7pt; letter-spacing: 0.6pt; }
+  .cards {
+    display: flex;
+    height: 127pt;
+  }
+  .card {
+    display: flex;
+    flex-direction: column;
+    width: ${100 / CARDS_PER_ROW}%;
+    padding: 12pt 12pt 9pt;
+    border: 0.75pt dashed var(--outline);
+    border-width: 0 0.75pt 0.75pt 0;
+    text-align: center;
+    overflow: hidden;
+  }
+  .cards:first-child .card {
+    border-top-width: 0.75pt;
+  }
+  .card:first-child {
+    border-left-width: 0.75pt;
+  }
+  .description {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    justify-content: center;
+  }
+  h2 {
+    font: 700 13.5pt/1.15 var(--serif);
+  }
+  h2.long {
+    font-size: 9.5pt;
+    -webkit-line-clamp: 3;
+  }
+  .materials {
+    margin-top: 3pt;
+    font-size: 8pt;
+  }
+  .price {
+    height: 30pt;
+    color: var(--accent);
+    font: 700 21pt/30pt var(--serif);
+    white-space: nowrap;
+  }
+  .price.long {
+    font-size: 13pt;
+  }
+  .price.blank {
+    width: 72pt;
+    margin: 0 auto 3pt;
+    height: 27pt;
+    border-bottom: 0.75pt solid var(--outline);
+  }
+  .number {
+    font-size: 7pt;
+    letter-spacing: 0.6pt;
+  }
 </style>`;
 
 export function renderPriceCards(content: DocumentContent): string {
@@ -42,18 +86,17 @@ export function renderPriceCards(content: DocumentContent): string {
 
 function renderCard(piece: DocumentPiece, moneyFormatter: MoneyFormatter): Html {
   const isLongName = piece.name.length > MAX_LARGE_NAME_LENGTH;
-  return html`
-    <div class="card">
-      <div class="description">
-        <h2 class="two-lines ${isLongName && 'long'}">${piece.name}</h2>
-        <div class="materials muted">
-          <p class="one-line">${piece.clayName ?? ''}</p>
-          <p class="two-lines">${piece.glazeNames ?? ''}</p>
-        </div>
+  return html` <div class="card">
+    <div class="description">
+      <h2 class="two-lines ${isLongName && 'long'}">${piece.name}</h2>
+      <div class="materials muted">
+        <p class="one-line">${piece.clayName ?? ''}</p>
+        <p class="two-lines">${piece.glazeNames ?? ''}</p>
       </div>
-      ${renderPrice(piece.price, moneyFormatter)}
-      <p class="number muted">${formatSerialNumber(piece.serialNumber)}</p>
-    </div>`;
+    </div>
+    ${renderPrice(piece.price, moneyFormatter)}
+    <p class="number muted">${formatSerialNumber(piece.serialNumber)}</p>
+  </div>`;
 }
 
 /** An unpriced piece gets a line to write on. */

@@ -29,7 +29,11 @@ async function generateText(kind: DocumentKind): Promise<string> {
 /** Gives all the pieces one shared photo file, and returns its path. */
 async function addCoverPhoto(ownerIds: string[]): Promise<string> {
   const photo = await importTestPhoto(context);
-  await replacePhotos(context.database, context.platform, { ownerColumn: 'pieceId', ownerIds, photos: [photo] });
+  await replacePhotos(context.database, context.platform, {
+    ownerColumn: 'pieceId',
+    ownerIds,
+    photos: [photo],
+  });
   return getPhotoPath(context.device.fileStore, photo.fileName);
 }
 
@@ -71,7 +75,11 @@ describe('price cards', () => {
   test('a card names its glazes without version numbers', async () => {
     const pieceIds = await insertStock(context, eventId);
     const recipes = [await insertRecipe(context), await insertRecipe(context, { name: 'Shino' })];
-    await insertPieceGlazes(context, pieceIds, recipes.map(recipe => recipe.versionId));
+    await insertPieceGlazes(
+      context,
+      pieceIds,
+      recipes.map(recipe => recipe.versionId),
+    );
 
     expect(await generateText('priceCards')).toContain('Mug Tenmoku + Shino $38 No. 1');
   });
@@ -135,5 +143,7 @@ test('a second PDF leaves the first in place under the exports directory', async
 });
 
 test('refuses an event with no pending stock', async () => {
-  await expect(generateHtml('packingList')).rejects.toMatchObject({ code: 'DOCUMENT_HAS_NO_STOCK' });
+  await expect(generateHtml('packingList')).rejects.toMatchObject({
+    code: 'DOCUMENT_HAS_NO_STOCK',
+  });
 });

@@ -20,7 +20,10 @@ describe('shareInventoryCsv', () => {
       clayBodyId: await createId('clayBodies', 'Porcelain'),
       locationId: await createId('locations', 'Shelf A'),
       tagIds: [await createId('tags', 'seconds'), await createId('tags', 'mugs')],
-      glazeLayers: recipes.map(({ versionId }) => ({ recipeVersionId: versionId, applicationNotes: '' })),
+      glazeLayers: recipes.map(({ versionId }) => ({
+        recipeVersionId: versionId,
+        applicationNotes: '',
+      })),
     });
 
     await shareInventoryCsv(context);
@@ -94,13 +97,16 @@ describe('shareSalesCsv', () => {
     ['EUR', '38.00'],
     ['JPY', '3800'],
     ['KWD', '3.800'],
-  ])('writes 3800 minor units of %s as %s on a decimal-comma device', async (currencyCode, price) => {
-    const locale = { ...TEST_LOCALE, currencyCode, decimalSeparator: ',' as const };
-    const context = await createTestContext(createTestPlatform({ locale }));
-    await insertSales(context, [{ price: 3800 }]);
+  ])(
+    'writes 3800 minor units of %s as %s on a decimal-comma device',
+    async (currencyCode, price) => {
+      const locale = { ...TEST_LOCALE, currencyCode, decimalSeparator: ',' as const };
+      const context = await createTestContext(createTestPlatform({ locale }));
+      await insertSales(context, [{ price: 3800 }]);
 
-    await shareSalesCsv(context, {});
+      await shareSalesCsv(context, {});
 
-    expect(parseSharedCsv(context.device)).toMatchObject([{ price }]);
-  });
+      expect(parseSharedCsv(context.device)).toMatchObject([{ price }]);
+    },
+  );
 });

@@ -26,18 +26,22 @@ export function listBestSellers(
   );
 }
 
+/** Totals each combination of layers first, which leaves few rows to join to their recipes. */
 function selectGlazeTotals(isMatch: Sql): Sql {
   return sql`
-    SELECT glazeRecipes.id, name, saleCount, revenue
+    WITH combinations AS (
+      SELECT
+        (SELECT json_group_array(recipeVersionId) FROM pieceGlazes WHERE pieceId = sales.pieceId)
+          AS versionIds,
+        count(*) AS saleCount, sum(price) AS revenue
+      FROM sales WHERE ${isMatch} GROUP BY versionIds)
+    SELECT glazeRecipes.id, name, sum(saleCount) AS saleCount, sum(revenue) AS revenue
     FROM (
-      SELECT recipeId, count(*) AS saleCount, sum(price) AS revenue
-      FROM (
-        SELECT DISTINCT sales.rowid, recipeId, price FROM sales
-          JOIN pieceGlazes ON pieceGlazes.pieceId = sales.pieceId
-          JOIN recipeVersions ON recipeVersions.id = recipeVersionId
-        WHERE ${isMatch})
-      GROUP BY recipeId)
-    JOIN glazeRecipes ON glazeRecipes.id = recipeId`;
+      SELECT DISTINCT versionIds, recipeId, saleCount, revenue
+      FROM combinations, json_each(versionIds) AS layers
+        JOIN recipeVersions ON recipeVersions.id = layers.value)
+    JOIN glazeRecipes ON glazeRecipes.id = recipeId
+    GROUP BY glazeRecipes.id`;
 }
 
 function selectClayTotals(isMatch: Sql): Sql {

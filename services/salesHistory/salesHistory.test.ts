@@ -26,15 +26,18 @@ describe('getSalesSummary', () => {
     ]);
 
     expect((await getSalesSummary(context.database, {})).months).toEqual([
-      { month: '2026-01-01', saleCount: 2, revenue: 300 },
-      { month: '2026-02-01', saleCount: 0, revenue: 0 },
-      { month: '2026-03-01', saleCount: 1, revenue: 400 },
+      { startDate: '2026-01-01', saleCount: 2, revenue: 300 },
+      { startDate: '2026-02-01', saleCount: 0, revenue: 0 },
+      { startDate: '2026-03-01', saleCount: 1, revenue: 400 },
     ]);
   });
 
   test('a date range includes its first and last days only', async () => {
     const localDates = ['2026-01-31', '2026-02-01', '2026-02-28', '2026-03-01'];
-    await insertSales(context, localDates.map((localDate, index) => ({ localDate, price: 10 ** index })));
+    await insertSales(
+      context,
+      localDates.map((localDate, index) => ({ localDate, price: 10 ** index })),
+    );
 
     const summary = await getSalesSummary(context.database, { dateRange: FEBRUARY });
 
@@ -59,7 +62,10 @@ describe('getSalesSummary', () => {
   });
 
   test('a null eventId matches only the sales with no event', async () => {
-    await insertSales(context, [{ eventId: await insertEvent(context), price: 100 }, { price: 900 }]);
+    await insertSales(context, [
+      { eventId: await insertEvent(context), price: 100 },
+      { price: 900 },
+    ]);
 
     expect((await getSalesSummary(context.database, { eventId: null })).revenue).toBe(900);
   });
@@ -90,7 +96,10 @@ describe('listSalesPage', () => {
 
   test('a page break inside one basket loses and repeats no sale', async () => {
     const prices = Array.from({ length: PAGE_SIZE + 5 }, (_, index) => index);
-    await insertSales(context, prices.map(price => ({ price })));
+    await insertSales(
+      context,
+      prices.map(price => ({ price })),
+    );
 
     const firstPage = await listSalesPage(context.database, {}, null);
     const lastPage = await listSalesPage(context.database, {}, firstPage.nextCursor);

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { joinConditions } from '../../database/statements';
 import { sumAmounts } from '../../domain/sales';
-import { fillMonthGaps, type MonthTotal } from '../../domain/salesPeriods';
+import { fillMonthGaps, type PeriodTotal } from '../../domain/salesPeriods';
 import type { LocalDate } from '../../utils/localDate';
 import { matchSalesFilter, type SalesFilter } from './salesFilter';
 
@@ -20,7 +20,7 @@ export interface SalesSummary {
   revenue: number;
   stallFees: number;
   /** From the first month with a sale to the last, including the empty months between them. */
-  months: MonthTotal[];
+  months: PeriodTotal[];
   /** Highest revenue first. */
   events: EventTotal[];
 }
@@ -39,16 +39,16 @@ export async function getSalesSummary(
   };
 }
 
-function listMonthTotals(executor: SqlExecutor, filter: SalesFilter): Promise<MonthTotal[]> {
+function listMonthTotals(executor: SqlExecutor, filter: SalesFilter): Promise<PeriodTotal[]> {
   // The inner query follows the date index, which leaves only one row per day to sort.
-  return executor.queryAll<MonthTotal>(sql`
+  return executor.queryAll<PeriodTotal>(sql`
     SELECT
-      date(localDate, 'start of month') AS month,
+      date(localDate, 'start of month') AS startDate,
       sum(saleCount) AS saleCount, sum(revenue) AS revenue
     FROM (
       SELECT localDate, count(*) AS saleCount, sum(price) AS revenue FROM sales
       WHERE ${matchSalesFilter(filter)} GROUP BY localDate)
-    GROUP BY month ORDER BY month`);
+    GROUP BY startDate ORDER BY startDate`);
 }
 
 export function listEventTotals(executor: SqlExecutor, filter: SalesFilter): Promise<EventTotal[]> {

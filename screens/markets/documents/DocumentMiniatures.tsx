@@ -17,7 +17,10 @@ interface PackingListMiniatureProps {
   sections: PackingSection[];
 }
 
-export function PackingListMiniature({ eventName, sections }: PackingListMiniatureProps): ReactNode {
+export function PackingListMiniature({
+  eventName,
+  sections,
+}: PackingListMiniatureProps): ReactNode {
   const rows = sections.flatMap(section => section.rows).slice(0, MAX_ROW_COUNT);
   return (
     <Paper>
@@ -89,7 +92,11 @@ interface PrintedTextProps {
   children: string;
 }
 
-function PrintedText({ className, color = LIGHT_COLORS.text, children }: PrintedTextProps): ReactNode {
+function PrintedText({
+  className,
+  color = LIGHT_COLORS.text,
+  children,
+}: PrintedTextProps): ReactNode {
   return (
     <Text
       allowFontScaling={false}

@@ -52,7 +52,7 @@ function NoStock({ event }: { event: MarketEventRow }): ReactNode {
       title="Nothing to print yet"
       message="Add stock, and its packing list and price cards will be ready here."
       action={{
-        label: 'Add stock',
+        label: 'Add pieces',
         icon: Plus,
         onPress: () => navigation.navigate('AddStock', { eventId: event.id }),
       }}

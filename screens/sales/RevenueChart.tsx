@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
-import { useToday } from '../../contexts/TodayContext';
-import type { MonthTotal } from '../../domain/salesPeriods';
+import type { PeriodTotal } from '../../domain/salesPeriods';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { splitIntoChunks } from '../../utils/chunks';
 import { BARS_ONLY_PROPS, DECORATIVE_VIEW_PROPS, useChartWidth } from './chartProps';
-import { MAX_FONT_SCALE, MonthLabel, ValueLabel } from './MonthlyChartLabels';
+import {
+  MAX_FONT_SCALE,
+  PeriodLabel,
+  ValueLabel,
+  type PeriodLabelFormat,
+} from './RevenueChartLabels';
 
 const BAR_AREA_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 3;
@@ -16,7 +20,7 @@ const MIN_BAR_GAP = 10;
 const MIN_COLUMN_WIDTH = 44;
 const VALUE_LABEL_HEIGHT = 20;
 const VALUE_CHARACTER_WIDTH = 6.4;
-const MONTHS_PER_SEGMENT = 12;
+const BARS_PER_SEGMENT = 12;
 /** Appended to a hex colour: 50% opacity. */
 const HALF_ALPHA = '80';
 
@@ -24,52 +28,56 @@ interface ChartScale {
   columnWidth: number;
   maxRevenue: number;
   fontScale: number;
-  showsYears: boolean;
+  labelFormat: PeriodLabelFormat;
 }
 
-/** Opens at the latest month and scrolls back. Only the segments near the viewport are drawn. */
-export function MonthlyChart({ months }: { months: MonthTotal[] }): ReactNode {
+interface RevenueChartProps {
+  totals: PeriodTotal[];
+  labelFormat: PeriodLabelFormat;
+}
+
+/** Opens at the latest period and scrolls back. Only the segments near the viewport are drawn. */
+export function RevenueChart({ totals, labelFormat }: RevenueChartProps): ReactNode {
   const { formatShortAmount } = useMoneyFormatter();
   const chartWidth = useChartWidth();
-  const currentYear = useToday().slice(0, 'YYYY'.length);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const labelLength = Math.max(...months.map(total => formatShortAmount(total.revenue).length));
-  const minWidth = Math.max(MIN_COLUMN_WIDTH, (labelLength + 1) * VALUE_CHARACTER_WIDTH) * fontScale;
+  const labelLength = Math.max(...totals.map(total => formatShortAmount(total.revenue).length));
+  const minWidth =
+    Math.max(MIN_COLUMN_WIDTH, (labelLength + 1) * VALUE_CHARACTER_WIDTH) * fontScale;
   const fittingCount = chartWidth / minWidth;
-  const isScrollable = months.length > fittingCount;
+  const isScrollable = totals.length > fittingCount;
   // Half a column at the edge shows that the chart scrolls.
-  const visibleCount = isScrollable ? Math.max(1, Math.round(fittingCount) - 0.5) : months.length;
+  const visibleCount = isScrollable ? Math.max(1, Math.round(fittingCount) - 0.5) : totals.length;
   const scale: ChartScale = {
     columnWidth: chartWidth / visibleCount,
-    maxRevenue: Math.max(1, ...months.map(total => total.revenue)),
+    maxRevenue: Math.max(1, ...totals.map(total => total.revenue)),
     fontScale,
-    showsYears: months.some(total => !total.month.startsWith(currentYear)),
+    labelFormat,
   };
 
   return (
     <FlatList
       horizontal
       inverted
-      data={splitIntoChunks(months, MONTHS_PER_SEGMENT).reverse()}
+      data={splitIntoChunks(totals, BARS_PER_SEGMENT).reverse()}
       extraData={scale}
       initialNumToRender={2}
       windowSize={5}
       scrollEnabled={isScrollable}
       showsHorizontalScrollIndicator={false}
-      renderItem={({ item }) => <ChartSegment months={item} scale={scale} />}
+      renderItem={({ item }) => <ChartSegment totals={item} scale={scale} />}
     />
   );
 }
 
-function ChartSegment({ months, scale }: { months: MonthTotal[]; scale: ChartScale }): ReactNode {
+function ChartSegment({ totals, scale }: { totals: PeriodTotal[]; scale: ChartScale }): ReactNode {
   const { columnWidth, maxRevenue, fontScale } = scale;
   const colors = useThemeColors();
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth - MIN_BAR_GAP);
-  const spacing = columnWidth - barWidth;
-  const width = columnWidth * months.length;
+  const width = columnWidth * totals.length;
   const labelHeight = VALUE_LABEL_HEIGHT * fontScale;
 
-  function createBar(total: MonthTotal): barDataItem {
+  function createBar(total: PeriodTotal): barDataItem {
     if (total.saleCount === 0) return { value: 0, frontColor: 'transparent' };
     const isBest = total.revenue === maxRevenue;
     return {
@@ -84,32 +92,25 @@ function ChartSegment({ months, scale }: { months: MonthTotal[]; scale: ChartSca
       <View {...DECORATIVE_VIEW_PROPS}>
         <BarChart
           {...BARS_ONLY_PROPS}
-          data={months.map(createBar)}
+          data={totals.map(createBar)}
           maxValue={maxRevenue}
           width={width}
           height={BAR_AREA_HEIGHT}
           yAxisExtraHeight={labelHeight}
           minHeight={MIN_BAR_HEIGHT}
-          barWidth={barWidth}
-          spacing={spacing}
-          initialSpacing={spacing / 2}
+          barWidth={columnWidth}
+          barStyle={{ width: barWidth, left: (columnWidth - barWidth) / 2 }}
           barBorderRadius={4}
           barBorderTopLeftRadius={9}
           barBorderTopRightRadius={9}
-          topLabelContainerStyle={{
-            top: -labelHeight,
-            left: -spacing / 2,
-            width: columnWidth,
-            height: labelHeight,
-          }}
+          topLabelContainerStyle={{ top: -labelHeight, height: labelHeight }}
         />
       </View>
       <View className="flex-row">
-        {months.map(total => (
-          <MonthLabel key={total.month} total={total} showsYear={scale.showsYears} />
+        {totals.map(total => (
+          <PeriodLabel key={total.startDate} total={total} format={scale.labelFormat} />
         ))}
       </View>
     </View>
   );
 }
-

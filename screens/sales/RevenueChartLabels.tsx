@@ -1,0 +1,68 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { AppText } from '../../components/display/AppText';
+import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
+import { useDateFormatter } from '../../contexts/TodayContext';
+import type { PeriodTotal } from '../../domain/salesPeriods';
+
+export const MAX_FONT_SCALE = 1.5;
+
+export type PeriodLabelFormat = 'month' | 'monthAndYear' | 'year';
+
+export function ValueLabel({ revenue, isBest }: { revenue: number; isBest: boolean }): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={1}
+      className={clsx(
+        'pb-1 text-[11px]',
+        isBest ? 'font-sans-bold text-text' : 'font-sans-medium text-textMuted',
+      )}
+    >
+      {useMoneyFormatter().formatShortAmount(revenue)}
+    </Text>
+  );
+}
+
+interface PeriodLabelProps {
+  total: PeriodTotal;
+  format: PeriodLabelFormat;
+}
+
+/** Stands for the whole column in a screen reader. */
+export function PeriodLabel({ total, format }: PeriodLabelProps): ReactNode {
+  const { formatAmount } = useMoneyFormatter();
+  const { formatWith } = useDateFormatter();
+  const { startDate, saleCount, revenue } = total;
+  const year = formatWith(startDate, { year: 'numeric' });
+  const fullName =
+    format === 'year' ? year : formatWith(startDate, { month: 'long', year: 'numeric' });
+  const valueText = saleCount === 0 ? 'no sales' : formatAmount(revenue);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${fullName}, ${valueText}`}
+      className="flex-1 items-center"
+    >
+      <AppText
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {format === 'year' ? year : formatWith(startDate, { month: 'short' })}
+      </AppText>
+      {format === 'monthAndYear' && (
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="font-sans-regular text-[11px] text-textMuted"
+        >
+          {year}
+        </Text>
+      )}
+    </View>
+  );
+}
