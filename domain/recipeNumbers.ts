@@ -52,7 +52,7 @@ function createDecimalSchema(
         return Number(`${decimal.integerDigits}.${decimal.fractionDigits}`);
       }
       context.addIssue(decimal.ok ? tooManyDecimalsCode : decimal.errorCode);
-      return z.NEVER;
+      return NaN;
     })
     .pipe(quantitySchema);
 }

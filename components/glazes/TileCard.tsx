@@ -22,7 +22,7 @@ export function TileCard({ tile }: { tile: TileSummary }): ReactNode {
         tileCode={tile.tileCode}
         className="mb-1.5 aspect-square w-full rounded-card"
       />
-      <AppText variant="captionStrong" numberOfLines={1}>
+      <AppText variant="captionStrong" numberOfLines={2}>
         {tile.versionLabel}
       </AppText>
       <AppText variant="caption" color="textMuted" numberOfLines={1}>

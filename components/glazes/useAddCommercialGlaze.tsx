@@ -31,8 +31,8 @@ interface CommercialGlazeSheetProps {
 function CommercialGlazeSheet({ name, onAdded }: CommercialGlazeSheetProps): ReactNode {
   return (
     <RecipeDetailsSheet
-      title="New commercial glaze"
-      subtitle="For one you mix yourself, use the Glaze Lab"
+      title="Commercial glaze"
+      subtitle="One you buy ready mixed"
       submitLabel="Add glaze"
       initialDetails={{ name, brand: '', coneRange: '' }}
       hasBrand

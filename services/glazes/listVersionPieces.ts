@@ -9,7 +9,8 @@ export function listVersionPieces(
   versionId: string,
   cursor: number | null,
 ): Promise<Page<PieceGroup>> {
+  // The unary plus makes SQLite walk the pieces in page order and stop at the end of the page.
   const hasVersion = sql`
-    pieces.id IN (SELECT pieceId FROM pieceGlazes WHERE recipeVersionId = ${versionId})`;
+    +pieces.id IN (SELECT pieceId FROM pieceGlazes WHERE recipeVersionId = ${versionId})`;
   return listPieceGroupPage(executor, hasVersion, cursor);
 }

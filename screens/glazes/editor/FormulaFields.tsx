@@ -72,7 +72,7 @@ export function FormulaFields({ onActiveRowChange }: FormulaFieldsProps): ReactN
       <View className="gap-2">
         <View>
           <SectionHeader title="Additions" />
-          <AppText variant="caption" color="textMuted" className="-mt-2">
+          <AppText variant="caption" color="textMuted">
             Colourants and opacifiers, on top of the 100.
           </AppText>
         </View>

@@ -1,15 +1,18 @@
+import Percent from 'lucide-react-native/icons/percent';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
-import { AppText } from '../../../components/display/AppText';
+import { Icon } from '../../../components/display/Icon';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { TextField } from '../../../components/fields/TextField';
 import { getCodeMessage } from '../../../messages/getErrorMessage';
 import { useRecipeFormContext, type RowPath } from './formRows';
 
-const PERCENT_FIELD_WIDTH = 96;
+const PERCENT_FIELD_WIDTH = 100;
+/** With large text, the material keeps about half of the row. */
+const MAX_WIDTH_SCALE = 1.5;
 
 interface RowFieldProps {
   rowPath: RowPath;
@@ -59,7 +62,7 @@ export function RowField({
           onFocus={() => onActiveRowChange(null)}
           onSubmitEditing={() => setFocus(`${rowPath}.percent`)}
         />
-        <View style={{ width: PERCENT_FIELD_WIDTH * Math.min(fontScale, 1.4) }}>
+        <View style={{ width: PERCENT_FIELD_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}>
           <TextField
             ref={percentRef}
             label={`${label} percent`}
@@ -68,11 +71,7 @@ export function RowField({
             inputMode="decimal"
             textAlign="right"
             selectTextOnFocus
-            trailing={
-              <AppText color="textMuted" className="-ml-1" maxFontSizeMultiplier={1}>
-                %
-              </AppText>
-            }
+            trailing={<Icon icon={Percent} color="textMuted" size={13} />}
             value={percent}
             onChangeText={setPercent}
             onFocus={() => onActiveRowChange(null)}

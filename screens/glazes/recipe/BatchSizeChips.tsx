@@ -35,7 +35,7 @@ export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): R
       <AppText variant="overline" color="textMuted" className="py-1">
         Batch
       </AppText>
-      <View className="shrink flex-row flex-wrap gap-x-1.5">
+      <View className="shrink flex-row flex-wrap gap-x-1">
         {PRESET_SIZES.map(({ label, grams }) => (
           <Chip
             key={label}

@@ -15,33 +15,11 @@ interface RatingFieldProps {
 
 export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
   return (
-    <Card className="px-4 pb-2 pt-3">
-      <AppText variant="captionStrong" color="textMuted">
-        {rating === null ? 'Rate it once it’s fired' : describeRating(rating)}
-      </AppText>
-      <View className="flex-row flex-wrap items-center justify-between">
-        <View role="radiogroup" aria-label="Rating" className="-ml-2 flex-row">
-          {TILE_RATINGS.map(value => {
-            const isFilled = value <= (rating ?? 0);
-            return (
-              <Pressable
-                key={value}
-                role="radio"
-                aria-label={`${value} of 5`}
-                aria-checked={value === rating}
-                onPress={() => onChange(value)}
-                className="h-11 w-11 items-center justify-center active:opacity-60"
-              >
-                <Icon
-                  icon={Star}
-                  size={28}
-                  color={isFilled ? 'warning' : 'borderStrong'}
-                  isFilled={isFilled}
-                />
-              </Pressable>
-            );
-          })}
-        </View>
+    <Card className="px-4 pb-2">
+      <View className="min-h-11 flex-row items-center justify-between gap-3">
+        <AppText variant="captionStrong" color="textMuted" className="shrink">
+          {rating === null ? 'Rate it once it’s fired' : describeRating(rating)}
+        </AppText>
         {rating !== null && (
           <TextButton
             label="Clear"
@@ -49,6 +27,28 @@ export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
             onPress={() => onChange(null)}
           />
         )}
+      </View>
+      <View role="radiogroup" aria-label="Rating" className="-ml-2 flex-row">
+        {TILE_RATINGS.map(value => {
+          const isFilled = value <= (rating ?? 0);
+          return (
+            <Pressable
+              key={value}
+              role="radio"
+              aria-label={`${value} of 5`}
+              aria-checked={value === rating}
+              onPress={() => onChange(value)}
+              className="h-11 w-11 items-center justify-center active:opacity-60"
+            >
+              <Icon
+                icon={Star}
+                size={28}
+                color={isFilled ? 'warning' : 'borderStrong'}
+                isFilled={isFilled}
+              />
+            </Pressable>
+          );
+        })}
       </View>
     </Card>
   );
