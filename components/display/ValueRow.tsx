@@ -23,7 +23,7 @@ export function ValueRow({
   const valueText = hasValue ? value : placeholder;
   const content = (
     <View className="min-h-[52px] flex-row items-center gap-1.5 py-3">
-      <AppText color="textMuted" className="mr-3 max-w-[50%]">
+      <AppText color="textMuted" className="mr-3 max-w-[60%]">
         {label}
       </AppText>
       <AppText

@@ -7,7 +7,6 @@ import { Sheet } from '../sheets/Sheet';
 import { EmptyState } from '../states/EmptyState';
 import { QueryView } from '../states/QueryView';
 import { FiringListRow } from './FiringListRow';
-import { FiringStatusBadge } from './FiringStatusBadge';
 
 interface FiringSheetProps {
   selectedId?: string | null;
@@ -47,13 +46,7 @@ export function FiringSheet({
                 firing={firing}
                 role="radio"
                 isChecked={firing.id === selectedId}
-                trailing={
-                  firing.id === selectedId ? (
-                    <CheckMark isChecked />
-                  ) : (
-                    <FiringStatusBadge firing={firing} />
-                  )
-                }
+                trailing={firing.id === selectedId ? <CheckMark isChecked /> : null}
                 onPress={() => onSelect(firing.id)}
               />
             )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../display/AppText';
 
-const COMPACT_WIDTH = 370;
+const COMPACT_WIDTH = 390;
 
 interface TabHeaderProps {
   title: string;

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/test';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const LONG_TITLE =
   'Take the plastic off the big commission planters and turn them to face the window';
 
@@ -65,4 +66,10 @@ test('a working studio', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: /^Turn the moon jars/ }).click();
   await expect(page.getByRole('button', { name: 'Piece, Small moon jar' })).toBeVisible();
   await captureScreen('check-editor');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.clock.fastForward(15 * DAY_MS);
+  await page.getByText('Time for a backup').scrollIntoViewIfNeeded();
+  await captureScreen('today-backup-prompt');
 });

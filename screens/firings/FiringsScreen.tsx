@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
 import { GroupedList } from '../../components/display/GroupedList';
 import { FiringListRow } from '../../components/firings/FiringListRow';
-import { FiringStatusBadge } from '../../components/firings/FiringStatusBadge';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -31,7 +30,6 @@ export function FiringsScreen({ navigation }: RootScreenProps<'Firings'>): React
             renderRow={firing => (
               <FiringListRow
                 firing={firing}
-                trailing={<FiringStatusBadge firing={firing} />}
                 onPress={() => navigation.navigate('FiringDetail', { firingId: firing.id })}
               />
             )}

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckListRow } from '../../components/checks/CheckListRow';
-import { IconButton } from '../../components/controls/IconButton';
 import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
 import { IconTile } from '../../components/display/IconTile';
 import { ListRow } from '../../components/display/ListRow';
 import { RowGroup } from '../../components/display/RowGroup';
@@ -71,20 +71,16 @@ function CheckCard({ checks }: { checks: Excerpt<CheckSummary> }): ReactNode {
 function NothingDueCard({ overview }: { overview: TodayOverview }): ReactNode {
   const navigation = useNavigation();
   const hasOpenChecks = overview.upcomingChecks.items.length > 0 || overview.laterCheck !== null;
+  const title = hasOpenChecks ? 'Nothing due today' : 'No checks planned';
   return (
     <RowGroup>
       <ListRow
-        title={hasOpenChecks ? 'Nothing due today' : 'No checks planned'}
+        title={title}
         subtitle={hasOpenChecks ? 'You’re all caught up' : 'Plan when to trim, turn or unload'}
         leading={<IconTile icon={CalendarCheck} tone={hasOpenChecks ? 'success' : 'primary'} />}
-        trailing={
-          <IconButton
-            icon={Plus}
-            label="Add a check"
-            variant="primary"
-            onPress={() => navigation.navigate('CheckEditor')}
-          />
-        }
+        trailing={<Icon icon={Plus} color="primary" />}
+        accessibilityLabel={`${title}. Plan a check`}
+        onPress={() => navigation.navigate('CheckEditor')}
       />
     </RowGroup>
   );

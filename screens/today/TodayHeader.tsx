@@ -5,17 +5,23 @@ import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { MenuSheet, type MenuItem } from '../../components/sheets/MenuSheet';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useDateFormatter, useToday } from '../../contexts/TodayContext';
 
+/** The window width, at the default text size, that fits the full title beside three buttons. */
+const FULL_TITLE_WIDTH = 360;
+
 export function TodayHeader(): ReactNode {
   const navigation = useNavigation();
   const showSheet = useShowSheet();
   const today = useToday();
   const { formatLongDate } = useDateFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const title = width / fontScale < FULL_TITLE_WIDTH ? 'Today' : 'Studio Today';
 
   const menuItems: MenuItem[] = [
     {
@@ -39,7 +45,7 @@ export function TodayHeader(): ReactNode {
   ];
 
   return (
-    <TabHeader eyebrow={formatLongDate(today)} title="Studio Today">
+    <TabHeader eyebrow={formatLongDate(today)} title={title}>
       <IconButton icon={Flame} label="Firings" onPress={() => navigation.navigate('Firings')} />
       <IconButton
         icon={Settings}

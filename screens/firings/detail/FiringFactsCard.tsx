@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
 import { RowGroup } from '../../../components/display/RowGroup';
 import { ValueRow } from '../../../components/display/ValueRow';
-import { FiringStatusBadge } from '../../../components/firings/FiringStatusBadge';
 import { FiringTypeTile } from '../../../components/firings/FiringTypeTile';
+import { useFiringStatus } from '../../../components/firings/useFiringStatus';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import { formatCone, formatConeTemperature, parseConeRange } from '../../../domain/cones';
 import type { FiringSummary } from '../../../services/firings/listFirings';
 
 export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNode {
   const { formatLongDate } = useDateFormatter();
+  const status = useFiringStatus(firing);
   const coneRange = parseConeRange(firing.cone);
 
   return (
     <RowGroup>
       <View className="flex-row flex-wrap items-center gap-3 py-4">
         <FiringTypeTile type={firing.type} />
-        <View className="min-w-[120px] flex-1">
+        <View className="shrink grow">
           <AppText variant={coneRange ? 'title' : 'heading'}>
             {formatCone(firing.cone) || 'No cone noted'}
           </AppText>
@@ -27,7 +29,7 @@ export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNod
             </AppText>
           )}
         </View>
-        <FiringStatusBadge firing={firing} />
+        {status && <Badge label={status} tone="info" />}
       </View>
       {firing.atmosphere !== null && <ValueRow label="Atmosphere" value={firing.atmosphere} />}
       {firing.unloadedAt !== null && (
