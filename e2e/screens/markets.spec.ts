@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { insertEvent, insertStock } from '../../test/builders/markets';
+import { createTestContext } from '../../test/testContext';
 import { addToBasket, getButton, openEvent, pressDialogButton } from '../support/markets';
 import { test } from '../support/test';
 
@@ -99,6 +101,30 @@ test('a sale with no event', async ({ app, page, captureScreen }) => {
   await captureScreen('markets-record-sale-batch');
 });
 
+test('500 pieces, some unpriced', async ({ app, page, captureScreen }) => {
+  const context = await createTestContext();
+  const eventId = await insertEvent(context, { date: '2026-03-01' });
+  await insertStock(context, eventId, { name: 'Cup', pieceCount: 496, batchId: null });
+  await insertStock(context, eventId, { name: 'Test bowl', price: null, pieceCount: 3 });
+  await insertStock(context, eventId, {
+    name: 'Wood-fired storage jar with natural ash glaze and shell marks',
+    price: 1_250_050,
+  });
+  await app.openFiles(context.device.files);
+
+  await page.getByRole('tab', { name: 'Market' }).click();
+  await captureScreen('markets-list-to-reconcile');
+  await openEvent(page, 'Spring Fair');
+  await captureScreen('markets-selling-unpriced');
+  await getButton(page, 'Test bowl').click();
+  await captureScreen('markets-selling-ask-price');
+  await pressDialogButton(page, 'Close');
+  await page.getByLabel('Name or number').fill('teapot');
+  await captureScreen('markets-selling-no-matches');
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await captureScreen('markets-stock-unpriced');
+});
+
 test('selling', async ({ app, page, captureScreen }) => {
   await app.open({ sample: true });
   await openEvent(page, 'Spring Makers Fair');
@@ -112,7 +138,7 @@ test('selling', async ({ app, page, captureScreen }) => {
 
   await getButton(page, 'Basket').click();
   await page.getByLabel('Total', { exact: true }).fill('75');
-  await page.getByLabel('Cash received').fill('100');
+  await page.getByLabel('Cash given').fill('100');
   await captureScreen('markets-basket-sheet');
   await pressDialogButton(page, 'Cash');
   await captureScreen('markets-selling-sold');

@@ -36,9 +36,9 @@ export function EventCard({ event, onPress }: EventCardProps): ReactNode {
       className="pb-3 active:opacity-70"
     >
       <Card className="gap-3.5 p-4">
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="flex-row items-center gap-3">
           <DateTile date={event.date} tone="primary" />
-          <View className="min-w-[150px] flex-1">
+          <View className="flex-1">
             <AppText variant="heading" numberOfLines={2}>
               {event.name}
             </AppText>

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -28,9 +28,6 @@ const TAB_OPTIONS = [
   { value: 'sales', label: 'Sales' },
 ] as const;
 
-/** In points at the default text size. Below it, the badge would crowd out the event's name. */
-const MIN_WIDTH_FOR_BADGE = 350;
-
 type TabName = (typeof TAB_OPTIONS)[number]['value'];
 
 export function EventDetailScreen({
@@ -41,8 +38,6 @@ export function EventDetailScreen({
   const eventQuery = useEventQuery(eventId);
   const dateFormatter = useDateFormatter();
   const { showMenu, confirmReopen } = useEventActions();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const event = eventQuery.data;
 
   const closedBar = event?.status === 'closed' && (
@@ -72,7 +67,7 @@ export function EventDetailScreen({
       >
         {event && (
           <View className="-mr-4 flex-row items-center">
-            {hasRoomForBadge && <EventStatusBadge status={event.status} />}
+            <EventStatusBadge status={event.status} />
             <IconButton
               icon={EllipsisVertical}
               label="Event options"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Badge } from '../../../components/display/Badge';
 import type { MarketEventRow } from '../../../database/tables/markets';
+import { useIsCompact } from '../useIsCompact';
 
 const STATUS_BADGES = {
   open: { label: 'Open', tone: 'success' },
@@ -9,5 +10,6 @@ const STATUS_BADGES = {
 
 /** A planned event has no badge: its date already says so. */
 export function EventStatusBadge({ status }: Pick<MarketEventRow, 'status'>): ReactNode {
-  return status !== 'planned' && <Badge {...STATUS_BADGES[status]} />;
+  const isCompact = useIsCompact();
+  return status !== 'planned' && !isCompact && <Badge {...STATUS_BADGES[status]} />;
 }

@@ -33,7 +33,7 @@ export function TillCountFields(props: TillCountFieldsProps): ReactNode {
           {label}
         </AppText>
         <LiveAmountField
-          className="ml-auto w-[156px]"
+          className="ml-auto w-[52%] max-w-[200px]"
           label={label}
           isLabelHidden
           textAlign="right"

@@ -71,7 +71,7 @@ export function BasketSheet({ initialBasket, onChange, onPay }: BasketSheetProps
         />
         <LiveAmountField
           className="min-w-[130px] flex-1"
-          label="Cash received"
+          label="Cash given"
           value={cashText}
           onChangeText={setCashText}
         />

@@ -1,4 +1,3 @@
-import Calculator from 'lucide-react-native/icons/calculator';
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -33,7 +32,7 @@ export function CheckoutBar({ checkout, onReconcile }: CheckoutBarProps): ReactN
       {isEmpty ? (
         <View className="flex-row flex-wrap items-center justify-end gap-x-3">
           <LastSale checkout={checkout} />
-          <Button variant="secondary" icon={Calculator} label="Reconcile" onPress={onReconcile} />
+          <Button variant="secondary" label="Reconcile" onPress={onReconcile} />
         </View>
       ) : (
         <BasketTotal checkout={checkout} />
@@ -78,7 +77,7 @@ function LastSale({ checkout: { lastSale, undoLastSale } }: { checkout: Checkout
   if (!lastSale) {
     return (
       <AppText color="textMuted" maxFontSizeMultiplier={1.4} className="min-w-[100px] flex-1">
-        Tap a piece to sell it
+        Tap a piece to sell
       </AppText>
     );
   }
@@ -91,7 +90,7 @@ function LastSale({ checkout: { lastSale, undoLastSale } }: { checkout: Checkout
       className="min-h-[52px] min-w-[100px] flex-1 justify-center active:opacity-60"
     >
       <AppText variant="bodyStrong" color="success" maxFontSizeMultiplier={1.4}>
-        {joinDetails([`Sold for ${formatShortAmount(lastSale.total)}`, methodLabel])}
+        {joinDetails([`Sold ${formatShortAmount(lastSale.total)}`, methodLabel])}
       </AppText>
       <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
         Undo

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { PAYMENT_METHOD_DISPLAY } from '../../../components/sales/paymentMethods';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/sales';
+import { useIsCompact } from '../useIsCompact';
 
 interface PaymentButtonsProps {
   isDisabled: boolean;
@@ -10,6 +11,7 @@ interface PaymentButtonsProps {
 }
 
 export function PaymentButtons({ isDisabled, onPay }: PaymentButtonsProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View className="flex-row flex-wrap gap-2">
       {PAYMENT_METHODS.map(method => {
@@ -20,7 +22,7 @@ export function PaymentButtons({ isDisabled, onPay }: PaymentButtonsProps): Reac
             key={method}
             className="grow !px-3"
             variant={isMain ? 'primary' : 'secondary'}
-            icon={isMain ? icon : undefined}
+            icon={isMain && !isCompact ? icon : undefined}
             label={label}
             isDisabled={isDisabled}
             onPress={() => onPay(method)}

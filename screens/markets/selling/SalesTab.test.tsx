@@ -71,7 +71,7 @@ test('the change due is worked out from the adjusted total', async () => {
   await pressButton(app, 'Basket');
 
   await fillField(app, 'Total', '42,50');
-  await fillField(app, 'Cash received', '50');
+  await fillField(app, 'Cash given', '50');
 
   expect(screen.getByText('Change due')).toBeOnTheScreen();
   expect(screen.getByText('$7.50')).toBeOnTheScreen();

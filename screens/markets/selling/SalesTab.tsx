@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { Card } from '../../../components/display/Card';
 import { SearchField } from '../../../components/fields/SearchField';
 import { useEditSale } from '../../../components/sales/useEditSale';
@@ -20,6 +21,7 @@ import type { SaleSummary } from '../../../services/sales/saleQueries';
 import { createSection, EntryList, type ListEntry } from '../EntryList';
 import { createSalesStats } from '../eventStats';
 import { StatRow } from '../StatRow';
+import { useIsCompact } from '../useIsCompact';
 import { CheckoutBar } from './CheckoutBar';
 import { createSaleEntries } from './createSaleEntries';
 import { useCheckout } from './useCheckout';
@@ -85,19 +87,14 @@ function SellingView({ event, savedBasket, sales }: SellingViewProps): ReactNode
             <StatRow stats={stats} />
           </Card>
         </Pressable>
-        <View className="flex-row flex-wrap items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <SearchField
-            className="min-w-[150px] flex-1"
+            className="flex-1"
             placeholder="Name or number"
             value={searchText}
             onChangeText={setSearchText}
           />
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label="Custom"
-            onPress={() => void checkout.addCustomItem()}
-          />
+          <CustomItemButton onPress={() => void checkout.addCustomItem()} />
         </View>
         {tileEntries.length === 0 && <NoTilesState event={event} isSearching={isSearching} />}
       </View>
@@ -128,6 +125,11 @@ function SellingView({ event, savedBasket, sales }: SellingViewProps): ReactNode
       />
     </>
   );
+}
+
+function CustomItemButton({ onPress }: { onPress: () => void }): ReactNode {
+  const props = { icon: Plus, label: 'Custom', onPress };
+  return useIsCompact() ? <IconButton {...props} /> : <Button variant="secondary" {...props} />;
 }
 
 function NoTilesState(props: { event: EventOverview; isSearching: boolean }): ReactNode {
