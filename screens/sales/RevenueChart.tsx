@@ -19,7 +19,7 @@ const MAX_BAR_WIDTH = 64;
 const MIN_BAR_GAP = 10;
 const MIN_COLUMN_WIDTH = 44;
 const VALUE_LABEL_HEIGHT = 20;
-const VALUE_CHARACTER_WIDTH = 6.4;
+const VALUE_CHARACTER_WIDTH = 6.8;
 const BARS_PER_SEGMENT = 12;
 /** Appended to a hex colour: 50% opacity. */
 const HALF_ALPHA = '80';
