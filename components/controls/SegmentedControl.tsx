@@ -45,6 +45,7 @@ export function SegmentedControl<Value extends string>({
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textMuted'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </AppText>
