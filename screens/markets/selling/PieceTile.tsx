@@ -60,11 +60,9 @@ export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProp
           >
             {priceText}
           </AppText>
-          {isBatch && (
-            <AppText variant="caption" color="textMuted" isNumeric>
-              {group.pieceIds.length - basketCount} left
-            </AppText>
-          )}
+          <AppText variant="caption" color="textMuted">
+            {isBatch ? `${group.pieceIds.length - basketCount} left` : describePieceGroup(group)}
+          </AppText>
         </View>
       </Pressable>
       {isBatch && isInBasket && (
