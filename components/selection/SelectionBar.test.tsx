@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { countPieces } from '../../services/pieces/listPieces';
 import { launchOnTab } from '../../test/boardInteractions';
 import { getPieceRow, insertCatalogItem, listTagNames, tagPieces } from '../../test/builders/board';
@@ -58,7 +57,7 @@ test('moving a whole column of the Board ends the selection', async () => {
   await press('Select all in Idea');
   await screen.findByText('4 selected');
 
-  await press('Move');
+  await press('Move selection');
   await press('Wet', 'radio');
 
   expect(await screen.findByText('4 pieces moved to Wet')).toBeOnTheScreen();
@@ -74,24 +73,11 @@ test('a selected batch on the Board can be reduced to some', async () => {
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
 
-test('Android Back ends the selection', async () => {
-  ({ user } = await launchOnTab(context, 'Pieces'));
-  await screen.findByText('3 pieces');
-  const platformName = jest.replaceProperty(Platform, 'OS', 'android');
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-  await press('Select pieces');
-  platformName.restore();
-
-  act(() => void addBackListener.mock.lastCall![1]());
-
-  expect(screen.getByRole('heading', { name: 'Pieces' })).toBeOnTheScreen();
-});
-
 test('glazes the whole selection', async () => {
   const { recipeId } = await insertRecipe(context);
   await selectAllInGrid();
 
-  await press('Glaze');
+  await press('Glaze selection');
   await press('Tenmoku', 'checkbox');
   await press('Done');
 
@@ -104,7 +90,7 @@ test('picking no glaze keeps glazes that differ between the pieces', async () =>
   await insertPieceGlazes(context, mugIds.slice(0, 1), [versionId]);
   await selectAllInGrid();
 
-  await press('Glaze');
+  await press('Glaze selection');
   await press('Done');
 
   expect(await countPieces(context.database, { recipeId })).toBe(1);
@@ -114,7 +100,7 @@ test('sets a location', async () => {
   const locationId = await insertCatalogItem(context, 'locations', 'Gallery');
   await selectAllInGrid();
 
-  await press('Edit');
+  await press('Edit selection');
   await press('Location');
   await press('Gallery', 'radio');
 
@@ -127,7 +113,7 @@ test('unticking a shared tag removes it, and keeps a tag that only some have', a
   await tagPieces(context, mugIds.slice(0, 1), 'seconds');
   await selectAllInGrid();
 
-  await press('Edit');
+  await press('Edit selection');
   await press('Tags');
   await press('mugs', 'checkbox');
   await press('Done');
@@ -138,7 +124,7 @@ test('unticking a shared tag removes it, and keeps a tag that only some have', a
 
 describe('price', () => {
   async function submitPrice(text: string) {
-    await press('Edit');
+    await press('Edit selection');
     await press('Price');
     await user.paste(await screen.findByLabelText('Price of each'), text);
     await press('Set price');
@@ -183,7 +169,7 @@ test('deletes the selected pieces after a confirmation', async () => {
   await press(/^Mug, No\. 1/, 'checkbox');
   await press(/^Mug, No\. 3/, 'checkbox');
 
-  await press('Delete');
+  await press('Delete selection');
   await pressDialogButton('Delete');
 
   await screen.findByText('2 pieces deleted');

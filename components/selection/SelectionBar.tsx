@@ -36,14 +36,14 @@ export function SelectionBar({ selection }: { selection: PieceSelection }): Reac
 
   return (
     <View
-      className="absolute w-[92%] max-w-[460px] flex-row self-center rounded-full border border-border bg-surface px-3"
+      className="absolute w-[92%] max-w-[460px] flex-row self-center rounded-full border border-border bg-surface px-1"
       style={[FLOATING_SHADOW, { bottom, height: TAB_BAR_HEIGHT }]}
     >
       {actions.map(({ label, icon, color, onPress }) => (
         <Pressable
           key={label}
           role="button"
-          aria-label={label}
+          aria-label={`${label} selection`}
           disabled={isEmpty}
           onPress={onPress}
           className={clsx(

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { insertBatch } from '../../test/builders/pieces';
+import { createTestContext } from '../../test/testContext';
 import { getCard, getCenter, getChip, getColumn, TouchDrag } from '../support/boardDrag';
 import { test } from '../support/test';
 
@@ -41,7 +43,7 @@ test('grid and selection', async ({ app, page, captureScreen }) => {
   await captureScreen('grid-selection');
 
   await press('Select all');
-  await press('Edit');
+  await press('Edit selection');
   await captureScreen('grid-selection-edit');
   await press('Price');
   await page.getByLabel('Price of each').fill('12.3.4');
@@ -52,10 +54,10 @@ test('grid and selection', async ({ app, page, captureScreen }) => {
   await expect(page.getByText(/Price changed on/)).toBeVisible();
   await captureScreen('grid-large-prices');
 
-  await press('Glaze');
+  await press('Glaze selection');
   await captureScreen('grid-selection-glaze');
   await press('Close');
-  await press('Delete');
+  await press('Delete selection');
   await captureScreen('grid-selection-delete');
 });
 
@@ -91,7 +93,30 @@ test('board', async ({ app, page, captureScreen }) => {
   await press('Select pieces');
   await page.getByRole('checkbox', { name: /^Soup mug/ }).click();
   await captureScreen('board-selection');
-  await press('Move');
+  await press('Move selection');
   await page.getByRole('radio', { name: 'Sold', exact: true }).click();
   await captureScreen('board-record-sale');
+});
+
+test('long names and a large batch', async ({ app, page, captureScreen }) => {
+  const context = await createTestContext();
+  const name = 'Wide faceted serving bowl with a carved foot ring and two pulled lug handles';
+  await insertBatch(context, 500, { name, price: 125_000, stageName: 'Wet' });
+  await app.openFiles(context.device.files);
+  await page.getByRole('tab', { name: 'Pieces' }).click();
+  await expect(page.getByText('500 pieces', { exact: true })).toBeVisible();
+  await captureScreen('grid-long-names');
+
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await expect(getCard(page, 'Wet', name)).toBeInViewport();
+  await captureScreen('board-long-names');
+
+  await page.getByRole('button', { name: 'Select pieces' }).last().click();
+  await page.getByRole('button', { name: 'Select all in Wet' }).click();
+  await expect(page.getByText('500 selected')).toBeVisible();
+  await captureScreen('board-long-names-selection');
+
+  await page.getByRole('button', { name: 'Stop selecting' }).click();
+  await getChip(page, 'Dry').click();
+  await captureScreen('board-empty-column');
 });

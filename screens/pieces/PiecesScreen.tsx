@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import pluralize from 'pluralize';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Chip } from '../../components/controls/Chip';
 import { IconButton } from '../../components/controls/IconButton';
-import { TextButton } from '../../components/controls/TextButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -38,9 +38,13 @@ export function PiecesScreen(): ReactNode {
     <Screen isWide>
       {selection.isActive ? (
         <SelectionHeader selection={selection} eyebrow={eyebrow}>
-          <View className="px-2">
-            <TextButton label="Select all" onPress={() => selection.selectMatching(filter)} />
-          </View>
+          <Chip
+            role="button"
+            label="All"
+            accessibilityLabel="Select all"
+            leadingIcon={CheckCheck}
+            onPress={() => selection.selectMatching(filter)}
+          />
         </SelectionHeader>
       ) : (
         <TabHeader title="Pieces" eyebrow={eyebrow}>

@@ -12,8 +12,9 @@ import type { PieceFilter } from '../../../services/pieces/pieceFilter';
 import { GUTTER } from '../../../theme/layout';
 import { PieceTile, TILE_MARGIN } from './PieceTile';
 
-const MIN_COLUMN_COUNT = 2;
-const MIN_TILE_WIDTH = 190;
+const PREFERRED_TILE_WIDTH = 190;
+/** Above this text size, a phone shows one column so that names stay readable. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 
 interface PieceGridProps {
   filter: PieceFilter;
@@ -27,7 +28,11 @@ export const PieceGrid = memo(function PieceGrid(props: PieceGridProps): ReactNo
   const piecesQuery = usePiecesQuery(filter);
   const paddingBottom = useBottomInset();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / (MIN_TILE_WIDTH * fontScale)));
+  const minColumnCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = Math.max(
+    minColumnCount,
+    Math.floor(width / (PREFERRED_TILE_WIDTH * fontScale)),
+  );
   const listRef = useRef<FlashListRef<PieceSummary>>(null);
 
   useScrollToTop(listRef);
