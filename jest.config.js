@@ -58,9 +58,15 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: [
         '/node_modules/',
+        '\\.android\\.test\\.tsx$',
         `<rootDir>/(${LOGIC_DIRECTORIES.join('|')})/.*\\.test\\.ts$`,
       ],
     }),
-    createPhoneProject('android', { testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'] }),
+    createPhoneProject('android', {
+      testMatch: [
+        '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+        '<rootDir>/**/*.android.test.tsx',
+      ],
+    }),
   ],
 };

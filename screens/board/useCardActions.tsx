@@ -3,10 +3,10 @@ import Amphora from 'lucide-react-native/icons/amphora';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Banknote from 'lucide-react-native/icons/banknote';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import { BatchCountSheet } from '../../components/pieces/BatchCountSheet';
 import { describePieceGroup } from '../../components/pieces/describePieceGroup';
 import { StageSheet } from '../../components/pieces/StageSheet';
 import { useMovePieces } from '../../components/pieces/useMovePieces';
+import { usePickFromGroup } from '../../components/pieces/usePickFromGroup';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useStages } from '../../contexts/StudioSetupContext';
@@ -28,27 +28,15 @@ export function useCardActions(): CardActions {
   const stages = useStages();
   const showSheet = useShowSheet();
   const { moveToStage } = useMovePieces();
-
-  /** Asks how many of a batch, and takes the lowest serial numbers. Undefined if dismissed. */
-  async function askPieceIds(
-    { pieceIds }: PieceGroup,
-    title: string,
-    verb: string,
-  ): Promise<string[] | undefined> {
-    if (pieceIds.length === 1) return pieceIds;
-    const count = await showSheet<number>(close => (
-      <BatchCountSheet title={title} verb={verb} pieceCount={pieceIds.length} onSelect={close} />
-    ));
-    return count === undefined ? undefined : pieceIds.slice(0, count);
-  }
+  const pickFromGroup = usePickFromGroup();
 
   async function moveGroup(group: PieceGroup, stage: StageRow): Promise<void> {
-    const pieceIds = await askPieceIds(group, `Move ${group.name} to ${stage.name}`, 'Move');
+    const pieceIds = await pickFromGroup(group, 'Move', `Move ${group.name} to ${stage.name}`);
     if (pieceIds) await moveToStage(pieceIds, stage.id);
   }
 
   async function sellGroup(group: PieceGroup): Promise<void> {
-    const pieceIds = await askPieceIds(group, `Sell ${group.name}`, 'Sell');
+    const pieceIds = await pickFromGroup(group, 'Sell', `Sell ${group.name}`);
     if (pieceIds) navigation.navigate('RecordSale', { pieceIds });
   }
 

@@ -69,6 +69,18 @@ test('leaves a piece whose sale has since been recorded', async () => {
   expect(await getStageName(context, pieceId)).toBe('Sold');
 });
 
+test('leaves a piece whose previous stage has been deleted, and reverts the others', async () => {
+  const ideaId = await insertPiece(context, { stageName: 'Idea' });
+  const wetId = await insertPiece(context, { stageName: 'Wet' });
+  const move = await moveToStageNamed(context, [ideaId, wetId], 'Dry');
+  await context.database.execute(sql`DELETE FROM stages WHERE name = 'Idea'`);
+
+  await undoStageMove(context, move);
+
+  expect(await getStageName(context, ideaId)).toBe('Dry');
+  expect(await getStageName(context, wetId)).toBe('Wet');
+});
+
 test('reverts the other pieces if one has been deleted', async () => {
   const deletedId = await insertPiece(context);
   const keptId = await insertPiece(context);

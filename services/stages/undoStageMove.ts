@@ -8,7 +8,10 @@ export function undoStageMove(context: ServiceContext, move: StageMove): Promise
   return context.database.runTransaction(transaction => revertStageMove(transaction, move));
 }
 
-/** Reverts a move as if it had not happened. A piece that has since moved or sold stays as it is. */
+/**
+ * Reverts a move as if it had not happened. A piece stays as it is if it has since moved or sold,
+ * or if its previous stage has been deleted.
+ */
 export async function revertStageMove(transaction: SqlExecutor, move: StageMove): Promise<void> {
   // The unary plus keeps the planner on the primary key instead of scanning the whole stage.
   const revertedRows = await transaction.queryAll<{ id: string }>(sql`
@@ -18,6 +21,7 @@ export async function revertStageMove(transaction: SqlExecutor, move: StageMove)
     FROM json_each(${JSON.stringify(move.movedPieces)}) AS moved
     WHERE pieces.id = moved.value ->> 'pieceId' AND +pieces.stageId = ${move.stageId}
       AND NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)
+      AND moved.value ->> 'previousStageId' IN (SELECT id FROM stages)
     RETURNING id`);
   const revertedIds = new Set(revertedRows.map(row => row.id));
   const revertedPieces = move.movedPieces.filter(piece => revertedIds.has(piece.pieceId));
