@@ -26,14 +26,14 @@ export function BarRow({ name, detail, valueText, value, maxValue }: BarRowProps
   const width = useChartWidth();
   return (
     <View accessible role="img" aria-label={`${name}, ${valueText}, ${detail}`} className="gap-1.5">
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-x-3">
+        <View className="grow basis-[45%]">
           <AppText numberOfLines={2}>{name}</AppText>
           <AppText variant="caption" color="textMuted">
             {detail}
           </AppText>
         </View>
-        <AppText variant="bodyStrong" isNumeric className="max-w-[55%] text-right">
+        <AppText variant="bodyStrong" isNumeric>
           {valueText}
         </AppText>
       </View>

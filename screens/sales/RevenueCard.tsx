@@ -19,17 +19,26 @@ const UNIT_OPTIONS = [
 /** A longer history can also be charted by year. */
 const MAX_MONTHS_WITHOUT_YEARS = 12;
 
+/** A total with more characters is set in smaller type. */
+const MAX_DISPLAY_LENGTH = 12;
+
 export function RevenueCard({ summary }: { summary: SalesSummary }): ReactNode {
   const { formatAmount } = useMoneyFormatter();
   const { revenue, saleCount, stallFees, months } = summary;
+  const revenueText = formatAmount(revenue);
   return (
     <Card className="gap-3 p-4">
       <View accessible>
         <AppText variant="overline" color="textMuted">
           Revenue
         </AppText>
-        <AppText variant="display" isNumeric adjustsFontSizeToFit numberOfLines={1}>
-          {formatAmount(revenue)}
+        <AppText
+          variant={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          isNumeric
+          adjustsFontSizeToFit
+          numberOfLines={1}
+        >
+          {revenueText}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {joinDetails([

@@ -21,7 +21,7 @@ import { joinDetails } from '../../../utils/text';
 import { DocumentCard, type DocumentCardState } from './DocumentCard';
 import { PackingListMiniature, PriceCardsMiniature } from './DocumentMiniatures';
 
-const PAPER_LABELS = { letter: 'US Letter', a4: 'A4' };
+const PAPER_LABELS = { letter: 'US\u00A0Letter', a4: 'A4' };
 
 export function DocumentsTab({ eventId }: { eventId: string }): ReactNode {
   return (
