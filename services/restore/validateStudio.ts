@@ -4,6 +4,7 @@ import type { SqlExecutor } from '../../database/database';
 import type { TableName } from '../../database/schema';
 import { countRows } from '../../database/statements';
 import { FIRING_ROLES, STAGE_KINDS } from '../../domain/stages';
+import { draftJsonSchema } from '../drafts/draftRecords';
 import { ServiceError } from '../errors/serviceError';
 
 interface Invariant {
@@ -53,6 +54,7 @@ const recipeRowsSchema = z.array(
 const JSON_COLUMNS: [tableName: TableName, columnName: string, schema: z.ZodType][] = [
   ['recipeVersions', 'ingredientsJson', recipeRowsSchema],
   ['recipeVersions', 'additionsJson', recipeRowsSchema],
+  ['pieces', 'draftValuesJson', draftJsonSchema.partial()],
 ];
 
 export function createRecordError(tableName: TableName, cause: string): ServiceError {

@@ -9,6 +9,20 @@ export interface FakeFileStore extends FileStore {
   pathsExcludedFromDeviceBackup: string[];
 }
 
+/** The arrays that `appendBytes` may extend in place, because their buffer's remainder is unused. */
+const extensibleArrays = new WeakSet<Uint8Array>();
+
+/** Doubles the buffer as needed, so that many appends take linear time, as they do on a disk. */
+function appendBytes(head: Uint8Array, tail: Uint8Array): Uint8Array {
+  const length = head.length + tail.length;
+  const hasCapacity = extensibleArrays.delete(head) && length <= head.buffer.byteLength;
+  const bytes = new Uint8Array(hasCapacity ? head.buffer : new ArrayBuffer(2 * length), 0, length);
+  if (!hasCapacity) bytes.set(head);
+  bytes.set(tail, head.length);
+  extensibleArrays.add(bytes);
+  return bytes;
+}
+
 export function createFakeFileStore(files: MemoryFileSystem): FakeFileStore {
   const pathsExcludedFromDeviceBackup: string[] = [];
   files.createDirectory(DOCUMENTS_DIRECTORY);
@@ -22,14 +36,8 @@ export function createFakeFileStore(files: MemoryFileSystem): FakeFileStore {
     exists: async path => files.exists(path),
     readText: async path => files.readText(path),
     writeText: async (path, text) => files.writeBytes(path, strToU8(text)),
-    async appendText(path, text) {
-      const existingBytes = files.readBytes(path);
-      const appendedBytes = strToU8(text);
-      const bytes = new Uint8Array(existingBytes.length + appendedBytes.length);
-      bytes.set(existingBytes);
-      bytes.set(appendedBytes, existingBytes.length);
-      files.writeBytes(path, bytes);
-    },
+    appendText: async (path, text) =>
+      files.writeBytes(path, appendBytes(files.readBytes(path), strToU8(text))),
     moveFile: async (sourcePath, destinationPath) => files.moveFile(sourcePath, destinationPath),
     async copyFile(sourcePath, destinationPath) {
       files.assertMissing(destinationPath);
