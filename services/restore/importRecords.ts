@@ -7,6 +7,7 @@ import { ROW_SCHEMAS } from '../../database/schema';
 import { insertRows, joinAssignments } from '../../database/statements';
 import { studioSettingsSchema } from '../../database/tables/settings';
 import type { Platform } from '../../platform/platform';
+import { splitIntoChunks } from '../../utils/chunks';
 import { DATA_FILE_NAME } from '../backup/backupFormat';
 import { ServiceError } from '../errors/serviceError';
 import { upgradeSchema } from '../startup/upgradeSchema';
@@ -34,9 +35,8 @@ export async function importRecords(
     await transaction.execute(sql`DELETE FROM stages`);
     await transaction.execute(sql`UPDATE settings SET ${joinAssignments(data.settings)}`);
     for (const tableName of RECORD_TABLE_NAMES) {
-      const rows = data[tableName];
-      for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
-        await importChunk(transaction, tableName, rows.slice(index, index + ROWS_PER_CHUNK));
+      for (const chunk of splitIntoChunks(data[tableName], ROWS_PER_CHUNK)) {
+        await importChunk(transaction, tableName, chunk);
       }
     }
   });

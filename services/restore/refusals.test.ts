@@ -54,7 +54,7 @@ function corruptPhotoEntry(bytes) {
 
 /** Rewrites the size that the central directory declares for data.json. */
 function declareOversizedData(bytes) {
-  const buffer = Buffer.from(bytes);
+  const buffer = Buffer.from(zipSync(unzipSync(bytes), { level: 0 }));
   const SIZE_OFFSET_FROM_NAME = -22;
   buffer.writeUInt32LE(MAX_DATA_BYTES + 1, buffer.lastIndexOf('data.json') + SIZE_OFFSET_FROM_NAME);
   return new Uint8Array(buffer);
