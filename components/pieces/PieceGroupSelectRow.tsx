@@ -54,18 +54,20 @@ export function PieceGroupSelectRow(props: PieceGroupSelectRowProps): ReactNode 
         onPress={() => selectCount(selectedCount > 0 ? 0 : pieceCount)}
       />
       {pieceCount > 1 && selectedCount > 0 && (
-        <View className="mb-3 ml-[60px] flex-row items-center gap-1 self-start rounded-full bg-surfaceMuted">
+        <View className="mb-3 max-w-full flex-row items-center gap-1 self-end rounded-full bg-surfaceMuted">
           <IconButton
             icon={Minus}
             label={`One fewer ${group.name}`}
             variant="plain"
             onPress={() => selectCount(selectedCount - 1)}
           />
-          <TextButton
-            label={`${selectedCount} of ${pieceCount}`}
-            accessibilityLabel={`How many ${group.name}, ${selectedCount} of ${pieceCount}`}
-            onPress={() => void askCount()}
-          />
+          <View className="shrink">
+            <TextButton
+              label={`${selectedCount} of ${pieceCount}`}
+              accessibilityLabel={`How many ${group.name}, ${selectedCount} of ${pieceCount}`}
+              onPress={() => void askCount()}
+            />
+          </View>
           <IconButton
             icon={Plus}
             label={`One more ${group.name}`}

@@ -70,6 +70,17 @@ test('a drag with a mouse moves the card without opening it', async ({ page }) =
   await expect(page.getByRole('heading', { name: 'Work Board' })).toBeVisible();
 });
 
+test('the Board keeps its position and shows a move made on another screen', async ({ page }) => {
+  await getCard(page, 'Leather hard', 'Salad bowl').tap();
+  await page.getByRole('button', { name: 'Change stage' }).tap();
+  await page.getByRole('radio', { name: 'Dry', exact: true }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+
+  await expect(getColumn(page, 'Leather hard')).toBeInViewport({ ratio: 1 });
+  await expect(getCard(page, 'Dry', 'Salad bowl')).toBeInViewport();
+  await expect(getCard(page, 'Leather hard', 'Soup mug')).toBeInViewport();
+});
+
 test('React renders nothing while a lifted card follows the finger', async ({ app, page }) => {
   // React reports each commit to this hook if it exists when React loads.
   await page.addInitScript(`

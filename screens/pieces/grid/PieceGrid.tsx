@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { ScreenBody } from '../../../components/layout/ScreenBody';
 import type { PieceSelection } from '../../../components/selection/usePieceSelection';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
@@ -57,31 +58,35 @@ export const PieceGrid = memo(function PieceGrid(props: PieceGridProps): ReactNo
 
   return (
     <QueryView query={piecesQuery} skeleton="grid">
-      {pieces => (
-        <FlashList
-          ref={listRef}
-          data={pieces}
-          numColumns={columnCount}
-          keyExtractor={piece => piece.id}
-          renderItem={renderTile}
-          onEndReached={piecesQuery.loadNextPage}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{
-            paddingHorizontal: GUTTER - TILE_MARGIN,
-            paddingTop: 4,
-            paddingBottom,
-          }}
-          ListEmptyComponent={
+      {pieces =>
+        pieces.length === 0 ? (
+          // Not ListEmptyComponent: a FlashList that empties while covered can stay blank.
+          <ScreenBody>
             <EmptyState
               title="No pieces match"
               message="Try fewer words or filters. A piece’s number works too."
               action={{ label: 'Show all pieces', variant: 'secondary', onPress: onClearFilter }}
             />
-          }
-        />
-      )}
+          </ScreenBody>
+        ) : (
+          <FlashList
+            ref={listRef}
+            data={pieces}
+            numColumns={columnCount}
+            keyExtractor={piece => piece.id}
+            renderItem={renderTile}
+            onEndReached={piecesQuery.loadNextPage}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{
+              paddingHorizontal: GUTTER - TILE_MARGIN,
+              paddingTop: 4,
+              paddingBottom,
+            }}
+          />
+        )
+      }
     </QueryView>
   );
 });
