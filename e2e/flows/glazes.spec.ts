@@ -36,9 +36,10 @@ test('a batch is glazed at once, and its glaze lists it', async ({ app, page }) 
   await page.getByLabel('Search name, notes or tags').fill('tall mug');
   await page.getByRole('button', { name: 'Select pieces' }).click();
   await page.getByRole('button', { name: 'Select all' }).click();
-  await page.getByRole('button', { name: 'Glaze', exact: true }).click();
+  await page.getByRole('button', { name: 'Glaze selection' }).click();
   await page.getByRole('checkbox', { name: 'Blue Rutile' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Stop selecting' }).click();
 
   await page.getByRole('tab', { name: 'Glaze Lab' }).click();
   await page.getByRole('button', { name: /^Blue Rutile/ }).click();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setRecipeArchived } from '../../services/glazes/removeRecipe';
 import { insertRecipe, insertTile } from '../../test/builders/glazes';
+import { insertFiring } from '../../test/builders/studio';
 import { openGlazeLab, openRecipe } from '../../test/glazeInteractions';
 import { pressDialogButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
@@ -101,4 +102,17 @@ test('a tile is added from its recipe in two taps', async () => {
     await screen.findByRole('button', { name: 'Tile T1, Tenmoku v1, Not rated' }),
   ).toBeOnTheScreen();
   expect(getTapCount() - initialTapCount).toBe(2);
+});
+
+test('a tile leads to its firing, which lists it', async () => {
+  const context = await createTestContext();
+  const { versionId } = await insertRecipe(context);
+  await insertTile(context, versionId, { firingId: await insertFiring(context) });
+  const { user } = await renderApp(context.platform);
+  await openRecipe(user, 'Tenmoku');
+  await user.press(await screen.findByRole('button', { name: /^Tile T1/ }));
+
+  await user.press(await screen.findByRole('button', { name: /^Firing, .*cone/ }));
+
+  expect(await screen.findByRole('button', { name: /^Tile T1/ })).toBeOnTheScreen();
 });
