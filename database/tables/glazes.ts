@@ -31,7 +31,6 @@ export const pieceGlazeRowSchema = z.strictObject({
   recipeVersionId: idColumn,
   applicationNotes: z.string(),
 });
-export type PieceGlazeRow = z.infer<typeof pieceGlazeRowSchema>;
 
 export const testTileRowSchema = z.strictObject({
   id: idColumn,
