@@ -19,8 +19,8 @@ export function TodayScreen(): ReactNode {
       <QueryView query={query}>
         {overview => (
           <ScreenBody>
-            <TodayChecks overview={overview} />
             <BackupPrompt />
+            <TodayChecks overview={overview} />
             <LoadedKilnsSection firings={overview.loadedFirings} />
             <ActivePiecesSection groups={overview.activeGroups} />
             <DraftsSection />
