@@ -1,4 +1,5 @@
 import type { Platform } from '../../platform/platform';
+import { getExportDirectory } from '../storage/storagePaths';
 
 /** A code point takes up to 4 bytes, and a file name up to 255. */
 const MAX_BASE_NAME_CODE_POINTS = 60;
@@ -8,7 +9,7 @@ const MAX_BASE_NAME_CODE_POINTS = 60;
  * receiving app may still be reading an earlier export of the same name.
  */
 export function createExportPath(platform: Platform, title: string, extension: string): string {
-  const directory = `${platform.fileStore.cacheDirectory}/exports/${platform.createId()}`;
+  const directory = `${getExportDirectory(platform.fileStore)}/${platform.createId()}`;
   return `${directory}/${createBaseName(title)}.${extension}`;
 }
 
