@@ -3,6 +3,7 @@ export const FAULT_LABELS = {
   failWrites: 'Fail writes',
   failReads: 'Fail reads',
   unreachableBackupDirectory: 'Backup folder unreachable',
+  stalledArchiver: 'Pause backup and restore',
 };
 
 export type Fault = keyof typeof FAULT_LABELS;

@@ -1,7 +1,7 @@
 import type { AppStateMonitor, Clock, DeviceLocale } from '../../platform/device';
 import type { Platform } from '../../platform/platform';
-import { createFakeArchiver } from '../../test/fakes/fakeArchiver';
 import type { MemoryFileSystem } from '../../test/fakes/memoryFileSystem';
+import { createBrowserArchiver } from './archiver';
 import { BrowserConfirmationDialog } from './BrowserConfirmationDialog';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createDocumentStandIns } from './documents';
@@ -39,7 +39,7 @@ export function createPreviewPlatform(files: MemoryFileSystem): Platform {
     fileStore: createBrowserFileStore(files),
     photoPicker: createBrowserPhotoPicker(files),
     imageResizer: createCanvasImageResizer(files),
-    archiver: createFakeArchiver(files),
+    archiver: createBrowserArchiver(files),
     reminderScheduler: new BannerReminderScheduler(clock),
     keyValueStore: createFileKeyValueStore(files),
     locale: PREVIEW_LOCALE,

@@ -15,7 +15,11 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   await expect(page.getByRole('heading', { name: 'No backup yet' })).toBeVisible();
   await captureScreen('backup-first');
 
+  await app.setFault('stalledArchiver');
   await getButton(page, 'Back up now').click();
+  await expect(page.getByText('Packing your photos')).toBeVisible();
+  await captureScreen('backup-running');
+  await app.setFault('stalledArchiver', false);
   await expect(page.getByText('Saved on this phone only')).toBeVisible();
   await captureScreen('backup-local');
   await getButton(page, /Backup on this phone/).click();
@@ -26,7 +30,7 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   const download = page.waitForEvent('download');
   await getButton(page, 'Back up now').click();
   await (await download).saveAs(backupPath);
-  await page.getByText('Saved to your backup folder').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Saved to your backup folder')).toBeInViewport();
   await captureScreen('backup-delivered');
   await getButton(page, /^Backup folder/).click();
   await captureScreen('backup-folder-menu');
@@ -42,7 +46,11 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   await captureScreen('backup-restore-preview');
   await getButton(page, 'Restore this backup').click();
   await captureScreen('backup-restore-confirm');
+  await app.setFault('stalledArchiver');
   await getButton(page, 'Restore').click();
+  await expect(page.getByText('Unpacking the backup')).toBeVisible();
+  await captureScreen('backup-restore-running');
+  await app.setFault('stalledArchiver', false);
   await expect(page.getByText('Your studio is restored')).toBeVisible();
   await captureScreen('backup-restore-result');
   await getButton(page, 'Open my studio').click();

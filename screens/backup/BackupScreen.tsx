@@ -57,7 +57,8 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
       <ScreenHeader title="Backup" subtitle="Every record and photo in one file" />
       <QueryView query={query}>
         {({ status, localBackups }) => (
-          <ScreenBody>
+          // A new key scrolls back to the top, where the outcome appears.
+          <ScreenBody key={mutation.status}>
             {error && (
               <Banner
                 tone="danger"
@@ -78,7 +79,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
                 onExport={() => showExportMenu(result.backup)}
               />
             )}
-            <BackupStatusCard status={status} />
+            <BackupStatusCard status={status} hasLocalBackup={localBackups.length > 0} />
             <RowGroup>
               <BackupDirectoryRow directoryName={status.directoryName} isDisabled={isRunning} />
             </RowGroup>

@@ -8,17 +8,23 @@ import { Illustration } from '../../components/states/Illustration';
 import { useDateFormatter } from '../../contexts/TodayContext';
 import type { BackupStatus } from '../../services/backup/backupStatus';
 
-export function BackupStatusCard({ status }: { status: BackupStatus }): ReactNode {
+interface BackupStatusCardProps {
+  status: BackupStatus;
+  hasLocalBackup: boolean;
+}
+
+export function BackupStatusCard({ status, hasLocalBackup }: BackupStatusCardProps): ReactNode {
   const { lastBackupAt, hasChanges, isOverdue } = status;
   const { formatAge } = useBackupFormatter();
   const { formatLongDate, formatTime } = useDateFormatter();
+  const noBackupTitle = hasLocalBackup ? 'Nothing saved elsewhere yet' : 'No backup yet';
 
   return (
     <Card className="items-center gap-3 px-5 pb-5 pt-4">
       <Illustration subject="crate" />
       <View className="gap-1">
         <AppText variant="title" role="heading" className="text-center">
-          {lastBackupAt === null ? 'No backup yet' : `Backed up ${formatAge(lastBackupAt)}`}
+          {lastBackupAt === null ? noBackupTitle : `Backed up ${formatAge(lastBackupAt)}`}
         </AppText>
         <AppText color="textMuted" className="text-center">
           {lastBackupAt === null

@@ -15,6 +15,7 @@ async function startBackup(context) {
   const app = await renderApp(context.platform);
   await pressSettingsRow(app, /^Back up/);
   await app.user.press(await findButton('Back up now'));
+  await advanceTime(0);
   return app;
 }
 
@@ -63,6 +64,7 @@ test('Cancel stops a running backup', async () => {
   await screen.findByRole('progressbar', { name: 'Packing your photos' });
 
   await user.press(await findButton('Cancel'));
+  await advanceTime(0);
 
   expect(await findButton('Back up now')).toBeOnTheScreen();
   expect(screen.queryByText('No backup was made')).toBeNull();

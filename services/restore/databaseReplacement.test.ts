@@ -14,8 +14,10 @@ import { hasPhotoFile } from '../../test/builders/photos';
 import { HOUR_MS } from '../../test/builders/studio';
 import { createTestContext, relaunchContext } from '../../test/testContext';
 import { restartPlatform } from '../../test/testPlatform';
+import { chooseBackupDirectory } from '../backup/backupDirectory';
 import { createManualRecoveryCopy } from '../recovery/recoveryCopies';
 import { getRecoveryPath } from '../recovery/recoveryFiles';
+import { getSettings } from '../settings/getSettings';
 import { runMaintenance } from '../startup/runMaintenance';
 
 async function createStudioWithCopy() {
@@ -74,6 +76,21 @@ test('the corrupt database and its write-ahead log become the pre-restore copy',
   expect(files.readText(getRecoveryPath(fileStore, fileName))).toBe(CORRUPT_DATABASE_TEXT);
   expect(files.readText(getRecoveryPath(fileStore, `${fileName}-wal`))).toBe('frames');
   expect(files.exists('/documents/wareboard.db-wal')).toBe(false);
+});
+
+test('the backup directory and the counter come from the newest recovery copy', async () => {
+  const { context } = await createStudioWithCopy();
+  await chooseBackupDirectory(context);
+  await insertPhotographedPiece(context, 'No. 2');
+  await createManualRecoveryCopy(context);
+  corruptDatabaseFile(context);
+
+  const restored = await restoreWithoutDatabase(context, { kind: 'pickedFile' });
+
+  expect(await getSettings(restored.database)).toMatchObject({
+    backupDirectoryName: 'Studio backups',
+    lastSerialNumber: 2,
+  });
 });
 
 test('a photo that only the corrupt database refers to is kept', async () => {

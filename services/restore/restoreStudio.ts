@@ -12,6 +12,7 @@ import type { ServiceContext } from '../serviceContext';
 import { withSnapshot } from '../storage/snapshots';
 import { withStaging, type Staging } from '../storage/staging';
 import { scheduleDatabaseReplacement } from './databaseReplacement';
+import { inheritDeviceSettings } from './inheritDeviceSettings';
 import { openBackup } from './openBackup';
 import { openRecoveryCopy } from './openRecoveryCopy';
 import { replaceRecords } from './replaceRecords';
@@ -124,9 +125,11 @@ async function restoreAsNewDatabase(
   { stagedDatabasePath, photoDirectory }: RestoreSource,
   onProgress: RestoreProgressListener,
 ): Promise<number> {
-  const missingPhotoCount = await withSnapshot(platform, stagedDatabasePath, staged =>
-    restorePhotoFiles(platform.fileStore, { staged, database: null, photoDirectory, onProgress }),
-  );
+  const missingPhotoCount = await withSnapshot(platform, stagedDatabasePath, async staged => {
+    await inheritDeviceSettings(platform, staged);
+    const input = { staged, database: null, photoDirectory, onProgress };
+    return restorePhotoFiles(platform.fileStore, input);
+  });
   onProgress({ step: 'records' });
   await scheduleDatabaseReplacement(platform, stagedDatabasePath);
   return missingPhotoCount;
