@@ -66,7 +66,8 @@ export class AppProcess {
     });
   }
 
-  private observeCalls(listener: (call: DeviceCall) => void): () => void {
+  /** Calls `listener` before each later call. Returns the function that stops it. */
+  observeCalls(listener: (call: DeviceCall) => void): () => void {
     let callCount = 0;
     const observer: CallObserver = (name, args) => listener({ name, args, index: callCount++ });
     this.observers.add(observer);
