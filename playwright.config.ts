@@ -11,7 +11,7 @@ const SCREENSHOT_VARIANTS = {
   dark: { shouldCheckAccessibility: true, colorScheme: 'dark' },
   narrow: { viewport: { width: 320, height: 568 } },
   tablet: { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 },
-  'large-text': { textScale: 2 },
+  'large-text': { fontScale: 2 },
 } as const;
 
 function findChromium(): string | undefined {

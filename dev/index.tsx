@@ -4,6 +4,7 @@ import { App } from '../App';
 import { loadFonts } from './loadFonts';
 import { openPreviewFiles } from './openPreviewFiles';
 import { PreviewFrame } from './PreviewFrame';
+import { simulateFontScale } from './simulateFontScale';
 import { createPreviewPlatform } from './standIns/createPreviewPlatform';
 import { SystemBars } from './SystemBars';
 
@@ -18,6 +19,8 @@ async function startPreview(): Promise<void> {
     registerRootComponent(() => <PreviewFrame startsWithSample={parameters.has('sample')} />);
     return;
   }
+  const fontScale = Number(parameters.get('fontScale') ?? 1);
+  if (fontScale !== 1) simulateFontScale(fontScale);
   const platform = createPreviewPlatform(await openPreviewFiles(parameters));
   registerRootComponent(() => (
     <>

@@ -16,3 +16,7 @@ export const TEXT_SIZES = {
   caption: { fontSize: 13, lineHeight: 18 },
   overline: { fontSize: 11, lineHeight: 14 },
 };
+
+/** The limits that a text may set on the system's font scale. */
+export const FONT_SCALE_CAPS = [1, 1.2, 1.3, 1.4, 1.5, 2] as const;
+export const DEFAULT_FONT_SCALE_CAP = 2;

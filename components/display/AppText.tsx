@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
+import { DEFAULT_FONT_SCALE_CAP, type FONT_SCALE_CAPS } from '../../theme/typography';
 
 const VARIANT_CLASSES = {
   display: 'font-serif-bold text-display tracking-[-0.5px]',
@@ -34,20 +35,28 @@ interface AppTextProps extends TextProps {
   color?: TextColor;
   /** Uses figures of equal width, for amounts and counts. */
   isNumeric?: boolean;
+  /** Also sets the style-free class `max-font-scale-<value>`, which large-text screenshots read. */
+  maxFontSizeMultiplier?: (typeof FONT_SCALE_CAPS)[number];
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   isNumeric = false,
+  maxFontSizeMultiplier = DEFAULT_FONT_SCALE_CAP,
   className,
   style,
   ...props
 }: AppTextProps): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      className={clsx(
+        VARIANT_CLASSES[variant],
+        COLOR_CLASSES[color],
+        `max-font-scale-${maxFontSizeMultiplier}`,
+        className,
+      )}
       style={[isNumeric && TABULAR_FIGURES, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { FONT_FAMILIES, TEXT_SIZES } from '../../theme/typography';
+import { DEFAULT_FONT_SCALE_CAP, FONT_FAMILIES, TEXT_SIZES } from '../../theme/typography';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
@@ -41,7 +41,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={DEFAULT_FONT_SCALE_CAP}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           returnKeyType={inputProps.multiline ? undefined : 'done'}

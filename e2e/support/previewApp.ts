@@ -3,7 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 import { zipSync } from 'fflate';
 import type { Fault } from '../../dev/faults';
 import type { MemoryFileSystem } from '../../test/fakes/memoryFileSystem';
-import { TEXT_SIZES } from '../../theme/typography';
 import { PREVIEW_DIRECTORY } from './globalSetup';
 
 const SAMPLE_SNAPSHOT_NAME = 'sample.zip';
@@ -13,20 +12,11 @@ interface OpenOptions {
   sample?: boolean;
 }
 
-function createTextScaleCss(textScale: number): string {
-  return Object.entries(TEXT_SIZES)
-    .map(
-      ([name, { fontSize, lineHeight }]) =>
-        `.text-${name} { font-size: ${fontSize * textScale}px !important; line-height: ${lineHeight * textScale}px !important }`,
-    )
-    .join('\n');
-}
-
 /** Drives the app's page, without the phone frame, and the stand-ins for the device. */
 export class PreviewApp {
   constructor(
     private readonly page: Page,
-    private readonly textScale: number,
+    private readonly fontScale: number,
   ) {}
 
   async open({ sample = false }: OpenOptions = {}): Promise<void> {
@@ -79,10 +69,7 @@ export class PreviewApp {
   }
 
   private async loadPage(query: string): Promise<void> {
-    await this.page.goto(`/?app${query}`);
-    if (this.textScale !== 1) {
-      await this.page.addStyleTag({ content: createTextScaleCss(this.textScale) });
-    }
+    await this.page.goto(`/?app&fontScale=${this.fontScale}${query}`);
     await this.page.locator('body[data-launched]').waitFor({ timeout: 120_000 });
   }
 

@@ -6,7 +6,7 @@ import { PreviewApp } from './previewApp';
 const SETTLE_DELAY_MS = 400;
 
 export interface VariantOptions {
-  textScale: number;
+  fontScale: number;
   shouldCheckAccessibility: boolean;
 }
 
@@ -25,7 +25,7 @@ async function waitUntilSettled(page: Page): Promise<void> {
 }
 
 export const test = base.extend<VariantOptions & Fixtures>({
-  textScale: [1, { option: true }],
+  fontScale: [1, { option: true }],
   shouldCheckAccessibility: [false, { option: true }],
   baseURL: process.env.PREVIEW_URL,
 
@@ -37,8 +37,8 @@ export const test = base.extend<VariantOptions & Fixtures>({
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   },
 
-  app: async ({ page, textScale }, use) => {
-    await use(new PreviewApp(page, textScale));
+  app: async ({ page, fontScale }, use) => {
+    await use(new PreviewApp(page, fontScale));
   },
 
   captureScreen: async ({ page, shouldCheckAccessibility }, use, { project }) => {
