@@ -13,7 +13,6 @@ export const photoRowSchema = z.strictObject({
   takenAt: instantColumn,
   sortIndex: z.int(),
 });
-export type PhotoRow = z.infer<typeof photoRowSchema>;
 
 /**
  * Files that may have no photo row. Only a file listed here is ever removed, and the list is

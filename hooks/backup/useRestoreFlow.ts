@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { RestoreProgress } from '../../services/restore/restoreSource';
 import {
@@ -7,6 +8,7 @@ import {
   type RestoreResult,
   type RestoreTarget,
 } from '../../services/restore/restoreStudio';
+import { refreshQueries } from '../queryClient';
 
 type RestoreStage =
   | { status: 'opening' }
@@ -26,6 +28,7 @@ interface RestoreFlow {
 }
 
 export function useRestoreFlow(target: RestoreTarget, onRestored: () => void): RestoreFlow {
+  const queryClient = useQueryClient();
   const [state, setState] = useState<RestoreState | null>(null);
   const isRunning = useRef(false);
 
@@ -46,6 +49,8 @@ export function useRestoreFlow(target: RestoreTarget, onRestored: () => void): R
       }
     } catch (error) {
       showStage({ status: 'failed', error });
+      // The pre-restore copy may have been made before the failure.
+      await refreshQueries(queryClient);
     }
   }
 

@@ -83,7 +83,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
             <RowGroup>
               <BackupDirectoryRow directoryName={status.directoryName} isDisabled={isRunning} />
             </RowGroup>
-            {localBackups.length > 0 && (
+            {localBackups.length > 0 && !isRunning && (
               <View>
                 <SectionHeader title="On this phone" />
                 <RowGroup>

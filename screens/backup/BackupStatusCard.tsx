@@ -17,7 +17,7 @@ export function BackupStatusCard({ status, hasLocalBackup }: BackupStatusCardPro
   const { lastBackupAt, hasChanges, isOverdue } = status;
   const { formatAge } = useBackupFormatter();
   const { formatLongDate, formatTime } = useDateFormatter();
-  const noBackupTitle = hasLocalBackup ? 'Nothing saved elsewhere yet' : 'No backup yet';
+  const noBackupTitle = hasLocalBackup ? 'Only on this phone' : 'No backup yet';
 
   return (
     <Card className="items-center gap-3 px-5 pb-5 pt-4">

@@ -6,7 +6,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { useBackupFormatter } from '../../../components/backup/useBackupFormatter';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
 import { Banner } from '../../../components/display/Banner';
-import { Card } from '../../../components/display/Card';
 import { Icon } from '../../../components/display/Icon';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
@@ -43,16 +42,18 @@ export function RestoreOpeningView(): ReactNode {
 
 export function RestoreProgressView({ progress }: { progress: RestoreProgress }): ReactNode {
   return (
-    <ScreenBody>
-      <EmptyState
-        illustration="crate"
-        title="Restoring your studio"
-        message="Keep Wareboard open. With many photos this can take a few minutes."
-      />
-      <Card className="p-4">
+    <>
+      <ScreenBody>
+        <EmptyState
+          illustration="crate"
+          title="Restoring your studio"
+          message="Keep Wareboard open. With many photos this can take a few minutes."
+        />
+      </ScreenBody>
+      <BottomBar>
         <StepProgress stepLabels={STEP_LABELS} progress={progress} />
-      </Card>
-    </ScreenBody>
+      </BottomBar>
+    </>
   );
 }
 
