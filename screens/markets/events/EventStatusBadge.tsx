@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Badge } from '../../../components/display/Badge';
 import type { MarketEventRow } from '../../../database/tables/markets';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 
 const STATUS_BADGES = {
   open: { label: 'Open', tone: 'success' },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { PAYMENT_METHOD_DISPLAY } from '../../../components/sales/paymentMethods';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/sales';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 
 interface PaymentButtonsProps {
   isDisabled: boolean;
