@@ -38,6 +38,16 @@ describeOnBothSystems(() => {
     ]);
   });
 
+  test('keeps temporary tables and journals in memory', async () => {
+    await sqlDriver.open(DATABASE_PATH);
+
+    expect(NitroSQLite.native.executeAsync).toHaveBeenLastCalledWith(
+      'studio.db',
+      'PRAGMA temp_store = MEMORY',
+      [],
+    );
+  });
+
   test('keeps equal file names in different directories apart', async () => {
     const first = await sqlDriver.open(DATABASE_PATH);
     const second = await sqlDriver.open('/app/documents/recovery/studio.db');

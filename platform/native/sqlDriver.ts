@@ -65,6 +65,9 @@ export const sqlDriver: SqlDriver = {
     await connectionsByName.get(name)?.close();
     const connection = createConnection(name);
     connectionsByName.set(name, connection);
+    // Android 12 and earlier give SQLite no temporary directory, so a large sort or a statement
+    // journal above 64 KB would fail with "disk I/O error".
+    await connection.execute('PRAGMA temp_store = MEMORY');
     return connection;
   },
 };
