@@ -20,6 +20,12 @@ describeOnBothSystems(() => {
     expect(await fileStore.readText('/app/cache/a.csv')).toBe('Céladon mug');
   });
 
+  test('keeps a leading byte order mark', async () => {
+    await fileStore.writeText('/app/cache/a.csv', '\uFEFFCéladon');
+
+    expect(files.get('/app/cache/a.csv')).toBe('\uFEFFCéladon');
+  });
+
   test.each(['moveFile', 'copyFile'] as const)('%s creates parent directories', async method => {
     addFile('/app/cache/a.jpg', 'photo');
 

@@ -5,6 +5,9 @@ import { convertPathToUri, getParentDirectory } from './paths';
 
 const { fs } = BlobUtil;
 
+const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK_BASE64 = '77u/';
+
 async function createDirectory(path: string): Promise<void> {
   try {
     await fs.mkdir(path);
@@ -29,7 +32,13 @@ export const fileStore: FileStore = {
   readText: path => fs.readFile(path, 'utf8'),
 
   async writeText(path, text) {
-    await fs.writeFile(path, text, 'utf8');
+    if (text.startsWith(BYTE_ORDER_MARK)) {
+      // iOS drops a leading mark when it converts the argument to an NSString.
+      await fs.writeFile(path, BYTE_ORDER_MARK_BASE64, 'base64');
+      await fs.appendFile(path, text.slice(BYTE_ORDER_MARK.length), 'utf8');
+    } else {
+      await fs.writeFile(path, text, 'utf8');
+    }
   },
 
   async appendText(path, text) {

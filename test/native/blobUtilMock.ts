@@ -32,6 +32,11 @@ function readFile(path: string): string {
   return text;
 }
 
+function decodeData(data: string, encoding: string): string {
+  if (encoding === 'base64') return Buffer.from(data, 'base64').toString();
+  return Platform.OS === 'ios' ? data.replace(/^\uFEFF/, '') : data;
+}
+
 function copyFile(sourcePath: string, destinationPath: string): void {
   if (!directories.has(posix.dirname(destinationPath))) throw new Error('ENOENT');
   if (Platform.OS === 'ios' && files.has(destinationPath)) throw new Error('EUNSPECIFIED');
@@ -43,9 +48,10 @@ const fs = {
   exists: async (path: string): Promise<boolean> => listPaths().includes(path),
   isDir: async (path: string): Promise<boolean> => directories.has(path),
   readFile: async (path: string): Promise<string> => readFile(path),
-  writeFile: async (path: string, text: string): Promise<void> => addFile(path, text),
-  appendFile: async (path: string, text: string): Promise<void> =>
-    addFile(path, readFile(path) + text),
+  writeFile: async (path: string, data: string, encoding: string): Promise<void> =>
+    addFile(path, decodeData(data, encoding)),
+  appendFile: async (path: string, data: string, encoding: string): Promise<void> =>
+    addFile(path, readFile(path) + decodeData(data, encoding)),
   stat: async (path: string): Promise<object> => ({ size: Buffer.byteLength(readFile(path)) }),
   df: async (): Promise<object> =>
     Platform.OS === 'ios' ? { free: 5e9 } : { internal_free: '5000000000' },
