@@ -39,7 +39,8 @@ async function convertHtml(request: PdfRequest): Promise<void> {
       padding: marginPoints,
       // The iOS default is off-white.
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
+      // No shouldPrintBackgrounds: iOS would apply it to the web view off the main thread. The
+      // document's print-color-adjust rule has the same effect.
     }),
   );
   await fileStore.moveFile(filePath, outputPath);
