@@ -1,7 +1,7 @@
 import { setTimeZone } from '../test/time';
 import { createDateFormatter } from './dateFormatter';
 
-const { formatDate, formatRelativeDay } = createDateFormatter(
+const { formatDate, formatRelativeDay, formatTime } = createDateFormatter(
   { languageTag: 'en-GB', uses24HourClock: true },
   '2026-03-10',
 );
@@ -29,3 +29,18 @@ test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
     expect(formatDate('2026-03-01')).toBe('1 March');
   },
 );
+
+test('a time follows a change of time zone', () => {
+  const instant = Date.UTC(2026, 2, 10, 10);
+  expect(formatTime(instant)).toBe('10:00');
+
+  setTimeZone('Asia/Kolkata');
+
+  expect(formatTime(instant)).toBe('15:30');
+});
+
+test('a time uses the daylight saving offset of its own date', () => {
+  setTimeZone('Europe/London');
+
+  expect(formatTime(Date.UTC(2026, 6, 10, 10))).toBe('11:00');
+});

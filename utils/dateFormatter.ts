@@ -15,6 +15,7 @@ export interface DateFormatter {
   formatWith: (value: DateValue, options: Intl.DateTimeFormatOptions) => string;
 }
 
+const MILLISECONDS_PER_MINUTE = 60_000;
 const RELATIVE_DAY_NAMES: Record<number, string> = { 1: 'Yesterday', 0: 'Today', [-1]: 'Tomorrow' };
 
 function toDate(value: DateValue): Date {
@@ -26,10 +27,18 @@ export function createDateFormatter(
   today: LocalDate,
 ): DateFormatter {
   const currentYear = parseLocalDate(today).getFullYear();
+  // Hermes is slow to construct a format, and list rows need several each.
+  const formatsByOptions = new Map<string, Intl.DateTimeFormat>();
 
-  // A cached Intl.DateTimeFormat keeps the time zone in which it was created, so none is cached.
+  // A format keeps the time zone that it was created in, so each one formats wall-clock time as UTC.
   function formatWith(value: DateValue, options: Intl.DateTimeFormatOptions): string {
-    return new Intl.DateTimeFormat(locale.languageTag, options).format(toDate(value));
+    const key = JSON.stringify(options);
+    const format =
+      formatsByOptions.get(key) ??
+      new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' });
+    formatsByOptions.set(key, format);
+    const date = toDate(value);
+    return format.format(date.getTime() - date.getTimezoneOffset() * MILLISECONDS_PER_MINUTE);
   }
 
   function formatDay(value: DateValue, weekday?: 'long'): string {

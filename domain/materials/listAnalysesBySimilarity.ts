@@ -1,6 +1,9 @@
 import type { MaterialAnalysis } from './materialAnalysis';
 import { createMaterialKey, MATERIAL_ANALYSES } from './materialCatalog';
 
+/** Hermes on Android constructs a collator in every call of `localeCompare`. */
+const NAME_COLLATOR = new Intl.Collator('en');
+
 /**
  * Returns every analysis: `currentAnalysis` first, then by the number of words shared with
  * `material`, then by name.
@@ -21,7 +24,8 @@ export function listAnalysesBySimilarity(
   return MATERIAL_ANALYSES.map(analysis => ({ analysis, score: calculateScore(analysis) }))
     .sort(
       (first, second) =>
-        second.score - first.score || first.analysis.name.localeCompare(second.analysis.name),
+        second.score - first.score ||
+        NAME_COLLATOR.compare(first.analysis.name, second.analysis.name),
     )
     .map(({ analysis }) => analysis);
 }
