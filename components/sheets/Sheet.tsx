@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useCurrentSheet } from '../../contexts/SheetContext';
 import { useConfirmDiscard } from '../../hooks/useUnsavedChangesGuard';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
 import { SheetFrame } from './SheetFrame';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
   title: string;
@@ -64,13 +65,7 @@ export function Sheet(props: SheetProps): ReactNode {
       {layout === 'list' ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <ScrollView
-          className="grow-0"
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          <View className="gap-4 px-5 pb-2 pt-1">{children}</View>
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
       )}
       {!!footer && <View className="gap-2.5 px-5 pt-3">{footer}</View>}
     </SheetFrame>
