@@ -21,6 +21,7 @@ export function GroupedList<Item extends { id: string }>(props: GroupedListProps
     <FlashList
       data={items}
       keyExtractor={item => item.id}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}

@@ -37,6 +37,7 @@ export function EntryList({ entries, hasBottomBar, ...props }: EntryListProps): 
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}
         renderItem={({ item }) => <>{item.render()}</>}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
