@@ -23,6 +23,15 @@ export function pressNotification(device: TestDevice, reminderId: string): Promi
   return runAndSettle(() => device.reminderScheduler.pressReminder(reminderId));
 }
 
+/** Delivers both taps before the app can render, as a busy JavaScript thread does. */
+export async function pressTwice(buttonName: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name: buttonName });
+  await runAndSettle(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 /** Returns the queries of the open confirmation dialog. */
 export async function findDialog(): Promise<ReturnType<typeof within>> {
   return within(await screen.findByTestId(DIALOG_TEST_ID, { includeHiddenElements: true }));

@@ -1,5 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '../../../components/display/Banner';
 import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
 import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
@@ -28,6 +28,7 @@ export function ForgottenSaleBanner(props: ForgottenSaleBannerProps): ReactNode 
   const showSheet = useShowSheet();
   const announceSale = useAnnounceSale();
   const recordSale = useRecordSaleMutation();
+  const [basketId, setBasketId] = useState(() => platform.createId());
   const failedStageIds = useStages().flatMap(stage => (stage.kind === 'failed' ? stage.id : []));
   const intactGroups = [...stock.pending, ...stock.returned].filter(
     group => !failedStageIds.includes(group.stageId),
@@ -54,8 +55,13 @@ export function ForgottenSaleBanner(props: ForgottenSaleBannerProps): ReactNode 
     if (!group) return;
     const items = [{ pieceId: group.id, description: group.name, price }];
     recordSale.mutate(
-      { basketId: platform.createId(), eventId, items, method },
-      { onSuccess: sale => sale && announceSale(sale) },
+      { basketId, eventId, items, method },
+      {
+        onSuccess: sale => {
+          setBasketId(platform.createId());
+          if (sale) announceSale(sale);
+        },
+      },
     );
   }
 
