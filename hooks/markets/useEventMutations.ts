@@ -5,6 +5,7 @@ import {
   createEvent,
   deleteEvent,
   reopenEvent,
+  saveTillCounts,
   updateEvent,
 } from '../../services/markets/eventChanges';
 import { useServiceMutation, type ServiceMutation } from '../useServiceMutation';
@@ -19,6 +20,12 @@ export function useSaveEventMutation(eventId?: string): ServiceMutation<EventVal
     },
     { errorDisplay: 'inline' },
   );
+}
+
+export function useSaveTillCountsMutation(eventId: string): ServiceMutation<TillCounts> {
+  return useServiceMutation((context, counts) => saveTillCounts(context, { eventId, counts }), {
+    errorDisplay: 'inline',
+  });
 }
 
 export function useCloseEventMutation(eventId: string): ServiceMutation<TillCounts> {

@@ -1,7 +1,9 @@
 import sql from 'sql-template-tag';
+import type { SqlExecutor } from '../../database/database';
 import { insertRows, joinAssignments } from '../../database/statements';
 import { createEventSchema, type EventValues } from '../../domain/marketEvents';
 import { createTillCountsSchema, type TillCounts } from '../../domain/reconciliation';
+import type { Platform } from '../../platform/platform';
 import { parseInput } from '../errors/serviceError';
 import { discardBasket } from '../sales/openBasket';
 import type { ServiceContext } from '../serviceContext';
@@ -42,25 +44,46 @@ export function updateEvent(
   });
 }
 
+interface EventCounts {
+  eventId: string;
+  counts: TillCounts;
+}
+
+/** Stores the till counts of an event that stays open. */
+export function saveTillCounts(
+  { database, platform }: ServiceContext,
+  eventCounts: EventCounts,
+): Promise<void> {
+  return database.runTransaction(transaction =>
+    writeTillCounts(transaction, platform, eventCounts),
+  );
+}
+
 /** Stores the till counts, returns the unsold stock and locks the event. */
 export async function closeEvent(
   context: ServiceContext,
-  { eventId, counts }: { eventId: string; counts: TillCounts },
+  { eventId, counts }: EventCounts,
 ): Promise<void> {
   const { database, platform } = context;
   await database.runTransaction(async transaction => {
-    await requireUnclosedEvent(transaction, eventId);
-    const schema = createTillCountsSchema(await getMoneyFormat(transaction, platform.locale));
-    const assignments = joinAssignments({
-      ...parseInput(schema, counts),
-      status: 'closed',
-      closedAt: platform.clock.now(),
-    });
+    await writeTillCounts(transaction, platform, { eventId, counts });
+    const assignments = joinAssignments({ status: 'closed', closedAt: platform.clock.now() });
     await transaction.execute(sql`UPDATE marketEvents SET ${assignments} WHERE id = ${eventId}`);
     await transaction.execute(sql`
       UPDATE eventStock SET outcome = 'returned' WHERE eventId = ${eventId} AND outcome = 'pending'`);
   });
   await discardBasket(context, eventId);
+}
+
+async function writeTillCounts(
+  transaction: SqlExecutor,
+  platform: Platform,
+  { eventId, counts }: EventCounts,
+): Promise<void> {
+  await requireUnclosedEvent(transaction, eventId);
+  const schema = createTillCountsSchema(await getMoneyFormat(transaction, platform.locale));
+  const assignments = joinAssignments({ ...parseInput(schema, counts) });
+  await transaction.execute(sql`UPDATE marketEvents SET ${assignments} WHERE id = ${eventId}`);
 }
 
 /** Returned stock stays returned, because it may have joined another event since. */

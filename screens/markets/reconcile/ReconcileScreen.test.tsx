@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createCatalogItem } from '../../../services/catalog/catalogItems';
 import { listEventSales } from '../../../services/sales/saleQueries';
 import { insertEvent, insertStock, listStockOutcomes } from '../../../test/builders/markets';
-import { findDialog, pressDialogButton } from '../../../test/interactions';
-import { fillField, pressButton, renderEvent } from '../../../test/marketInteractions';
+import { advanceTime, findDialog, pressDialogButton, pressTwice } from '../../../test/interactions';
+import { fillField, openEvent, pressButton, renderEvent } from '../../../test/marketInteractions';
+import { relaunchApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
 
 let context, eventId;
@@ -44,6 +45,47 @@ test('a surplus equal to an unsold price is recorded as the forgotten sale', asy
 
   expect(await screen.findByText('Difference $0.00')).toBeOnTheScreen();
   expect(await listEventSales(context.database, eventId)).toMatchObject([{ description: 'Jug' }]);
+});
+
+test('a double tap on the forgotten sale reports the sale, not an error', async () => {
+  await fillField(await renderReconcile(), 'Counted cash', '140');
+
+  await pressTwice('Record it as a cash sale');
+
+  expect(await screen.findByText('Sold for $90.00')).toBeOnTheScreen();
+});
+
+test('the counts survive a restart before the event is closed', async () => {
+  const app = await renderReconcile();
+  await fillField(app, 'Counted cash', '168,5');
+  await advanceTime(0);
+
+  const relaunchedApp = await relaunchApp(app.platform);
+  await openEvent(relaunchedApp);
+  await pressButton(relaunchedApp, 'Reconcile');
+
+  expect(await screen.findByLabelText('Counted cash')).toHaveDisplayValue('168.50');
+});
+
+test('leaving asks nothing once the counts are stored', async () => {
+  const app = await renderReconcile();
+  await fillField(app, 'Counted cash', '168');
+  await advanceTime(100);
+
+  await pressButton(app, 'Back');
+
+  expect(screen.queryByLabelText('Counted cash')).not.toBeOnTheScreen();
+});
+
+test('leaving asks first if the counts could not be stored', async () => {
+  const app = await renderReconcile();
+  app.device.sqlDriver.shouldFailWrites = true;
+  await fillField(app, 'Counted cash', '168');
+
+  await pressButton(app, 'Back');
+  await pressDialogButton('Keep editing');
+
+  expect(screen.getByLabelText('Counted cash')).toHaveDisplayValue('168');
 });
 
 test('all unsold stock is moved to one location', async () => {

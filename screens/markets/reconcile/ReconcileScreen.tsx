@@ -11,8 +11,11 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
-import { createTillCountsSchema } from '../../../domain/reconciliation';
-import { useCloseEventMutation } from '../../../hooks/markets/useEventMutations';
+import { createTillCountsSchema, type TillCounts } from '../../../domain/reconciliation';
+import {
+  useCloseEventMutation,
+  useSaveTillCountsMutation,
+} from '../../../hooks/markets/useEventMutations';
 import { useEventQuery } from '../../../hooks/markets/useEventQueries';
 import { useUnsoldStockQuery } from '../../../hooks/markets/useStockQueries';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -58,15 +61,21 @@ function ReconcileForm({ event, stock, onClosed }: ReconcileFormProps): ReactNod
   const money = useMoneyFormatter();
   const confirm = useConfirm();
   const closeEvent = useCloseEventMutation(event.id);
+  const saveCounts = useSaveTillCountsMutation(event.id);
   const { relocatePieces, showMenu } = useUnsoldActions(event.id);
-  const savedCounts = {
+  const [counts, setCounts] = useState({
     countedCash: formatFieldAmount(event.countedCash, money),
     cardTotal: formatFieldAmount(event.cardTotal, money),
-  };
-  const [counts, setCounts] = useState(savedCounts);
-  const disableGuard = useUnsavedChangesGuard(
-    counts.countedCash !== savedCounts.countedCash || counts.cardTotal !== savedCounts.cardTotal,
-  );
+  });
+  const countsSchema = createTillCountsSchema(money);
+  const areCountsValid = countsSchema.safeParse(counts).success;
+  const disableGuard = useUnsavedChangesGuard(!areCountsValid || saveCounts.isError);
+  const error = closeEvent.error ?? saveCounts.error;
+
+  function changeCounts(nextCounts: TillCounts): void {
+    setCounts(nextCounts);
+    if (countsSchema.safeParse(nextCounts).success) saveCounts.mutate(nextCounts);
+  }
 
   async function confirmClose(): Promise<void> {
     Keyboard.dismiss();
@@ -101,7 +110,7 @@ function ReconcileForm({ event, stock, onClosed }: ReconcileFormProps): ReactNod
         hasBottomBar
         renderScrollComponent={FormScrollView}
         ListHeaderComponent={
-          <TillCountFields event={event} stock={stock} counts={counts} onChange={setCounts} />
+          <TillCountFields event={event} stock={stock} counts={counts} onChange={changeCounts} />
         }
         entries={[
           ...createSection(`${event.pendingCount} unsold`, createRows(stock.pending, false), {
@@ -112,11 +121,11 @@ function ReconcileForm({ event, stock, onClosed }: ReconcileFormProps): ReactNod
         ]}
       />
       <BottomBar>
-        {closeEvent.error && <Banner tone="danger" message={getErrorMessage(closeEvent.error)} />}
+        {error && <Banner tone="danger" message={getErrorMessage(error)} />}
         <Button
           icon={Lock}
           label="Close event"
-          isDisabled={!createTillCountsSchema(money).safeParse(counts).success}
+          isDisabled={!areCountsValid}
           isBusy={closeEvent.isPending || closeEvent.isSuccess}
           onPress={() => void confirmClose()}
         />
