@@ -1,34 +1,35 @@
 import type { ReactNode } from 'react';
 import { useStages } from '../../contexts/StudioSetupContext';
-import { formatSerialNumber } from '../../domain/serialNumbers';
-import type { PieceSummary } from '../../services/pieces/listPieces';
+import type { PieceGroup } from '../../services/pieces/pieceGroups';
 import { joinDetails } from '../../utils/text';
 import { GroupedList } from '../display/GroupedList';
 import { ListRow } from '../display/ListRow';
+import { describePieceGroup } from './describePieceGroup';
 import { PiecePhoto } from './PiecePhoto';
 
 interface PieceListRowsProps {
-  pieces: PieceSummary[];
+  groups: Pick<PieceGroup, 'id' | 'name' | 'serialNumbers' | 'stageId' | 'coverFileName'>[];
+  /** Receives the group's first piece. */
   onSelect: (pieceId: string) => void;
   onEndReached?: () => void;
 }
 
-/** A virtualized list with one row per piece, for a sheet. */
-export function PieceListRows({ pieces, onSelect, onEndReached }: PieceListRowsProps): ReactNode {
+/** A virtualized list with one row per piece or batch, for a sheet. */
+export function PieceListRows({ groups, onSelect, onEndReached }: PieceListRowsProps): ReactNode {
   const stages = useStages();
   return (
     <GroupedList
-      items={pieces}
+      items={groups}
       onEndReached={onEndReached}
-      renderRow={piece => (
+      renderRow={group => (
         <ListRow
-          title={piece.name}
+          title={group.name}
           subtitle={joinDetails([
-            formatSerialNumber(piece.serialNumber),
-            stages.find(stage => stage.id === piece.stageId)?.name,
+            describePieceGroup(group),
+            stages.find(stage => stage.id === group.stageId)?.name,
           ])}
-          leading={<PiecePhoto piece={piece} />}
-          onPress={() => onSelect(piece.id)}
+          leading={<PiecePhoto piece={group} />}
+          onPress={() => onSelect(group.id)}
         />
       )}
     />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { usePiecesQuery } from '../../hooks/board/usePieceListQueries';
+import { usePieceGroupsQuery } from '../../hooks/board/usePieceListQueries';
 import { SearchField } from '../fields/SearchField';
 import { Sheet } from '../sheets/Sheet';
 import { EmptyState } from '../states/EmptyState';
@@ -12,10 +12,10 @@ interface PiecePickerSheetProps {
   footer?: ReactNode;
 }
 
-/** Picks one saved piece. */
+/** Picks one saved piece. A batch is one row, which stands for its first piece. */
 export function PiecePickerSheet({ title, onSelect, footer }: PiecePickerSheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const piecesQuery = usePiecesQuery({ searchText });
+  const groupsQuery = usePieceGroupsQuery({ searchText });
   const emptyText =
     searchText.trim() === ''
       ? { title: 'No pieces yet', message: 'Add a piece, and it will show here.' }
@@ -29,15 +29,15 @@ export function PiecePickerSheet({ title, onSelect, footer }: PiecePickerSheetPr
         value={searchText}
         onChangeText={setSearchText}
       />
-      <QueryView query={piecesQuery}>
-        {pieces =>
-          pieces.length === 0 ? (
+      <QueryView query={groupsQuery}>
+        {groups =>
+          groups.length === 0 ? (
             <EmptyState {...emptyText} />
           ) : (
             <PieceListRows
-              pieces={pieces}
+              groups={groups}
               onSelect={onSelect}
-              onEndReached={piecesQuery.loadNextPage}
+              onEndReached={groupsQuery.loadNextPage}
             />
           )
         }

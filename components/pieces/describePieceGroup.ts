@@ -3,7 +3,7 @@ import { formatSerialNumber } from '../../domain/serialNumbers';
 import type { PieceGroup } from '../../services/pieces/pieceGroups';
 
 /** `No. 142` for a single piece, and `12 pieces` for a batch. */
-export function describePieceGroup({ serialNumbers }: PieceGroup): string {
+export function describePieceGroup({ serialNumbers }: Pick<PieceGroup, 'serialNumbers'>): string {
   const [serialNumber] = serialNumbers;
   return serialNumbers.length === 1 && serialNumber !== undefined
     ? formatSerialNumber(serialNumber)

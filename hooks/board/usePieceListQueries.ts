@@ -4,7 +4,8 @@ import {
   listPiecesById,
   type PieceSummary,
 } from '../../services/pieces/listPieces';
-import type { PieceFilter } from '../../services/pieces/pieceFilter';
+import { matchPieceFilter, type PieceFilter } from '../../services/pieces/pieceFilter';
+import { listPieceGroupPage, type PieceGroup } from '../../services/pieces/pieceGroups';
 import {
   usePagedServiceQuery,
   useServiceQuery,
@@ -15,6 +16,12 @@ import {
 export function usePiecesQuery(filter: PieceFilter): PagedQueryState<PieceSummary> {
   return usePagedServiceQuery(['pieceList', filter], ({ database }, cursor) =>
     listPieces(database, filter, cursor),
+  );
+}
+
+export function usePieceGroupsQuery(filter: PieceFilter): PagedQueryState<PieceGroup> {
+  return usePagedServiceQuery(['pieceGroups', filter], ({ database }, cursor) =>
+    listPieceGroupPage(database, matchPieceFilter(filter), cursor),
   );
 }
 

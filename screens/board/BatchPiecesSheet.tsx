@@ -16,7 +16,12 @@ export function BatchPiecesSheet({ group, onSelect }: BatchPiecesSheetProps): Re
   return (
     <Sheet title={group.name} subtitle={describePieceGroup(group)} layout="list">
       <QueryView query={piecesQuery}>
-        {pieces => <PieceListRows pieces={pieces} onSelect={onSelect} />}
+        {pieces => (
+          <PieceListRows
+            groups={pieces.map(piece => ({ ...piece, serialNumbers: [piece.serialNumber] }))}
+            onSelect={onSelect}
+          />
+        )}
       </QueryView>
     </Sheet>
   );

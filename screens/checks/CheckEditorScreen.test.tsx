@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { insertBatch } from '../../test/builders/pieces';
 import { createContextWithReminders, DAY_MS, HOUR_MS, planCheck } from '../../test/builders/studio';
 import { pickDateTime, setAppVisibility } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
@@ -29,6 +30,16 @@ test('a quick choice sets the due time', async () => {
 
   await screen.findByRole('checkbox', { name: 'Trim the bowls' });
   expect(scheduler.listScheduled()).toMatchObject([{ dueAt }]);
+});
+
+test('the piece picker shows a batch as one row', async () => {
+  await insertBatch(context, 24, { stageName: 'Wet' });
+  const { user } = await renderApp(context.platform);
+  await user.press(await screen.findByRole('button', { name: /Plan a check/ }));
+
+  await user.press(await screen.findByRole('button', { name: 'Piece, None' }));
+
+  expect(await screen.findByRole('button', { name: 'Mug, 24 pieces · Wet' })).toBeOnTheScreen();
 });
 
 test('a blank title is refused beside its field', async () => {

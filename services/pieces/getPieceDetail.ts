@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { countRows } from '../../database/statements';
 import { compareByName, type CatalogItem } from '../catalog/catalogItems';
 import { requireRow } from '../errors/serviceError';
 import { listPieceGlazes, type PieceGlaze } from '../glazes/pieceGlazes';
@@ -17,6 +16,8 @@ interface PieceDetailRow extends SavedPieceRow {
 export interface PieceDetail extends PieceDetailRow {
   /** How many pieces of its batch remain, itself included. 0 for a single piece. */
   batchSize: number;
+  /** The pieces of its batch that are in its stage, itself included. Empty for a single piece. */
+  batchIdsInStage: string[];
   tagNames: string[];
   glazes: PieceGlaze[];
   photos: PhotoFile[];
@@ -37,9 +38,13 @@ export async function getPieceDetail(
   const tags = await database.queryAll<CatalogItem>(
     sql`SELECT id, name FROM pieceTags JOIN tags ON tags.id = tagId WHERE pieceId = ${pieceId}`,
   );
+  const batchPieces = await database.queryAll<{ id: string; stageId: string }>(
+    sql`SELECT id, stageId FROM pieces WHERE groupNumber = ${piece.batchId}`,
+  );
   return {
     ...piece,
-    batchSize: await countRows(database, sql`pieces WHERE groupNumber = ${piece.batchId}`),
+    batchSize: batchPieces.length,
+    batchIdsInStage: batchPieces.filter(row => row.stageId === piece.stageId).map(row => row.id),
     tagNames: tags.sort(compareByName).map(tag => tag.name),
     glazes: await listPieceGlazes(database, pieceId),
     photos: await listPhotos(database, 'pieceId', pieceId),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPieces } from '../../../services/pieces/createPieces';
 import { insertPieceGlazes, insertRecipe } from '../../../test/builders/glazes';
 import { importTestPhoto } from '../../../test/builders/photos';
-import { insertPiece } from '../../../test/builders/pieces';
+import { insertBatch, insertPiece } from '../../../test/builders/pieces';
 import { insertFiring } from '../../../test/builders/studio';
 import { pressDialogButton } from '../../../test/interactions';
 import { findButton, openFirstPiece } from '../../../test/pieceScreens';
@@ -17,6 +17,21 @@ test('the main button moves an active piece to its next stage, and the journal s
   await user.press(await findButton('Move to Leather hard'));
 
   expect(await screen.findByText('Wet → Leather hard')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Move all 24', '24 pieces moved to Leather hard'],
+  ['Just this one', 'Mug moved to Leather hard'],
+])('the main button of a piece in a batch offers "%s"', async (choice, expectedMessage) => {
+  const context = await createTestContext();
+  await insertBatch(context, 24, { stageName: 'Wet' });
+  const { user } = await renderApp(context.platform);
+  await user.press(await findButton(/^Mug, 24 pieces/));
+
+  await user.press(await findButton('Move to Leather hard'));
+  await pressDialogButton(choice);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('a finished piece offers to record its sale', async () => {

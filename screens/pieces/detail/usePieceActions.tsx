@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useLinkToFiring } from '../../../components/firings/useLinkToFiring';
 import { useMovePieces } from '../../../components/pieces/useMovePieces';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
-import { useConfirm } from '../../../contexts/ConfirmationContext';
+import { useAskChoice, useConfirm } from '../../../contexts/ConfirmationContext';
 import { useShowSheet } from '../../../contexts/SheetContext';
 import { useShowToast } from '../../../contexts/ToastContext';
 import { formatSerialNumber } from '../../../domain/serialNumbers';
@@ -27,6 +27,7 @@ export function usePieceActions(piece: PieceDetail): PieceActions {
   const pieceId = piece.id;
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const askChoice = useAskChoice();
   const showSheet = useShowSheet();
   const showToast = useShowToast();
   const mover = useMovePieces();
@@ -35,6 +36,23 @@ export function usePieceActions(piece: PieceDetail): PieceActions {
 
   function recordSale(): void {
     navigation.navigate('RecordSale', { pieceIds: [pieceId] });
+  }
+
+  /** A batch's card and its checks open one of its pieces, from which the whole batch can move. */
+  async function moveToStage(stageId: string): Promise<void> {
+    const batchCount = piece.batchIdsInStage.length;
+    const pieceIds =
+      batchCount > 1
+        ? await askChoice({
+            title: 'Move the whole batch?',
+            message: `${batchCount} pieces of this batch are at the same stage.`,
+            choices: [
+              { value: [pieceId], label: 'Just this one' },
+              { value: piece.batchIdsInStage, label: `Move all ${batchCount}` },
+            ],
+          })
+        : [pieceId];
+    if (pieceIds) await mover.moveToStage(pieceIds, stageId);
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -88,7 +106,7 @@ export function usePieceActions(piece: PieceDetail): PieceActions {
     editPiece: () => navigation.navigate('PieceEditor', { pieceId }),
     addEntry: () => navigation.navigate('JournalEntryEditor', { pieceId }),
     chooseStage: () => void mover.chooseStage([pieceId], piece.stageId),
-    moveToStage: stageId => void mover.moveToStage([pieceId], stageId),
+    moveToStage: stageId => void moveToStage(stageId),
     recordSale,
     showMenu,
   };
