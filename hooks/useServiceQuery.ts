@@ -3,12 +3,12 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
-  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServiceContext } from '../contexts/StudioContext';
 import type { Page } from '../services/page';
 import type { ServiceContext } from '../services/serviceContext';
+import type { QueryKey } from './queryKeys';
 
 /** The part of a query result that `QueryView` draws. */
 export interface QueryState<Data> {
@@ -28,7 +28,6 @@ interface ServiceQueryOptions {
   keepsPreviousData?: boolean;
 }
 
-/** `queryKey` is the query's name, then every value that `load` depends on. */
 export function useServiceQuery<Data>(
   queryKey: QueryKey,
   load: (context: ServiceContext) => Promise<Data>,

@@ -18,10 +18,8 @@ export const clayBodyRowSchema = z.strictObject({
   coneRange: z.string().nullable(),
   notes: z.string(),
 });
-export type ClayBodyRow = z.infer<typeof clayBodyRowSchema>;
 
 export const locationRowSchema = z.strictObject({ id: idColumn, name: z.string() });
-export type LocationRow = z.infer<typeof locationRowSchema>;
 
 export const tagRowSchema = z.strictObject({
   id: idColumn,
@@ -31,7 +29,6 @@ export const tagRowSchema = z.strictObject({
   /** `foldSearchText(name)`. */
   searchText: z.string(),
 });
-export type TagRow = z.infer<typeof tagRowSchema>;
 
 export const CATALOG_STATEMENTS = [
   `CREATE TABLE stages (

@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import type { StageRow } from '../../database/tables/catalog';
-import type { FiringRole, StageKind } from '../../domain/stages';
+import type { StageKind } from '../../domain/stages';
 import { requireRow } from '../errors/serviceError';
 
 export function listStages(executor: SqlExecutor): Promise<StageRow[]> {
@@ -14,10 +14,6 @@ export function getStage(executor: SqlExecutor, stageId: string): Promise<StageR
 
 export function getFirstStageOfKind(executor: SqlExecutor, kind: StageKind): Promise<StageRow> {
   return getFirstStage(executor, sql`kind = ${kind}`, `stage kind ${kind}`);
-}
-
-export function getStageWithRole(executor: SqlExecutor, firingRole: FiringRole): Promise<StageRow> {
-  return getFirstStage(executor, sql`firingRole = ${firingRole}`, `firingRole ${firingRole}`);
 }
 
 /** A condition on `pieces` that holds for pieces in any stage of `kind`. */
