@@ -116,3 +116,15 @@ test('a tile leads to its firing, which lists it', async () => {
 
   expect(await screen.findByRole('button', { name: /^Tile T1/ })).toBeOnTheScreen();
 });
+
+test('"Show all glazes" clears a search with no matches', async () => {
+  const context = await createTestContext();
+  await insertRecipe(context);
+  const { user } = await renderApp(context.platform);
+  await openGlazeLab(user);
+  await user.paste(await screen.findByLabelText('Search name or material'), 'uranium');
+
+  await user.press(screen.getByRole('button', { name: 'Show all glazes' }));
+
+  expect(screen.getByText('Tenmoku')).toBeOnTheScreen();
+});

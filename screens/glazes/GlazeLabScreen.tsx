@@ -93,7 +93,7 @@ export function GlazeLabScreen(): ReactNode {
         <TileBrowser />
       ) : (
         <QueryView query={query}>
-          {recipes => <RecipeList recipes={recipes} onAdd={() => addRecipe('mixed')} />}
+          {recipes => <RecipeList recipes={recipes} onAdd={addRecipe} />}
         </QueryView>
       )}
     </Screen>

@@ -1,9 +1,11 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { calculateRatios } from '../../../domain/glazeChemistry';
 import type { OxideAmounts } from '../../../domain/materials/oxides';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useFormatFixed } from './useFormatFixed';
 
 export function RatioCards({ molesByOxide }: { molesByOxide: OxideAmounts }): ReactNode {
@@ -33,12 +35,18 @@ interface RatioCardProps {
 }
 
 function RatioCard({ formula, value, name }: RatioCardProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
-    <Card accessible role="group" aria-label={`${name}, ${value}`} className="grow gap-0.5 p-4">
+    <Card
+      accessible
+      role="group"
+      aria-label={`${name}, ${value}`}
+      className={clsx('grow gap-0.5', isCompact ? 'p-3' : 'p-4')}
+    >
       <AppText variant="captionStrong" color="primary">
         {formula}
       </AppText>
-      <AppText variant="title" isNumeric>
+      <AppText variant={isCompact ? 'heading' : 'title'} isNumeric>
         {value}
       </AppText>
       <AppText variant="caption" color="textMuted">

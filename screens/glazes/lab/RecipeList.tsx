@@ -8,6 +8,7 @@ import { SearchField } from '../../../components/fields/SearchField';
 import { describeRecipe } from '../../../components/glazes/describeRecipe';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { EmptyState } from '../../../components/states/EmptyState';
+import type { RecipeKind } from '../../../domain/recipeSchemas';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { RecipeSummary } from '../../../services/glazes/listRecipes';
 import { matchesSearch } from '../../../utils/text';
@@ -16,13 +17,17 @@ import { RecipeListRow } from './RecipeListRow';
 interface RecipeCategory {
   label: string;
   includes: (recipe: RecipeSummary) => boolean;
+  emptyTitle: string;
   emptyMessage: string;
+  /** The kind that the empty state offers to add. */
+  kind?: RecipeKind;
 }
 
 const ALL_RECIPES: RecipeCategory = {
   label: 'All',
   includes: recipe => !recipe.isArchived,
-  emptyMessage: 'All your glazes are archived. Tap Archived to see them.',
+  emptyTitle: 'All your glazes are archived',
+  emptyMessage: 'Tap Archived to see them.',
 };
 
 const CATEGORIES: RecipeCategory[] = [
@@ -30,23 +35,28 @@ const CATEGORIES: RecipeCategory[] = [
   {
     label: 'Mixed',
     includes: recipe => !recipe.isArchived && recipe.kind === 'mixed',
-    emptyMessage: 'Tap + to write down a glaze you mix yourself.',
+    emptyTitle: 'No mixed glazes',
+    emptyMessage: 'Write down a glaze you mix yourself.',
+    kind: 'mixed',
   },
   {
     label: 'Commercial',
     includes: recipe => !recipe.isArchived && recipe.kind === 'commercial',
-    emptyMessage: 'Tap + to add a glaze you buy ready mixed.',
+    emptyTitle: 'No commercial glazes',
+    emptyMessage: 'Keep track of the glazes you buy ready mixed.',
+    kind: 'commercial',
   },
   {
     label: 'Archived',
     includes: recipe => recipe.isArchived === 1,
+    emptyTitle: 'Nothing archived',
     emptyMessage: 'Archive a glaze you no longer use, and it’s kept here.',
   },
 ];
 
 interface RecipeListProps {
   recipes: readonly RecipeSummary[];
-  onAdd: () => void;
+  onAdd: (kind: RecipeKind) => void;
 }
 
 export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
@@ -61,12 +71,19 @@ export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
           illustration="glazeJars"
           title="No glazes yet"
           message="Keep each recipe with its versions, batch weights and test tiles."
-          action={{ label: 'Add a recipe', icon: Plus, onPress: onAdd }}
+          action={{ label: 'Add a recipe', icon: Plus, onPress: () => onAdd('mixed') }}
         />
       </ScreenBody>
     );
   }
 
+  function clearFilters(): void {
+    setSearchText('');
+    setCategory(ALL_RECIPES);
+  }
+
+  const { kind } = category;
+  const addAction = kind && { label: 'Add a glaze', icon: Plus, onPress: () => onAdd(kind) };
   const matches = recipes
     .filter(category.includes)
     .filter(recipe =>
@@ -97,11 +114,16 @@ export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
         paddingBottom={paddingBottom}
         emptyState={
           searchText.trim() === '' ? (
-            <EmptyState title="Nothing here" message={category.emptyMessage} />
+            <EmptyState
+              title={category.emptyTitle}
+              message={category.emptyMessage}
+              action={addAction}
+            />
           ) : (
             <EmptyState
               title="No glazes match"
               message="Try another name, brand, cone or material."
+              action={{ label: 'Show all glazes', variant: 'secondary', onPress: clearFilters }}
             />
           )
         }

@@ -23,12 +23,12 @@ interface PastedRecipeReviewProps {
 
 export function PastedRecipeReview(props: PastedRecipeReviewProps): ReactNode {
   const { options, selectedOption, ignoredLines, onSelectOption, onEditText } = props;
-  const { decimalSeparator } = usePlatform().locale;
+  const { decimalSeparator, languageTag } = usePlatform().locale;
   const { ingredients, additions } = selectedOption.formula;
   const total = calculateTotal(ingredients);
   const writtenRows =
     options.find(option => option.kind === 'asWritten')?.formula.ingredients ?? [];
-  const writtenTotal = formatPlainNumber(calculateTotal(writtenRows), decimalSeparator);
+  const writtenTotal = new Intl.NumberFormat(languageTag).format(calculateTotal(writtenRows));
 
   function formatAmount(amount: number): string {
     return `${formatPlainNumber(amount, decimalSeparator)}${isTotalValid(total) ? '%' : ''}`;

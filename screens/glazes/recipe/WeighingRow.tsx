@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { CheckMark } from '../../../components/display/CheckMark';
 import type { BatchRow } from '../../../domain/recipes';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
+
+/** With less room than this, the figures move below the material. */
+const MIN_MATERIAL_WIDTH = 88;
 
 interface WeighingRowProps {
   row: BatchRow;
@@ -13,6 +16,7 @@ interface WeighingRowProps {
 
 export function WeighingRow({ row, isWeighed, onPress }: WeighingRowProps): ReactNode {
   const { formatPercent, formatWeight } = useRecipeFormatter();
+  const { fontScale } = useWindowDimensions();
   const percent = formatPercent(row.percent);
   const weight = formatWeight(row.grams);
 
@@ -26,10 +30,14 @@ export function WeighingRow({ row, isWeighed, onPress }: WeighingRowProps): Reac
     >
       <CheckMark isChecked={isWeighed} tone="success" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText color={isWeighed ? 'textMuted' : 'text'} className="shrink">
+        <AppText
+          color={isWeighed ? 'textMuted' : 'text'}
+          className="grow"
+          style={{ flexBasis: MIN_MATERIAL_WIDTH * fontScale }}
+        >
           {row.material}
         </AppText>
-        <View className="grow flex-row items-center justify-end gap-2">
+        <View className="ml-auto flex-row items-center gap-2">
           <AppText variant="caption" color="textMuted" isNumeric>
             {percent}
           </AppText>

@@ -28,7 +28,7 @@ export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
           />
         )}
       </View>
-      <View role="radiogroup" aria-label="Rating" className="-ml-2 flex-row">
+      <View role="radiogroup" aria-label="Rating" className="flex-row">
         {TILE_RATINGS.map(value => {
           const isFilled = value <= (rating ?? 0);
           return (
@@ -38,11 +38,11 @@ export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
               aria-label={`${value} of 5`}
               aria-checked={value === rating}
               onPress={() => onChange(value)}
-              className="h-11 w-11 items-center justify-center active:opacity-60"
+              className="h-12 flex-1 items-center justify-center active:opacity-60"
             >
               <Icon
                 icon={Star}
-                size={28}
+                size={32}
                 color={isFilled ? 'warning' : 'borderStrong'}
                 isFilled={isFilled}
               />
