@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useDateFormatter, useToday } from '../../contexts/TodayContext';
 import { formatSerialNumber } from '../../domain/serialNumbers';
@@ -28,7 +29,6 @@ export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): Re
     !showsEvent && sale.localDate === today && toLocalDate(sale.occurredAt) === today;
   const subtitle = joinDetails([
     showsTime ? formatTime(sale.occurredAt) : formatDate(sale.localDate),
-    method.label,
     showsEvent
       ? sale.eventName
       : sale.serialNumber !== null && formatSerialNumber(sale.serialNumber),
@@ -38,7 +38,7 @@ export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): Re
     <ListRow
       title={sale.description}
       subtitle={subtitle}
-      accessibilityLabel={`${sale.description}, ${priceText}, ${subtitle}`}
+      accessibilityLabel={`${sale.description}, ${priceText}, ${method.label}, ${subtitle}`}
       leading={
         sale.pieceId === null ? (
           <IconTile icon={method.icon} tone="neutral" />
@@ -47,9 +47,14 @@ export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): Re
         )
       }
       trailing={
-        <AppText variant="bodyStrong" isNumeric className="max-w-[45%] text-right">
-          {priceText}
-        </AppText>
+        <View className="max-w-[45%] items-end">
+          <AppText variant="bodyStrong" isNumeric maxFontSizeMultiplier={1.5}>
+            {priceText}
+          </AppText>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+            {method.label}
+          </AppText>
+        </View>
       }
       onPress={onPress}
     />

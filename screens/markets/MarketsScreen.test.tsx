@@ -66,12 +66,12 @@ test('unpriced stock is flagged, and priced from the warning', async () => {
   await insertStock(context, eventId, { price: null, pieceCount: 2 });
   const app = await renderEvent(context);
 
-  await pressButton(app, 'Price Mug');
+  await pressButton(app, 'Set a price for Mug');
   await fillField(app, 'Price each', '30');
   await pressButton(app, 'Save price');
 
   expect(await screen.findByText('2 pieces · $30 each')).toBeOnTheScreen();
-  expect(screen.queryByText(/without a price/)).toBeNull();
+  expect(screen.queryByText(/have no price/)).toBeNull();
 });
 
 test('a closed event can be sold at again after a confirmed reopening', async () => {
@@ -96,4 +96,26 @@ test('deleting an event first says that its sales are kept', async () => {
   await pressDialogButton('Delete');
 
   expect(await screen.findByText('No markets planned')).toBeOnTheScreen();
+});
+
+test('Add pieces offers a new piece if none is available', async () => {
+  await insertEvent(context);
+  const app = await renderEvent(context);
+
+  await pressButton(app, 'Add pieces');
+  await pressButton(app, 'Add a piece');
+
+  expect(await screen.findByRole('heading', { name: 'New piece' })).toBeOnTheScreen();
+});
+
+test('a sale at a closed event leads to its piece', async () => {
+  const eventId = await insertEvent(context);
+  await sellPieces(context, await insertStock(context, eventId), { eventId });
+  await closeUncountedEvent(context, eventId);
+  const app = await renderEvent(context);
+
+  await pressButton(app, 'Mug');
+  await pressButton(app, 'No. 1');
+
+  expect(await screen.findByRole('button', { name: 'Edit piece' })).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, type TextColor } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
 
 export interface Stat {
   label: string;
@@ -8,8 +10,14 @@ export interface Stat {
   color?: TextColor;
 }
 
+interface StatRowProps {
+  stats: Stat[];
+  /** The label of the figure whose details a press on the row scrolls to. */
+  linkedLabel?: string;
+}
+
 /** Headline figures side by side. They wrap instead of shrinking. */
-export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
+export function StatRow({ stats, linkedLabel }: StatRowProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {stats.map(({ label, value, color }) => (
@@ -17,9 +25,12 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
           <AppText variant="title" color={color} isNumeric maxFontSizeMultiplier={1.5}>
             {value}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {label}
-          </AppText>
+          <View className="flex-row items-center gap-1">
+            <AppText variant="caption" color={label === linkedLabel ? 'primary' : 'textMuted'}>
+              {label}
+            </AppText>
+            {label === linkedLabel && <Icon icon={ArrowDown} color="primary" size={14} />}
+          </View>
         </View>
       ))}
     </View>

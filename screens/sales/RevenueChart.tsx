@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
@@ -55,17 +56,37 @@ export function RevenueChart({ totals, labelFormat }: RevenueChartProps): ReactN
     labelFormat,
   };
 
+  const fadeWidth = scale.columnWidth / 2;
+
   return (
-    <FlatList
-      horizontal
-      inverted
-      data={splitIntoChunks(totals, BARS_PER_SEGMENT).reverse()}
-      extraData={scale}
-      initialNumToRender={2}
-      windowSize={5}
-      scrollEnabled={isScrollable}
-      showsHorizontalScrollIndicator={false}
-      renderItem={({ item }) => <ChartSegment totals={item} scale={scale} />}
+    <View>
+      <FlatList
+        horizontal
+        inverted
+        data={splitIntoChunks(totals, BARS_PER_SEGMENT).reverse()}
+        extraData={scale}
+        initialNumToRender={2}
+        windowSize={5}
+        scrollEnabled={isScrollable}
+        snapToInterval={scale.columnWidth}
+        ListFooterComponent={isScrollable ? <View style={{ width: fadeWidth }} /> : null}
+        showsHorizontalScrollIndicator={false}
+        renderItem={({ item }) => <ChartSegment totals={item} scale={scale} />}
+      />
+      {isScrollable && <EdgeFade width={fadeWidth} />}
+    </View>
+  );
+}
+
+/** Covers the half column, whose clipped label would otherwise read as a smaller amount. */
+function EdgeFade({ width }: { width: number }): ReactNode {
+  const { surface } = useThemeColors();
+  return (
+    <LinearGradient
+      colors={[surface, surface + HALF_ALPHA]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={{ position: 'absolute', top: 0, bottom: 0, left: 0, width, pointerEvents: 'none' }}
     />
   );
 }

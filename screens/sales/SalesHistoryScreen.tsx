@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -50,7 +51,9 @@ export function SalesHistoryScreen(): ReactNode {
           ) : (
             <SalesList filter={filter} months={summary.months}>
               <RevenueCard summary={summary} />
-              <EventChartSection totals={summary.events} onShowAll={controls.chooseEvent} />
+              {filter.eventId === undefined && (
+                <EventChartSection totals={summary.events} onShowAll={controls.chooseEvent} />
+              )}
               <BestSellersSection filter={filter} />
             </SalesList>
           )
@@ -103,7 +106,11 @@ function NoSales(): ReactNode {
       illustration="stall"
       title="No sales yet"
       message="Sell a piece, at a market or from the studio, and your revenue will show here."
-      action={{ label: 'Plan an event', onPress: () => navigation.navigate('EventEditor') }}
+      action={{
+        label: 'Plan an event',
+        icon: Plus,
+        onPress: () => navigation.navigate('EventEditor'),
+      }}
     />
   );
 }

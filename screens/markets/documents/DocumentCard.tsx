@@ -5,6 +5,7 @@ import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/display/Banner';
 import { Card } from '../../../components/display/Card';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 
 export interface DocumentCardState {
   title: string;
@@ -22,13 +23,14 @@ interface DocumentCardProps extends DocumentCardState {
 
 export function DocumentCard(props: DocumentCardProps): ReactNode {
   const { title, isBusy, errorMessage } = props;
+  const isCompact = useIsCompact();
   return (
     <Card className="gap-4 p-4">
-      <View className="flex-row items-center gap-4">
-        <View aria-hidden className="rounded-input bg-surfaceMuted p-3">
+      <View className={isCompact ? 'gap-3' : 'flex-row items-center gap-4'}>
+        <View aria-hidden className="items-center rounded-input bg-surfaceMuted p-3">
           {props.miniature}
         </View>
-        <View className="flex-1 gap-1.5">
+        <View className="shrink gap-1.5">
           <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>

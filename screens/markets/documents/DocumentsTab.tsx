@@ -84,6 +84,15 @@ function Documents({ event, pieces }: DocumentStock): ReactNode {
 
   return (
     <>
+      {unpricedCount > 0 && (
+        <Banner
+          message={
+            unpricedCount === 1
+              ? '1 piece has no price. Its card has a line to write one on.'
+              : `${unpricedCount} pieces have no price. Their cards have a line to write one on.`
+          }
+        />
+      )}
       <DocumentCard
         {...getCardState('packingList')}
         description={`${pluralize('piece', pieces.length, true)} by location, to tick off as you pack.`}
@@ -96,15 +105,6 @@ function Documents({ event, pieces }: DocumentStock): ReactNode {
         detail={describePages(Math.ceil(pieces.length / CARDS_PER_PAGE))}
         miniature={<PriceCardsMiniature pieces={pieces.slice(0, CARDS_PER_PAGE)} />}
       />
-      {unpricedCount > 0 && (
-        <Banner
-          message={
-            unpricedCount === 1
-              ? '1 piece has no price. Its card has a line to write one on.'
-              : `${unpricedCount} pieces have no price. Their cards have a line to write one on.`
-          }
-        />
-      )}
     </>
   );
 }

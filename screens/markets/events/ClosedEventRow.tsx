@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../../components/display/AppText';
 import { ListRow } from '../../../components/display/ListRow';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
-import { useDateFormatter } from '../../../contexts/TodayContext';
+import { useDateFormatter, useToday } from '../../../contexts/TodayContext';
+import { getYearStart } from '../../../domain/salesPeriods';
 import type { EventWithSales } from '../../../services/markets/eventQueries';
 import { joinDetails } from '../../../utils/text';
 import { DateTile } from './DateTile';
@@ -15,15 +16,17 @@ interface ClosedEventRowProps {
 
 export function ClosedEventRow({ event, onPress }: ClosedEventRowProps): ReactNode {
   const totalText = useMoneyFormatter().formatShortAmount(event.salesTotal);
-  const subtitle = joinDetails([
-    useDateFormatter().formatDate(event.date),
-    pluralize('sale', event.saleCount, true),
-  ]);
+  const { formatDate, formatWith } = useDateFormatter();
+  const isCurrentYear = getYearStart(event.date) === getYearStart(useToday());
+  const countText = pluralize('sale', event.saleCount, true);
   return (
     <ListRow
       title={event.name}
-      subtitle={subtitle}
-      accessibilityLabel={`${event.name}, ${subtitle}, ${totalText}`}
+      subtitle={joinDetails([
+        !isCurrentYear && formatWith(event.date, { year: 'numeric' }),
+        countText,
+      ])}
+      accessibilityLabel={`${event.name}, ${formatDate(event.date)}, ${countText}, ${totalText}`}
       leading={<DateTile date={event.date} tone="neutral" />}
       trailing={
         <AppText variant="bodyStrong" isNumeric className="max-w-[40%] text-right">

@@ -1,4 +1,4 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -65,32 +65,18 @@ export function EventDetailScreen({
         title={event?.name ?? 'Event'}
         subtitle={event && describeEvent(event, dateFormatter)}
       >
-        {event && (
-          <View className="-mr-4 flex-row items-center">
-            <EventStatusBadge status={event.status} />
-            <IconButton
-              icon={EllipsisVertical}
-              label="Event options"
-              variant="plain"
-              onPress={() => showMenu(event)}
-            />
-          </View>
+        {event && <EventStatusBadge status={event.status} />}
+        {event && event.status !== 'closed' && (
+          <IconButton icon={Ellipsis} label="Event options" onPress={() => showMenu(event)} />
         )}
       </ScreenHeader>
-      <QueryView query={eventQuery}>
-        {loadedEvent => <EventTabs event={loadedEvent} closedBar={closedBar} />}
-      </QueryView>
+      <QueryView query={eventQuery}>{loadedEvent => <EventTabs event={loadedEvent} />}</QueryView>
+      {closedBar}
     </Screen>
   );
 }
 
-function EventTabs({
-  event,
-  closedBar,
-}: {
-  event: EventOverview;
-  closedBar: ReactNode;
-}): ReactNode {
+function EventTabs({ event }: { event: EventOverview }): ReactNode {
   const hasStarted = getEventTiming(event, useToday()) !== 'upcoming';
   const isSelling = event.status !== 'planned' || (hasStarted && event.stockCount > 0);
   const [tabName, setTabName] = useState<TabName>(isSelling ? 'sales' : 'stock');
@@ -110,7 +96,6 @@ function EventTabs({
             <SalesTab event={event} />
           ))}
       </View>
-      {tabName !== 'documents' && closedBar}
     </>
   );
 }

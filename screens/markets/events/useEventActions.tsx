@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
 import pluralize from 'pluralize';
 import { MenuSheet, type MenuItem } from '../../../components/sheets/MenuSheet';
@@ -15,6 +13,7 @@ import {
 import type { EventOverview } from '../../../services/markets/eventQueries';
 
 interface EventActions {
+  /** For an event that is not closed. */
   showMenu: (event: EventOverview) => void;
   confirmReopen: (event: EventOverview) => Promise<void>;
 }
@@ -29,7 +28,8 @@ export function useEventActions(): EventActions {
   async function confirmReopen(event: EventOverview): Promise<void> {
     const isConfirmed = await confirm({
       title: `Reopen ${event.name}?`,
-      message: 'You can change its sales and counts again. Returned pieces stay in the studio.',
+      message:
+        'You can edit it, its sales and its counts again. Returned pieces stay in the studio.',
       confirmLabel: 'Reopen',
     });
     if (isConfirmed) reopenEvent.mutate(event.id);
@@ -47,19 +47,8 @@ export function useEventActions(): EventActions {
   }
 
   function createMenuItems(event: EventOverview): MenuItem[] {
-    const openRoute = (routeName: 'EventSummary' | 'EventEditor' | 'Reconcile') => () =>
+    const openRoute = (routeName: 'EventEditor' | 'Reconcile') => () =>
       navigation.navigate(routeName, { eventId: event.id });
-    if (event.status === 'closed') {
-      return [
-        { label: 'Summary', icon: ReceiptText, onPress: openRoute('EventSummary') },
-        {
-          label: 'Reopen event',
-          detail: 'To edit or delete it',
-          icon: LockOpen,
-          onPress: () => void confirmReopen(event),
-        },
-      ];
-    }
     return [
       { label: 'Edit event', icon: Pencil, onPress: openRoute('EventEditor') },
       { label: 'Reconcile and close', icon: Calculator, onPress: openRoute('Reconcile') },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import {
   calculateDifference,
@@ -23,24 +24,30 @@ interface TillCountFieldsProps {
 export function TillCountFields(props: TillCountFieldsProps): ReactNode {
   const { event, stock, counts, onChange } = props;
   const money = useMoneyFormatter();
+  const isLargeText = useWindowDimensions().fontScale > 1.3;
   const countedCash = parseLiveAmount(counts.countedCash, money).amount;
   const cardTotal = parseLiveAmount(counts.cardTotal, money).amount;
 
   function renderField(name: keyof TillCounts, label: string): ReactNode {
+    const { error } = parseLiveAmount(counts[name], money);
     return (
-      <View className="flex-row flex-wrap items-start justify-between gap-x-3">
-        <AppText variant="bodyStrong" aria-hidden className="py-3.5">
-          {label}
-        </AppText>
-        <LiveAmountField
-          className="ml-auto w-[52%] max-w-[200px]"
-          label={label}
-          isLabelHidden
-          textAlign="right"
-          value={counts[name]}
-          onChangeText={text => onChange({ ...counts, [name]: text })}
-        />
-      </View>
+      <FieldFrame label={label} isLabelHidden error={error}>
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <AppText variant="bodyStrong" aria-hidden>
+            {label}
+          </AppText>
+          <LiveAmountField
+            className={isLargeText ? 'w-full' : 'ml-auto w-[52%] max-w-[200px]'}
+            label={label}
+            isLabelHidden
+            error={undefined}
+            isInvalid={error !== undefined}
+            textAlign="right"
+            value={counts[name]}
+            onChangeText={text => onChange({ ...counts, [name]: text })}
+          />
+        </View>
+      </FieldFrame>
     );
   }
 

@@ -147,7 +147,7 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
         />
       </RowGroup>
       {eventId === null && !!stockEventName && (
-        <Banner message={`This sale takes from the stock for ${stockEventName}.`} />
+        <Banner message={`What you sell here leaves the stock for ${stockEventName}.`} />
       )}
     </FormBody>
   );

@@ -13,6 +13,7 @@ import { useDateFormatter } from '../../../contexts/TodayContext';
 import { useSaleQuery } from '../../../hooks/markets/useSaleQueries';
 import type { RootScreenProps } from '../../../navigation/types';
 import { SaleForm } from './SaleForm';
+import { SoldPieceCard } from './SoldPieceCard';
 
 export function SaleEditorScreen({ navigation, route }: RootScreenProps<'SaleEditor'>): ReactNode {
   const saleQuery = useSaleQuery(route.params.saleId);
@@ -26,6 +27,7 @@ export function SaleEditorScreen({ navigation, route }: RootScreenProps<'SaleEdi
         {sale =>
           sale.eventStatus === 'closed' ? (
             <ScreenBody>
+              <SoldPieceCard sale={sale} />
               <RowGroup>
                 <ValueRow label="Description" value={sale.description} />
                 <ValueRow label="Price" value={formatAmount(sale.price)} />

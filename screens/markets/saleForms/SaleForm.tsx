@@ -19,6 +19,7 @@ import {
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { SaleSummary } from '../../../services/sales/saleQueries';
 import { PaymentMethodField } from './PaymentMethodField';
+import { SoldPieceCard } from './SoldPieceCard';
 
 interface SaleFormProps {
   sale: SaleSummary;
@@ -60,6 +61,7 @@ export function SaleForm({ sale, onDone }: SaleFormProps): ReactNode {
         onPress: () => void submit(),
       }}
     >
+      <SoldPieceCard sale={sale} />
       <FormTextField control={control} name="description" label="Description" />
       <FormAmountField control={control} name="price" label="Price" />
       <Controller

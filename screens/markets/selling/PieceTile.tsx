@@ -34,6 +34,11 @@ export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProp
         className="active:opacity-70"
       >
         <PiecePhoto piece={group} className="mb-1.5 aspect-[10/9] w-full rounded-2xl">
+          <View className="absolute bottom-1.5 left-1.5 rounded-full bg-surface px-1.5 py-0.5">
+            <AppText variant="overline" maxFontSizeMultiplier={1.5}>
+              {isBatch ? `${group.pieceIds.length - basketCount} left` : describePieceGroup(group)}
+            </AppText>
+          </View>
           {isInBasket && (
             <View className="absolute inset-0 items-end rounded-2xl border-[3px] border-primary p-1">
               <View className="min-h-[26px] min-w-[26px] items-center justify-center rounded-full bg-primary px-1">
@@ -51,19 +56,15 @@ export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProp
         <AppText variant="caption" numberOfLines={1}>
           {group.name}
         </AppText>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-1 pr-1">
-          <AppText
-            variant="bodyStrong"
-            color={group.price === null ? 'warning' : 'text'}
-            isNumeric
-            className="max-w-full"
-          >
-            {priceText}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {isBatch ? `${group.pieceIds.length - basketCount} left` : describePieceGroup(group)}
-          </AppText>
-        </View>
+        <AppText
+          variant="bodyStrong"
+          color={group.price === null ? 'warning' : 'text'}
+          isNumeric
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {priceText}
+        </AppText>
       </Pressable>
       {isBatch && isInBasket && (
         <Pressable

@@ -57,6 +57,7 @@ function SellingView({ event, savedBasket, sales }: SellingViewProps): ReactNode
   const groupsQuery = useSellableGroupsQuery(event.id, searchText);
   const checkout = useCheckout(event.id, savedBasket, () => setSearchText(''));
   const createTileEntries = useCreateTileEntries(checkout);
+  const addCustomItem = (): void => void checkout.addCustomItem();
   const isSearching = searchText.trim() !== '';
 
   function openSale(saleId: string): void {
@@ -84,7 +85,7 @@ function SellingView({ event, savedBasket, sales }: SellingViewProps): ReactNode
           className="active:opacity-70"
         >
           <Card className="p-4">
-            <StatRow stats={stats} />
+            <StatRow stats={stats} linkedLabel={saleEntries.length > 0 ? 'Sales' : undefined} />
           </Card>
         </Pressable>
         <View className="flex-row items-center gap-2">
@@ -94,9 +95,10 @@ function SellingView({ event, savedBasket, sales }: SellingViewProps): ReactNode
             value={searchText}
             onChangeText={setSearchText}
           />
-          <CustomItemButton onPress={() => void checkout.addCustomItem()} />
+          <CustomItemButton onPress={addCustomItem} />
         </View>
-        {tileEntries.length === 0 && <NoTilesState event={event} isSearching={isSearching} />}
+        {tileEntries.length === 0 &&
+          (isSearching ? <NoMatches onAddCustomItem={addCustomItem} /> : <NoStock event={event} />)}
       </View>
     );
     return (
@@ -132,16 +134,31 @@ function CustomItemButton({ onPress }: { onPress: () => void }): ReactNode {
   return useIsCompact() ? <IconButton {...props} /> : <Button variant="secondary" {...props} />;
 }
 
-function NoTilesState(props: { event: EventOverview; isSearching: boolean }): ReactNode {
-  if (props.isSearching) {
-    return <EmptyState title="No pieces match" message="Check the number, or sell it as Custom." />;
-  }
-  const hasHadStock = props.event.stockCount > 0;
+function NoMatches({ onAddCustomItem }: { onAddCustomItem: () => void }): ReactNode {
   return (
     <EmptyState
-      illustration={hasHadStock ? undefined : 'stall'}
-      title={hasHadStock ? 'Nothing left on the table' : 'Nothing on the table yet'}
-      message="Add pieces under Stock, or search for any finished piece."
+      title="No pieces match"
+      message="Check the name or number. Only finished, unsold pieces are listed."
+      action={{ label: 'Sell a custom item', variant: 'secondary', onPress: onAddCustomItem }}
+    />
+  );
+}
+
+function NoStock({ event }: { event: EventOverview }): ReactNode {
+  const navigation = useNavigation();
+  const isSoldOut = event.stockCount > 0;
+  const isUnused = !isSoldOut && event.saleCount === 0;
+  return (
+    <EmptyState
+      illustration={isUnused ? 'stall' : undefined}
+      title={isSoldOut ? 'Nothing left on the table' : 'Nothing on the table yet'}
+      message="Add pieces to the stock, or search for any finished piece."
+      action={{
+        label: 'Add pieces',
+        icon: Plus,
+        variant: isUnused ? 'primary' : 'secondary',
+        onPress: () => navigation.navigate('AddStock', { eventId: event.id }),
+      }}
     />
   );
 }

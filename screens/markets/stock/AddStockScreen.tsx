@@ -1,9 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import pluralize from 'pluralize';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
+import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { PieceFilterBar } from '../../../components/pieces/PieceFilterBar';
 import { PieceGroupSelectRow } from '../../../components/pieces/PieceGroupSelectRow';
@@ -34,6 +36,7 @@ export function AddStockScreen({ navigation, route }: RootScreenProps<'AddStock'
   const event = useEventQuery(eventId).data;
   const groupsQuery = useAvailableGroupsQuery(filter);
   const matchCount = useAvailableCountQuery(filter).data ?? 0;
+  const isNoneAvailable = useAvailableCountQuery({}).data === 0;
   const listAvailableIds = useListAvailableIdsMutation();
   const addStock = useAddStockMutation();
   const disableGuard = useUnsavedChangesGuard(selectedIds.size > 0);
@@ -67,23 +70,38 @@ export function AddStockScreen({ navigation, route }: RootScreenProps<'AddStock'
     addStock.mutate({ eventId, pieceIds: [...selectedIds] }, { onSuccess: leaveScreen });
   }
 
-  const emptyState = Object.values(filter).some(Boolean) ? (
+  const header = <ScreenHeader title="Add pieces" subtitle={event?.name} exit="close" />;
+  if (isNoneAvailable && addStock.isIdle) {
+    return (
+      <Screen>
+        {header}
+        <ScreenBody>
+          <EmptyState
+            illustration="pots"
+            title="No pieces available"
+            message="A piece shows here once it’s finished, as long as it isn’t sold or already going to an event."
+            action={{
+              label: 'Add a piece',
+              icon: Plus,
+              onPress: () => navigation.navigate('PieceEditor'),
+            }}
+          />
+        </ScreenBody>
+      </Screen>
+    );
+  }
+
+  const emptyState = (
     <EmptyState
       title="No pieces match"
       message="Only finished pieces that aren’t sold or going to an event are listed."
       action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setFilter({}) }}
     />
-  ) : (
-    <EmptyState
-      illustration="pots"
-      title="No pieces available"
-      message="A piece shows here once it’s finished, as long as it isn’t sold or already going to an event."
-    />
   );
 
   return (
     <Screen>
-      <ScreenHeader title="Add pieces" subtitle={event?.name} exit="close" />
+      {header}
       <PieceFilterBar filter={filter} onChange={setFilter} hasStageFilter={false} />
       <View className="flex-1">
         <QueryView query={groupsQuery}>

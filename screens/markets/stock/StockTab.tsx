@@ -71,9 +71,9 @@ export function StockTab({ event }: { event: EventOverview }): ReactNode {
           <Banner
             tone="warning"
             icon={Tag}
-            message={`${pluralize('piece', event.unpricedCount, true)} without a price.`}
+            message={`${pluralize('piece', event.unpricedCount, true)} ${event.unpricedCount === 1 ? 'has' : 'have'} no price.`}
             action={{
-              label: `Price ${unpricedGroup.name}`,
+              label: `Set a price for ${unpricedGroup.name}`,
               onPress: () => editPrice(unpricedGroup),
             }}
           />
