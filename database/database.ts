@@ -21,8 +21,14 @@ export interface Database extends SqlExecutor {
 
 type StatementRunner = (statement: Sql) => Promise<unknown[]>;
 
-/** `synchronous = FULL` makes a commit survive power loss in WAL mode. */
-const CONNECTION_PRAGMAS = ['foreign_keys = ON', 'journal_mode = WAL', 'synchronous = FULL'];
+const CONNECTION_PRAGMAS = [
+  'foreign_keys = ON',
+  'journal_mode = WAL',
+  // Makes a commit survive power loss in WAL mode.
+  'synchronous = FULL',
+  // In KiB. The default of 2 MB cannot hold what a search or a total reads in a large studio.
+  'cache_size = -16384',
+];
 
 export async function openDatabase(driver: SqlDriver, path: string): Promise<Database> {
   const connection = await driver.open(path);

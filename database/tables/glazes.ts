@@ -89,7 +89,7 @@ export const GLAZE_STATEMENTS = [
     createdAt INTEGER NOT NULL
   ) STRICT`,
   `CREATE INDEX testTilesByVersion ON testTiles (recipeVersionId)`,
-  `CREATE INDEX testTilesByClayBody ON testTiles (clayBodyId)`,
+  `CREATE INDEX testTilesByClayBody ON testTiles (clayBodyId, createdAt)`,
   `CREATE INDEX testTilesByFiring ON testTiles (firingId)`,
   `CREATE INDEX testTilesByCreation ON testTiles (createdAt)`,
   `CREATE TABLE materialMatches (

@@ -54,7 +54,8 @@ export const MARKET_STATEMENTS = [
     cardTotal INTEGER CHECK (cardTotal >= 0),
     closedAt INTEGER
   ) STRICT`,
-  `CREATE INDEX marketEventsByDate ON marketEvents (date)`,
+  `CREATE INDEX closedEventsByDate ON marketEvents (date, id) WHERE status = 'closed'`,
+  `CREATE INDEX unclosedEventsByDate ON marketEvents (date, name) WHERE status <> 'closed'`,
   `CREATE TABLE eventStock (
     eventId TEXT NOT NULL REFERENCES marketEvents (id) ON DELETE CASCADE,
     pieceId TEXT NOT NULL REFERENCES pieces (id) ON DELETE CASCADE,
@@ -76,7 +77,8 @@ export const MARKET_STATEMENTS = [
     occurredAt INTEGER NOT NULL,
     localDate TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX salesByEvent ON sales (eventId, method, price)`,
+  `CREATE INDEX salesByEvent ON sales (eventId, localDate, occurredAt)`,
   `CREATE INDEX salesByDate ON sales (localDate, occurredAt)`,
+  `CREATE INDEX salesByPreviousStage ON sales (previousStageId)`,
   `CREATE INDEX salesByBasket ON sales (basketId)`,
 ];

@@ -4,6 +4,7 @@ import { selectValues } from '../../database/statements';
 import { WAITING_ROLES, type FiringType } from '../../domain/firings';
 import { FIRING_ROLES, type FiringRole } from '../../domain/stages';
 import type { Page } from '../page';
+import { listPieceIdsWhere } from '../pieces/listPieces';
 import { matchPieceFilter } from '../pieces/pieceFilter';
 import { listPieceGroupPage, listPieceGroups, type PieceGroup } from '../pieces/pieceGroups';
 
@@ -33,10 +34,13 @@ export function listLoadableGroups(
   { firingId, isUnloaded, includedIds, searchText }: LoadablePiecesFilter,
   cursor: number | null,
 ): Promise<Page<PieceGroup>> {
+  const roles = isUnloaded ? [] : FIRING_ROLES;
+  const isIncluded = sql`pieces.id IN ${selectValues(includedIds)}`;
   const condition = sql`
-    ((${matchLoadable(isUnloaded ? [] : FIRING_ROLES, firingId)}) OR pieces.id IN ${selectValues(includedIds)})
-    AND ${matchPieceFilter({ searchText })}`;
-  return listPieceGroupPage(executor, condition, cursor);
+    ((${matchLoadable(roles, firingId)}) OR ${isIncluded}) AND ${matchPieceFilter({ searchText })}`;
+  const stageCondition = sql`
+    firingRole IN ${selectValues(roles)} OR stages.id IN (SELECT stageId FROM pieces WHERE ${isIncluded})`;
+  return listPieceGroupPage(executor, condition, cursor, stageCondition);
 }
 
 /** What "Add all" loads: dry pieces for a bisque, and glazed pieces for a glaze firing. */
@@ -46,10 +50,7 @@ export async function listWaitingPieceIds(
 ): Promise<string[]> {
   const role = WAITING_ROLES[type];
   if (role === null) return [];
-  const rows = await executor.queryAll<{ id: string }>(
-    sql`SELECT id FROM pieces WHERE ${matchLoadable([role], firingId)}`,
-  );
-  return rows.map(row => row.id);
+  return listPieceIdsWhere(executor, matchLoadable([role], firingId));
 }
 
 export function listGroupsOfPieces(

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
-import { PAGE_SIZE } from '../page';
+import { BATCHES_PER_PAGE } from '../pieces/pieceGroups';
 import { getRecipe } from './getRecipe';
 import { listVersionPieces } from './listVersionPieces';
 import { listPieceGlazes, PIECE_GLAZE_NAMES, replacePieceGlazes } from './pieceGlazes';
@@ -74,7 +74,7 @@ test('a piece with the same version in two layers counts once', async () => {
 test('a version lists only its own pieces, in pages', async () => {
   const { context, tenmoku } = await createStudio();
   const pieceIds = [];
-  for (let index = 0; index <= PAGE_SIZE; index++) pieceIds.push(await insertPiece(context));
+  for (let index = 0; index <= BATCHES_PER_PAGE; index++) pieceIds.push(await insertPiece(context));
   await insertPieceGlazes(context, pieceIds, [tenmoku.versionId]);
 
   const firstPage = await listVersionPieces(context.database, tenmoku.versionId, null);

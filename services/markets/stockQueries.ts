@@ -2,12 +2,14 @@ import sql from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { countRows } from '../../database/statements';
 import type { Page } from '../page';
+import { listPieceIdsWhere } from '../pieces/listPieces';
 import { COVER_FILE_NAME } from '../pieces/pieceColumns';
-import { matchPieceFilter, type PieceFilter } from '../pieces/pieceFilter';
+import { matchPieceFilter, matchPieceFilterForPage, type PieceFilter } from '../pieces/pieceFilter';
 import { listPieceGroupPage, listPieceGroups, type PieceGroup } from '../pieces/pieceGroups';
 import { IS_AVAILABLE, IS_UNSOLD, matchSellable, matchStock } from './stockConditions';
 
 const MAX_COVER_COUNT = 5;
+const IS_FINISHED_STAGE = sql`stages.kind = 'finished'`;
 
 export interface EventStock {
   pending: PieceGroup[];
@@ -55,29 +57,33 @@ export async function getSellableGroups(
   if (searchText.trim() === '') return { stock, others: [] };
 
   const isOther = sql`${matchSellable(eventId)} AND NOT ${isPending} AND ${isMatch}`;
-  return { stock, others: (await listPieceGroupPage(executor, isOther, null)).items };
+  const otherPage = await listPieceGroupPage(executor, isOther, null, IS_FINISHED_STAGE);
+  return { stock, others: otherPage.items };
 }
 
-export function listAvailableGroups(
+export async function listAvailableGroups(
   executor: SqlExecutor,
   filter: PieceFilter,
   cursor: number | null,
 ): Promise<Page<PieceGroup>> {
-  return listPieceGroupPage(executor, sql`${IS_AVAILABLE} AND ${matchPieceFilter(filter)}`, cursor);
+  const isMatch = await matchPieceFilterForPage(executor, filter, 'groupNumber');
+  return listPieceGroupPage(
+    executor,
+    sql`${isMatch} AND ${IS_AVAILABLE}`,
+    cursor,
+    IS_FINISHED_STAGE,
+  );
 }
 
 export function countAvailablePieces(executor: SqlExecutor, filter: PieceFilter): Promise<number> {
   return countRows(executor, sql`pieces WHERE ${IS_AVAILABLE} AND ${matchPieceFilter(filter)}`);
 }
 
-export async function listAvailablePieceIds(
+export function listAvailablePieceIds(
   executor: SqlExecutor,
   filter: PieceFilter,
 ): Promise<string[]> {
-  const rows = await executor.queryAll<{ id: string }>(
-    sql`SELECT id FROM pieces WHERE ${IS_AVAILABLE} AND ${matchPieceFilter(filter)}`,
-  );
-  return rows.map(row => row.id);
+  return listPieceIdsWhere(executor, sql`${IS_AVAILABLE} AND ${matchPieceFilter(filter)}`);
 }
 
 /** A few distinct cover photos of the pending stock, newest piece first. */

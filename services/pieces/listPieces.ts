@@ -1,9 +1,9 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { countRows, selectValues } from '../../database/statements';
 import { createPage, PAGE_SIZE, type Page } from '../page';
 import { COVER_FILE_NAME } from './pieceColumns';
-import { matchPieceFilter, type PieceFilter } from './pieceFilter';
+import { matchPieceFilter, matchPieceFilterForPage, type PieceFilter } from './pieceFilter';
 
 export interface PieceSummary {
   id: string;
@@ -22,9 +22,10 @@ export async function listPieces(
   filter: PieceFilter,
   cursor: number | null,
 ): Promise<Page<PieceSummary>> {
+  const isMatch = await matchPieceFilterForPage(executor, filter, 'serialNumber');
   const pieces = await executor.queryAll<PieceSummary>(sql`
     SELECT ${SUMMARY_COLUMNS} FROM pieces
-    WHERE ${matchPieceFilter(filter)} AND serialNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
+    WHERE ${isMatch} AND serialNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
     ORDER BY serialNumber DESC LIMIT ${PAGE_SIZE}`);
   return createPage(pieces, piece => piece.serialNumber);
 }
@@ -42,23 +43,27 @@ export function countPieces(executor: SqlExecutor, filter: PieceFilter): Promise
   return countRows(executor, sql`pieces WHERE ${matchPieceFilter(filter)}`);
 }
 
-/** The id of every piece that matches `filter`. */
-export async function listPieceIds(executor: SqlExecutor, filter: PieceFilter): Promise<string[]> {
-  const rows = await executor.queryAll<{ id: string }>(
-    sql`SELECT id FROM pieces WHERE ${matchPieceFilter(filter)} ORDER BY serialNumber`,
-  );
-  return rows.map(row => row.id);
+/** The id of every piece that matches `filter`, in serial number order. */
+export function listPieceIds(executor: SqlExecutor, filter: PieceFilter): Promise<string[]> {
+  return listPieceIdsWhere(executor, matchPieceFilter(filter));
+}
+
+/** The ids arrive as one value, since thousands of rows would each be built as an object. */
+export async function listPieceIdsWhere(executor: SqlExecutor, condition: Sql): Promise<string[]> {
+  const row = await executor.queryFirst<{ idsJson: string }>(sql`
+    SELECT json_group_array(id) AS idsJson
+    FROM (SELECT id FROM pieces WHERE ${condition} ORDER BY serialNumber)`);
+  return JSON.parse(row?.idsJson ?? '[]') as string[];
 }
 
 /** Those of `pieceIds` that have no sale, in serial number order. */
-export async function listUnsoldPieceIds(
+export function listUnsoldPieceIds(
   executor: SqlExecutor,
   pieceIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await executor.queryAll<{ id: string }>(sql`
-    SELECT id FROM pieces
-    WHERE id IN ${selectValues(pieceIds)}
-      AND NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)
-    ORDER BY serialNumber`);
-  return rows.map(row => row.id);
+  return listPieceIdsWhere(
+    executor,
+    sql`id IN ${selectValues(pieceIds)}
+      AND NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)`,
+  );
 }

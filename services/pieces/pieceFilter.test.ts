@@ -54,6 +54,13 @@ describe('search', () => {
     expect(await listMatches({ searchText: 'email handle mug' })).toEqual([pieceId]);
   });
 
+  test('finds one letter in a tag', async () => {
+    const pieceId = await insertPiece(context, { name: 'Mug' });
+    await tagPieces(context, [pieceId], 'Gift');
+
+    expect(await listMatches({ searchText: 'f' })).toEqual([pieceId]);
+  });
+
   test('requires every word', async () => {
     await insertPiece(context, { name: 'Tall mug' });
 

@@ -1,7 +1,9 @@
 import sql, { type Sql } from 'sql-template-tag';
+import type { SqlExecutor } from '../../database/database';
 import { joinConditions } from '../../database/statements';
 import { parseSerialNumber } from '../../domain/serialNumbers';
 import { foldSearchText, splitSearchWords } from '../../utils/text';
+import { matchLinksForPage, type PageKey } from './pieceLinks';
 
 export interface PieceFilter {
   searchText?: string;
@@ -23,29 +25,55 @@ export function createPieceSearchText(piece: { name: string; notes: string }): s
 
 /** A condition on `pieces` that holds for the saved pieces that match `filter`. */
 export function matchPieceFilter(filter: PieceFilter): Sql {
-  const { searchText = '', stageId, tagId, clayBodyId, locationId, recipeId } = filter;
   return joinConditions([
+    ...listColumnConditions(filter),
+    ...listLinkSources(filter).map(links => sql`pieces.id IN (SELECT pieceId FROM ${links})`),
+  ]);
+}
+
+/** The same condition, in the form that finds one page fastest. */
+export async function matchPieceFilterForPage(
+  executor: SqlExecutor,
+  filter: PieceFilter,
+  pageKey: PageKey,
+): Promise<Sql> {
+  const linkConditions = await Promise.all(
+    listLinkSources(filter).map(links => matchLinksForPage(executor, links, pageKey)),
+  );
+  return joinConditions([...listColumnConditions(filter), ...linkConditions]);
+}
+
+function listColumnConditions(filter: PieceFilter): (Sql | false)[] {
+  const { searchText = '', stageId, clayBodyId, locationId } = filter;
+  return [
     sql`pieces.isDraft = 0`,
     stageId !== undefined && sql`pieces.stageId = ${stageId}`,
     clayBodyId !== undefined && sql`pieces.clayBodyId = ${clayBodyId}`,
     locationId !== undefined && sql`pieces.locationId = ${locationId}`,
-    // The unary plus keeps a list in index order, where the planner would sort every match.
-    tagId !== undefined &&
-      sql`+pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId = ${tagId})`,
-    recipeId !== undefined &&
-      sql`+pieces.id IN (
-        SELECT pieceId FROM pieceGlazes
-        WHERE recipeVersionId IN (SELECT id FROM recipeVersions WHERE recipeId = ${recipeId}))`,
     ...splitSearchWords(searchText.replace(SERIAL_NUMBER_PREFIX, '')).map(matchSearchWord),
-  ]);
+  ];
+}
+
+function listLinkSources({ tagId, recipeId }: PieceFilter): Sql[] {
+  return [
+    tagId !== undefined && sql`pieceTags WHERE tagId = ${tagId}`,
+    recipeId !== undefined &&
+      sql`pieceGlazes
+        WHERE recipeVersionId IN (SELECT id FROM recipeVersions WHERE recipeId = ${recipeId})`,
+  ].filter(links => links !== false);
 }
 
 /** Uses instr, not LIKE, so that `%` and `_` are text. */
 function matchSearchWord(word: string): Sql {
+  const tagIds = sql`(SELECT id FROM tags WHERE instr(tags.searchText, ${word}) > 0)`;
+  // One letter is in most tags and most names, so checking the few other pieces reads less.
+  const hasTag =
+    word.length === 1
+      ? sql`EXISTS ${tagIds}
+        AND EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND +tagId IN ${tagIds})`
+      : sql`pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId IN ${tagIds})`;
   return sql`
     instr(pieces.searchText, ${word}) > 0
     OR pieces.serialNumber = ${parseSerialNumber(word)}
-    OR pieces.id IN (
-      SELECT pieceId FROM pieceTags
-      WHERE tagId IN (SELECT id FROM tags WHERE instr(tags.searchText, ${word}) > 0))`;
+    OR (${hasTag})`;
 }

@@ -3,9 +3,9 @@ import { insertCatalogItem, insertDraftRow, moveToStageNamed } from '../../test/
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';
-import { PAGE_SIZE } from '../page';
+
 import { editPieces } from '../selection/editPieces';
-import { listPieceGroupPage, listPieceGroups } from './pieceGroups';
+import { BATCHES_PER_PAGE, listPieceGroupPage, listPieceGroups } from './pieceGroups';
 
 let context: TestContext;
 
@@ -100,7 +100,7 @@ test('pieces that rejoin a group count from the earliest arrival', async () => {
 test('a page never splits a batch, and the next page continues after it', async () => {
   const oldestId = await insertPiece(context);
   const batchIds = await insertBatch(context, 500);
-  for (let count = 1; count < PAGE_SIZE; count++) await insertPiece(context);
+  for (let count = 1; count < BATCHES_PER_PAGE; count++) await insertPiece(context);
 
   const firstPage = await listPieceGroupPage(context.database, EVERY_PIECE, null);
   const lastPage = await listPieceGroupPage(context.database, EVERY_PIECE, firstPage.nextCursor);

@@ -1,7 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
-import { PAGE_SIZE, type Page } from '../page';
+import { type Page } from '../page';
 import { COVER_FILE_NAME } from './pieceColumns';
+
+/** Fewer than the rows on a page of another list, because each batch holds several pieces. */
+export const BATCHES_PER_PAGE = 20;
 
 /** A single piece, or the pieces of one batch that are still identical. */
 export interface PieceGroup {
@@ -34,22 +37,47 @@ export async function listPieceGroups(
   return (await queryGroupRows(executor, condition)).map(toPieceGroup);
 }
 
-/** One page of the same list. A page holds whole batches, so no group is split. */
+/**
+ * One page of the same list. A page holds whole batches, so no group is split. A list that spans
+ * some of the stages passes `stageCondition`, a condition on `stages`.
+ */
 export async function listPieceGroupPage(
   executor: SqlExecutor,
   condition: Sql,
   cursor: number | null,
+  stageCondition?: Sql,
 ): Promise<Page<PieceGroup>> {
+  const isAfterCursor = sql`(${condition}) AND pieces.groupNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}`;
+  const pageGroupNumbers = stageCondition
+    ? selectNewestGroupsInStages(stageCondition, isAfterCursor, BATCHES_PER_PAGE)
+    : selectNewestGroups(isAfterCursor, BATCHES_PER_PAGE);
+  // The unary plus keeps the planner from reading the pieces by any index but the group's.
   const rows = await queryGroupRows(
     executor,
-    sql`(${condition}) AND pieces.groupNumber IN (
-      SELECT DISTINCT pieces.groupNumber FROM pieces
-      WHERE pieces.isDraft = 0 AND (${condition})
-        AND pieces.groupNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
-      ORDER BY pieces.groupNumber DESC LIMIT ${PAGE_SIZE})`,
+    sql`pieces.groupNumber IN (${pageGroupNumbers}) AND +(${condition})`,
   );
   const groupNumbers = [...new Set(rows.map(row => row.groupNumber))];
-  return { items: rows.map(toPieceGroup), nextCursor: groupNumbers[PAGE_SIZE - 1] ?? null };
+  return { items: rows.map(toPieceGroup), nextCursor: groupNumbers[BATCHES_PER_PAGE - 1] ?? null };
+}
+
+function selectNewestGroups(condition: Sql, limit: number): Sql {
+  return sql`
+    SELECT DISTINCT pieces.groupNumber FROM pieces WHERE pieces.isDraft = 0 AND ${condition}
+    ORDER BY pieces.groupNumber DESC LIMIT ${limit}`;
+}
+
+/** Selects `groupNumber`. Takes the newest of each stage first, so that no stage is read whole. */
+export function selectNewestGroupsInStages(
+  stageCondition: Sql,
+  condition: Sql,
+  limit: number,
+): Sql {
+  const newestInStage = selectNewestGroups(sql`pieces.stageId = stages.id AND ${condition}`, limit);
+  return sql`
+    SELECT DISTINCT newest.value AS groupNumber
+    FROM stages, json_each((SELECT json_group_array(groupNumber) FROM (${newestInStage}))) AS newest
+    WHERE ${stageCondition}
+    ORDER BY groupNumber DESC LIMIT ${limit}`;
 }
 
 function queryGroupRows(executor: SqlExecutor, condition: Sql): Promise<PieceGroupRow[]> {

@@ -5,7 +5,11 @@ import { countRows, selectValues } from '../../database/statements';
 import { parseLocalDate, type LocalDate } from '../../utils/localDate';
 import { listOpenChecks, type CheckSummary } from '../checks/listChecks';
 import { listLoadedFirings, type FiringSummary } from '../firings/listFirings';
-import { listPieceGroups, type PieceGroup } from '../pieces/pieceGroups';
+import {
+  listPieceGroups,
+  selectNewestGroupsInStages,
+  type PieceGroup,
+} from '../pieces/pieceGroups';
 import { matchStageKind } from '../stages/stageQueries';
 
 const MAX_CHECKS_PER_PERIOD = 12;
@@ -71,17 +75,10 @@ async function listChecksBetween(
   return createExcerpt(checks, MAX_CHECKS_PER_PERIOD);
 }
 
-/** Takes the newest of each stage first, so that no query reads a whole stage. */
 async function listActiveGroups(executor: SqlExecutor): Promise<Excerpt<PieceGroup>> {
-  const limit = MAX_ACTIVE_BATCHES + 1;
-  const rows = await executor.queryAll<{ groupNumber: number }>(sql`
-    SELECT DISTINCT newest.value AS groupNumber
-    FROM stages, json_each((
-      SELECT json_group_array(groupNumber) FROM (
-        SELECT DISTINCT groupNumber FROM pieces WHERE stageId = stages.id AND isDraft = 0
-        ORDER BY groupNumber DESC LIMIT ${limit}))) AS newest
-    WHERE stages.kind = 'active'
-    ORDER BY groupNumber DESC LIMIT ${limit}`);
+  const rows = await executor.queryAll<{ groupNumber: number }>(
+    selectNewestGroupsInStages(sql`stages.kind = 'active'`, sql`1`, MAX_ACTIVE_BATCHES + 1),
+  );
   const groupNumbers = createExcerpt(
     rows.map(row => row.groupNumber),
     MAX_ACTIVE_BATCHES,
