@@ -2,8 +2,8 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { TextButton } from '../controls/TextButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -20,6 +20,11 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactNode {
   const { fillClass, color } = TONE_STYLES[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
+
+  // Neither VoiceOver nor TalkBack announces a view for its alert role alone.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
   return (
     <View className={clsx('flex-row gap-3 rounded-card p-4', fillClass, action && 'pb-1')}>
       <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} color={color} />

@@ -41,6 +41,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={DEFAULT_FONT_SCALE_CAP}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
