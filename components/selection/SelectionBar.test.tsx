@@ -41,6 +41,19 @@ test('a long press on a tile starts a selection in place of the tab bar', async 
   expect(screen.queryByRole('tab', { name: 'Board' })).toBeNull();
 });
 
+test('one photo becomes the cover of the whole selection', async () => {
+  await selectAllInGrid();
+  await press('Edit selection');
+  await press('Cover photo');
+
+  await press('Camera');
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
+  await press('Set cover');
+
+  expect(await screen.findByText('Cover changed on 3 pieces')).toBeOnTheScreen();
+  expect(await getPieceRow(context, mugIds[2])).toMatchObject({ coverPhotoId: expect.any(String) });
+});
+
 test('Select all takes every match, including pages that have not loaded', async () => {
   await insertBatch(context, 90, { name: 'Bowl' });
   await startSelecting('Pieces');

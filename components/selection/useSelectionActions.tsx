@@ -1,6 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Camera from 'lucide-react-native/icons/camera';
 import Tag from 'lucide-react-native/icons/tag';
 import pluralize from 'pluralize';
 import { useConfirm } from '../../contexts/ConfirmationContext';
@@ -16,6 +17,7 @@ import { TagsSheet } from '../catalog/TagsSheet';
 import { GlazeLayersSheet } from '../glazes/GlazeLayersSheet';
 import { useMovePieces } from '../pieces/useMovePieces';
 import { MenuSheet } from '../sheets/MenuSheet';
+import { CoverPhotoSheet } from './CoverPhotoSheet';
 import { PriceSheet } from './PriceSheet';
 import { useEditPieces } from './useEditPieces';
 import type { PieceSelection } from './usePieceSelection';
@@ -55,6 +57,10 @@ export function useSelectionActions(selection: PieceSelection): SelectionActions
     void showSheet(close => <PriceSheet pieceIds={pieceIds} onSaved={close} />);
   }
 
+  function editCoverPhoto(): void {
+    void showSheet(close => <CoverPhotoSheet pieceIds={pieceIds} onSaved={close} />);
+  }
+
   function editTags({ tagIds: sharedTagIds }: SharedValues): void {
     void showSheet(close => (
       <TagsSheet
@@ -91,6 +97,7 @@ export function useSelectionActions(selection: PieceSelection): SelectionActions
           { label: 'Location', icon: MapPin, onPress: () => editCatalogField('locationId') },
           { label: 'Price', icon: Banknote, onPress: editPrice },
           { label: 'Tags', icon: Tag, onPress: loadTags },
+          { label: 'Cover photo', icon: Camera, onPress: editCoverPhoto },
         ]}
       />
     ));

@@ -2,6 +2,11 @@ import { deletePieces } from '../../services/pieces/deletePieces';
 import { listPieceIds } from '../../services/pieces/listPieces';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import {
+  addCoverPhoto,
+  undoAddCoverPhoto,
+  type CoverPhotoInput,
+} from '../../services/selection/addCoverPhoto';
+import {
   editPieces,
   undoPieceEdit,
   type EditPiecesInput,
@@ -29,6 +34,14 @@ export function useEditPiecesMutation(
 
 export function useUndoPieceEditMutation(): ServiceMutation<PieceEditSnapshot> {
   return useServiceMutation(undoPieceEdit);
+}
+
+export function useAddCoverPhotoMutation(): ServiceMutation<CoverPhotoInput> {
+  return useServiceMutation(addCoverPhoto, { errorDisplay: 'inline' });
+}
+
+export function useUndoAddCoverPhotoMutation(): ServiceMutation<CoverPhotoInput> {
+  return useServiceMutation(undoAddCoverPhoto);
 }
 
 export function useDeleteSelectionMutation(): ServiceMutation<readonly string[]> {

@@ -32,6 +32,12 @@ export function listPhotos(
     WHERE ${raw(ownerColumn)} = ${ownerId} ORDER BY sortIndex`);
 }
 
+interface OwnedPhotos {
+  ownerColumn: PhotoOwnerColumn;
+  ownerIds: readonly string[];
+  photos: readonly PhotoFile[];
+}
+
 /**
  * Gives each owner exactly `photos`, in order. The first photo of a piece becomes its cover. Call
  * `removeUnreferencedPhotoFiles` after the commit.
@@ -39,16 +45,22 @@ export function listPhotos(
 export async function replacePhotos(
   transaction: SqlExecutor,
   platform: Platform,
-  input: {
-    ownerColumn: PhotoOwnerColumn;
-    ownerIds: readonly string[];
-    photos: readonly PhotoFile[];
-  },
+  input: OwnedPhotos,
 ): Promise<void> {
-  const { ownerColumn, ownerIds, photos } = input;
+  const { ownerColumn, ownerIds } = input;
   await transaction.execute(
     sql`DELETE FROM photos WHERE ${raw(ownerColumn)} IN ${selectValues(ownerIds)}`,
   );
+  await insertPhotos(transaction, platform, input);
+  if (ownerColumn === 'pieceId') await updateCoverPhotoIds(transaction, ownerIds);
+}
+
+/** Gives each owner a row for each of `photos`, with `sortIndex` counting from 0. */
+export function insertPhotos(
+  transaction: SqlExecutor,
+  platform: Platform,
+  { ownerColumn, ownerIds, photos }: OwnedPhotos,
+): Promise<void> {
   const rows = ownerIds.flatMap(ownerId =>
     photos.map((photo, sortIndex) => ({
       ...photo,
@@ -60,11 +72,16 @@ export async function replacePhotos(
       sortIndex,
     })),
   );
-  await insertRows(transaction, 'photos', rows);
-  if (ownerColumn === 'pieceId') {
-    await transaction.execute(sql`
-      UPDATE pieces
-      SET coverPhotoId = (SELECT id FROM photos WHERE pieceId = pieces.id AND sortIndex = 0)
-      WHERE id IN ${selectValues(ownerIds)}`);
-  }
+  return insertRows(transaction, 'photos', rows);
+}
+
+/** Makes each piece's first photo its cover. */
+export function updateCoverPhotoIds(
+  transaction: SqlExecutor,
+  pieceIds: readonly string[],
+): Promise<void> {
+  return transaction.execute(sql`
+    UPDATE pieces
+    SET coverPhotoId = (SELECT id FROM photos WHERE pieceId = pieces.id AND sortIndex = 0)
+    WHERE id IN ${selectValues(pieceIds)}`);
 }
