@@ -25,11 +25,13 @@ interface PhotoStripFieldProps {
   hasCover?: boolean;
   /** Runs before the picker opens, during which the system may kill the app. Must not reject. */
   onBeforePick?: () => Promise<unknown>;
+  /** Runs once the picker has closed, whatever its result. */
+  onAfterPick?: () => void;
 }
 
 /** A form's photos, with tiles that add more. It sits inside the page gutters. */
 export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
-  const { photos, onChange, maxCount, hasCover = false, onBeforePick } = props;
+  const { photos, onChange, maxCount, hasCover = false, onBeforePick, onAfterPick } = props;
   const photoImport = useImportPhotosMutation();
   const showPhotoMenu = usePhotoMenu({ photos, onChange, hasCover });
   const scrollView = useRef<ScrollView>(null);
@@ -47,6 +49,7 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
           hasAddedPhotos.current = true;
           onChange([...photos, ...result.photos]);
         },
+        onSettled: () => onAfterPick?.(),
       },
     );
   }

@@ -6,6 +6,7 @@ import { FormTextField } from '../../../components/fields/FormTextField';
 import { FormBody } from '../../../components/layout/FormBody';
 import { PhotoStripField } from '../../../components/photos/PhotoStripField';
 import { useShowToast } from '../../../contexts/ToastContext';
+import { useFormSnapshot } from '../../../hooks/drafts/useFormSnapshot';
 import { useSaveTileMutation } from '../../../hooks/glazes/useTileMutations';
 import { useIsImportingPhotos } from '../../../hooks/photos/useImportPhotosMutation';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -28,10 +29,13 @@ export function TileForm({ tileId, initialValues }: TileFormProps): ReactNode {
   const showToast = useShowToast();
   const isImportingPhotos = useIsImportingPhotos();
   const saveTile = useSaveTileMutation(tileId);
-  const { control, handleSubmit, formState } = useForm<TileValues>({
+  const { control, handleSubmit, formState, getValues, reset } = useForm<TileValues>({
     resolver: zodResolver(tileSchema),
     defaultValues: initialValues,
   });
+  // The suggested code of a new tile stays the same until a tile is saved with it.
+  const formKey = `tile.${tileId ?? `${initialValues.tileCode}.${initialValues.recipeVersionId}`}`;
+  const pickerProps = useFormSnapshot(formKey, { getValues, reset });
   const disableGuard = useUnsavedChangesGuard(formState.isDirty);
 
   function closeAfterSave(): void {
@@ -57,6 +61,7 @@ export function TileForm({ tileId, initialValues }: TileFormProps): ReactNode {
         name="photos"
         render={({ field }) => (
           <PhotoStripField
+            {...pickerProps}
             photos={field.value}
             onChange={field.onChange}
             maxCount={MAX_PHOTOS_PER_TILE}

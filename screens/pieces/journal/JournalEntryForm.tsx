@@ -9,6 +9,7 @@ import { FormBody } from '../../../components/layout/FormBody';
 import { PhotoStripField } from '../../../components/photos/PhotoStripField';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { MAX_PHOTOS_PER_PIECE } from '../../../domain/limits';
+import { useFormSnapshot } from '../../../hooks/drafts/useFormSnapshot';
 import {
   useDeleteJournalEntryMutation,
   useSaveJournalEntryMutation,
@@ -34,10 +35,11 @@ export function JournalEntryForm(props: JournalEntryFormProps): ReactNode {
   const saveEntry = useSaveJournalEntryMutation(pieceId, entryId);
   const deleteEntry = useDeleteJournalEntryMutation();
   const isImportingPhotos = useIsImportingPhotos();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues, reset } = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(journalEntrySchema),
   });
+  const pickerProps = useFormSnapshot(`journal.${entryId ?? pieceId}`, { getValues, reset });
   const disableGuard = useUnsavedChangesGuard(formState.isDirty);
 
   function close(): void {
@@ -73,6 +75,7 @@ export function JournalEntryForm(props: JournalEntryFormProps): ReactNode {
         rules={{ deps: 'text' }}
         render={({ field }) => (
           <PhotoStripField
+            {...pickerProps}
             photos={field.value}
             onChange={field.onChange}
             maxCount={MAX_PHOTOS_PER_PIECE}
