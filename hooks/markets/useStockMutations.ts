@@ -5,6 +5,7 @@ import {
   returnStock,
   setStockPacked,
   setStockPrice,
+  type StockAddition,
   type StockSelection,
 } from '../../services/markets/stockChanges';
 import { listAvailablePieceIds } from '../../services/markets/stockQueries';
@@ -12,7 +13,7 @@ import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import type { StageMove } from '../../services/stages/stageMoves';
 import { useServiceMutation, type ServiceMutation } from '../useServiceMutation';
 
-export function useAddStockMutation(): ServiceMutation<StockSelection> {
+export function useAddStockMutation(): ServiceMutation<StockAddition> {
   return useServiceMutation(addStock);
 }
 
@@ -22,7 +23,7 @@ export function useListAvailableIdsMutation(): ServiceMutation<PieceFilter, stri
   });
 }
 
-export function useRemoveStockMutation(): ServiceMutation<StockSelection> {
+export function useRemoveStockMutation(): ServiceMutation<StockSelection, StockAddition> {
   return useServiceMutation(removeStock);
 }
 

@@ -75,6 +75,18 @@ test('a returned piece can be added to the same event again', async () => {
   expect(await listStockOutcomes(context, eventId)).toEqual(['pending']);
 });
 
+test('stock that is removed and put back keeps its packed ticks', async () => {
+  const pieceIds = await insertStock(context, eventId, { pieceCount: 3 });
+  await setStockPacked(context, { eventId, pieceIds: pieceIds.slice(0, 2), isPacked: true });
+
+  await addStock(context, await removeStock(context, { eventId, pieceIds }));
+
+  expect(await getEventOverview(context.database, eventId)).toMatchObject({
+    pendingCount: 3,
+    packedCount: 2,
+  });
+});
+
 test('removeStock keeps the rows of sold pieces', async () => {
   const pieceIds = await insertStock(context, eventId, { pieceCount: 2 });
   await sellPieces(context, [pieceIds[0]], { eventId });

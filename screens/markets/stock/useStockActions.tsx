@@ -18,6 +18,7 @@ import {
   useSetPackedMutation,
   useSetPriceMutation,
 } from '../../../hooks/markets/useStockMutations';
+import type { StockAddition } from '../../../services/markets/stockChanges';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import { PriceSheet } from '../PriceSheet';
 
@@ -58,10 +59,10 @@ export function useStockActions(eventId: string): StockActions {
       'Remove',
     );
     if (!pieceIds) return;
-    const showUndo = (): void =>
+    const showUndo = (removedStock: StockAddition): void =>
       showToast({
         message: `${pluralize('piece', pieceIds.length, true)} removed from the stock`,
-        action: { label: 'Undo', onPress: () => addStock.mutate({ eventId, pieceIds }) },
+        action: { label: 'Undo', onPress: () => addStock.mutate(removedStock) },
       });
     removeStock.mutate({ eventId, pieceIds }, { onSuccess: showUndo });
   }
