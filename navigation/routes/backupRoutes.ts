@@ -3,7 +3,8 @@ import { RecoveryCopiesScreen } from '../../screens/backup/RecoveryCopiesScreen'
 import type { ScreenComponents } from '../types';
 
 export interface BackupParamList {
-  Backup: undefined;
+  /** With `shouldStart`, the backup begins as the screen opens. */
+  Backup: { shouldStart: boolean } | undefined;
   RecoveryCopies: undefined;
 }
 

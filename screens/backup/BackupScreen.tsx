@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LocalBackupRow } from '../../components/backup/LocalBackupRow';
 import { Button } from '../../components/controls/Button';
@@ -31,12 +31,17 @@ const STEP_LABELS: Record<BackupProgress['step'], string> = {
   delivery: 'Saving the backup',
 };
 
-export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
+export function BackupScreen({ navigation, route }: RootScreenProps<'Backup'>): ReactNode {
   const query = useBackupOverviewQuery();
   const confirm = useConfirm();
   const { showExportMenu, showFullMenu } = useLocalBackupActions();
   const { mutation, progress, start, cancel } = useBackupRun();
   const { data: result, error, isPending: isRunning } = mutation;
+
+  const startIfRequested = useEffectEvent(() => {
+    if (route.params?.shouldStart) start();
+  });
+  useEffect(() => startIfRequested(), []);
 
   usePreventRemove(isRunning, ({ data: { action } }) => {
     void confirm({

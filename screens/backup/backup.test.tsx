@@ -4,9 +4,11 @@ import { createBackup } from '../../services/backup/createBackup';
 import { listRecoveryCopies } from '../../services/recovery/recoveryFiles';
 import { pressSettingsRow } from '../../test/backupScreens';
 import { insertPhotographedPiece } from '../../test/builders/backup';
+import { closeUncountedEvent, insertEvent } from '../../test/builders/markets';
 import { insertPiece } from '../../test/builders/pieces';
 import { DAY_MS } from '../../test/builders/studio';
 import { advanceTime, pressDialogButton, setAppVisibility } from '../../test/interactions';
+import { pressButton, renderEvent } from '../../test/marketInteractions';
 import { findButton } from '../../test/pieceScreens';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
@@ -31,6 +33,19 @@ test('with an unreachable folder the potter is told, and saving a copy counts', 
 
   expect(await screen.findByText('Backed up today')).toBeOnTheScreen();
   expect(device.documentPicker.savedFiles).toHaveLength(1);
+});
+
+test('with a folder chosen, the summary of an event backs up in one tap', async () => {
+  const context = await createTestContext();
+  await chooseBackupDirectory(context);
+  await closeUncountedEvent(context, await insertEvent(context));
+  const app = await renderEvent(context);
+  await pressButton(app, 'Summary');
+  await screen.findByText('Event closed');
+
+  await pressButton(app, 'Back up now');
+
+  expect(await screen.findByText('Saved to your backup folder')).toBeOnTheScreen();
 });
 
 test('the potter is told about a missing photo', async () => {

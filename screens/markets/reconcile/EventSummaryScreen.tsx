@@ -13,6 +13,7 @@ import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import { useBackupStatusQuery } from '../../../hooks/backup/useBackupQueries';
 import { useEventQuery } from '../../../hooks/markets/useEventQueries';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { EventOverview } from '../../../services/markets/eventQueries';
@@ -28,6 +29,7 @@ export function EventSummaryScreen({
   route,
 }: RootScreenProps<'EventSummary'>): ReactNode {
   const eventQuery = useEventQuery(route.params.eventId);
+  const hasBackupDirectory = !!useBackupStatusQuery().data?.directoryName;
   return (
     <Screen>
       <ScreenHeader title="Summary" subtitle={eventQuery.data?.name} exit="close" />
@@ -56,7 +58,7 @@ export function EventSummaryScreen({
                   className="grow"
                   icon={ShieldCheck}
                   label="Back up now"
-                  onPress={() => navigation.navigate('Backup')}
+                  onPress={() => navigation.navigate('Backup', { shouldStart: hasBackupDirectory })}
                 />
               </View>
             </BottomBar>
