@@ -36,6 +36,7 @@ type QueryName =
   | 'pieceChecks'
   | 'pieceDetail'
   | 'pieceEditor'
+  | 'pieceGroups'
   | 'pieceList'
   | 'pieceListById'
   | 'pieceListCount'
