@@ -1,7 +1,7 @@
 import { setTimeZone } from '../test/time';
 import { createDateFormatter } from './dateFormatter';
 
-const { formatDate, formatRelativeDay, formatTime } = createDateFormatter(
+const { formatDate, formatShortDate, formatRelativeDay, formatTime } = createDateFormatter(
   { languageTag: 'en-GB', uses24HourClock: true },
   '2026-03-10',
 );
@@ -19,6 +19,10 @@ test.each([
 
 test('a date in another year shows the year', () => {
   expect(formatDate('2025-12-31')).toBe('31 December 2025');
+});
+
+test('a short date abbreviates the month', () => {
+  expect(formatShortDate('2025-12-31')).toBe('31 Dec 2025');
 });
 
 test.each(['Pacific/Auckland', 'America/Los_Angeles'])(

@@ -6,6 +6,8 @@ type DateValue = number | LocalDate;
 export interface DateFormatter {
   /** `8 January`, with the year if it is not the current one. */
   formatDate: (value: DateValue) => string;
+  /** `8 Jan`, with the year if it is not the current one. */
+  formatShortDate: (value: DateValue) => string;
   /** `Tuesday, 12 January`, with the year if it is not the current one. */
   formatLongDate: (value: DateValue) => string;
   /** `Yesterday`, `Today`, `Tomorrow`, a weekday within the next six days, or else the date. */
@@ -41,9 +43,9 @@ export function createDateFormatter(
     return format.format(date.getTime() - date.getTimezoneOffset() * MILLISECONDS_PER_MINUTE);
   }
 
-  function formatDay(value: DateValue, weekday?: 'long'): string {
+  function formatDay(value: DateValue, options?: Intl.DateTimeFormatOptions): string {
     const year = toDate(value).getFullYear() === currentYear ? undefined : 'numeric';
-    return formatWith(value, { weekday, day: 'numeric', month: 'long', year });
+    return formatWith(value, { day: 'numeric', month: 'long', year, ...options });
   }
 
   function formatRelativeDay(value: DateValue): string {
@@ -57,7 +59,8 @@ export function createDateFormatter(
 
   return {
     formatDate: value => formatDay(value),
-    formatLongDate: value => formatDay(value, 'long'),
+    formatShortDate: value => formatDay(value, { month: 'short' }),
+    formatLongDate: value => formatDay(value, { weekday: 'long' }),
     formatRelativeDay,
     formatTime: instant =>
       formatWith(instant, {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useDateFormatter, useToday } from '../../contexts/TodayContext';
 import { formatSerialNumber } from '../../domain/serialNumbers';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SaleSummary } from '../../services/sales/saleQueries';
 import { toLocalDate } from '../../utils/localDate';
 import { joinDetails } from '../../utils/text';
@@ -20,7 +21,8 @@ interface SaleRowProps {
 }
 
 export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): ReactNode {
-  const { formatDate, formatTime } = useDateFormatter();
+  const { formatShortDate, formatTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const priceText = useMoneyFormatter().formatAmount(sale.price);
   const method = PAYMENT_METHOD_DISPLAY[sale.method];
@@ -28,24 +30,24 @@ export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): Re
   const showsTime =
     !showsEvent && sale.localDate === today && toLocalDate(sale.occurredAt) === today;
   const subtitle = joinDetails([
-    showsTime ? formatTime(sale.occurredAt) : formatDate(sale.localDate),
+    showsTime ? formatTime(sale.occurredAt) : formatShortDate(sale.localDate),
     showsEvent
       ? sale.eventName
       : sale.serialNumber !== null && formatSerialNumber(sale.serialNumber),
   ]);
+  const thumbnail =
+    sale.pieceId === null ? (
+      <IconTile icon={method.icon} tone="neutral" />
+    ) : (
+      <Photo fileName={sale.coverFileName} className="h-11 w-11 rounded-xl" />
+    );
 
   return (
     <ListRow
       title={sale.description}
       subtitle={subtitle}
       accessibilityLabel={`${sale.description}, ${priceText}, ${method.label}, ${subtitle}`}
-      leading={
-        sale.pieceId === null ? (
-          <IconTile icon={method.icon} tone="neutral" />
-        ) : (
-          <Photo fileName={sale.coverFileName} className="h-11 w-11 rounded-xl" />
-        )
-      }
+      leading={!isLargeText && thumbnail}
       trailing={
         <View className="max-w-[45%] items-end">
           <AppText variant="bodyStrong" isNumeric maxFontSizeMultiplier={1.5}>

@@ -35,7 +35,7 @@ export function MarketsScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader eyebrow="Fairs, stalls and sales" title="Markets">
+      <TabHeader eyebrow="Fairs and sales" title="Markets">
         <IconButton
           icon={ChartColumn}
           label="Sales History"

@@ -26,7 +26,11 @@ export function StatRow({ stats, linkedLabel }: StatRowProps): ReactNode {
             {value}
           </AppText>
           <View className="flex-row items-center gap-1">
-            <AppText variant="caption" color={label === linkedLabel ? 'primary' : 'textMuted'}>
+            <AppText
+              variant="caption"
+              color={label === linkedLabel ? 'primary' : 'textMuted'}
+              maxFontSizeMultiplier={1.5}
+            >
               {label}
             </AppText>
             {label === linkedLabel && <Icon icon={ArrowDown} color="primary" size={14} />}

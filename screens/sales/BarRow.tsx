@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { AppText } from '../../components/display/AppText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { BARS_ONLY_PROPS, DECORATIVE_VIEW_PROPS, useChartWidth } from './chartProps';
 
@@ -23,11 +24,12 @@ interface BarRowProps {
 /** One labelled bar of a horizontal chart. Each bar is its own chart, so that its text can wrap. */
 export function BarRow({ name, detail, valueText, value, maxValue }: BarRowProps): ReactNode {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const width = useChartWidth();
   return (
     <View accessible role="img" aria-label={`${name}, ${valueText}, ${detail}`} className="gap-1.5">
       <View className="flex-row flex-wrap gap-x-3">
-        <View className="grow basis-[45%]">
+        <View className={isLargeText ? 'w-full' : 'grow basis-[45%]'}>
           <AppText numberOfLines={2}>{name}</AppText>
           <AppText variant="caption" color="textMuted">
             {detail}

@@ -36,6 +36,7 @@ export function RevenueCard({ summary }: { summary: SalesSummary }): ReactNode {
           variant={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
           isNumeric
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.5}
           numberOfLines={1}
         >
           {revenueText}

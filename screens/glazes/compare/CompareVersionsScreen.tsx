@@ -48,14 +48,9 @@ function Comparison({ recipe, versionId }: { recipe: Recipe; versionId: string }
   return (
     <ScreenBody>
       <View className="flex-row items-center gap-2">
-        <ComparedVersionCard
-          label="From"
-          recipeId={recipe.id}
-          version={from}
-          onChange={setFromId}
-        />
+        <ComparedVersionCard label="From" versions={versions} version={from} onChange={setFromId} />
         <Icon icon={ArrowRight} color="textMuted" />
-        <ComparedVersionCard label="To" recipeId={recipe.id} version={to} onChange={setToId} />
+        <ComparedVersionCard label="To" versions={versions} version={to} onChange={setToId} />
       </View>
       {isIdentical && <Banner message="These have the same materials in the same amounts." />}
       <ChangeList title="Ingredients" changes={ingredientChanges} />

@@ -5,27 +5,39 @@ import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { Icon } from '../../../components/display/Icon';
 import { TilePhoto } from '../../../components/glazes/TilePhoto';
-import { VersionSheet } from '../../../components/glazes/VersionSheet';
+import { PickerSheet } from '../../../components/sheets/PickerSheet';
 import { useShowSheet } from '../../../contexts/SheetContext';
+import { useDateFormatter } from '../../../contexts/TodayContext';
 import { useBestTileQuery } from '../../../hooks/glazes/useTileQueries';
 import type { RecipeVersion } from '../../../services/glazes/getRecipe';
 
 interface ComparedVersionCardProps {
   label: 'From' | 'To';
-  recipeId: string;
+  versions: readonly RecipeVersion[];
   version: RecipeVersion;
   onChange: (versionId: string) => void;
 }
 
 /** One side of a comparison, pictured by its best tile. Pressing it picks another version. */
 export function ComparedVersionCard(props: ComparedVersionCardProps): ReactNode {
-  const { label, recipeId, version, onChange } = props;
+  const { label, versions, version, onChange } = props;
   const showSheet = useShowSheet();
+  const { formatDate } = useDateFormatter();
   const tile = useBestTileQuery(version.id).data;
 
   async function pickVersion(): Promise<void> {
+    const options = versions.map(({ id, versionNumber, createdAt }) => ({
+      value: id,
+      label: `Version ${versionNumber}`,
+      detail: formatDate(createdAt),
+    }));
     const versionId = await showSheet<string>(close => (
-      <VersionSheet recipeId={recipeId} selectedId={version.id} onSelect={close} />
+      <PickerSheet
+        title={`Compare ${label.toLowerCase()}`}
+        options={options}
+        selectedValue={version.id}
+        onSelect={close}
+      />
     ));
     if (versionId !== undefined) onChange(versionId);
   }

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Percent from 'lucide-react-native/icons/percent';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -7,12 +8,13 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Icon } from '../../../components/display/Icon';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { TextField } from '../../../components/fields/TextField';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { getCodeMessage } from '../../../messages/getErrorMessage';
 import { useRecipeFormContext, type RowPath } from './formRows';
 
 const PERCENT_FIELD_WIDTH = 100;
-/** With large text, the material keeps about half of the row. */
-const MAX_WIDTH_SCALE = 1.5;
+/** A field's text grows no further than this. */
+const MAX_WIDTH_SCALE = 2;
 
 interface RowFieldProps {
   rowPath: RowPath;
@@ -31,6 +33,7 @@ export function RowField({
 }: RowFieldProps): ReactNode {
   const { control, setFocus } = useRecipeFormContext();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const {
     field: { ref: materialRef, value: material, onChange: setMaterial },
     fieldState: { error: materialError },
@@ -43,14 +46,19 @@ export function RowField({
 
   return (
     <FieldFrame label={label} isLabelHidden error={errorCode && getCodeMessage(errorCode)}>
-      <View className="-mr-3 flex-row items-center">
+      <View
+        className={clsx(
+          '-mr-3 flex-row items-center',
+          isLargeText && 'flex-wrap justify-end gap-y-1 pb-3',
+        )}
+      >
         <TextField
           ref={materialRef}
           label={label}
           isLabelHidden
           isInvalid={materialError !== undefined}
           placeholder="Material"
-          className="mr-2 flex-1"
+          className={isLargeText ? 'w-full pr-3' : 'mr-2 flex-1'}
           autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"

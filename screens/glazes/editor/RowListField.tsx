@@ -10,7 +10,7 @@ import { BLANK_ROW, useRecipeFormContext, type RowPath, type RowSection } from '
 import { RowField } from './RowField';
 
 const SECTION_LABELS = {
-  ingredients: { row: 'Material', add: 'Add an ingredient' },
+  ingredients: { row: 'Material', add: 'Add a material' },
   additions: { row: 'Addition', add: 'Add an addition' },
 };
 

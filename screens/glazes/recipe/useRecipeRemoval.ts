@@ -24,9 +24,7 @@ export function useRecipeRemoval(recipe: Recipe): RecipeRemoval {
 
   function toggleArchived(): void {
     const isArchived = !recipe.isArchived;
-    const message = isArchived
-      ? 'Archived. Find it under Archived in the Glaze Lab.'
-      : 'Back in your glaze lists';
+    const message = isArchived ? 'Moved to Archived in the Glaze Lab' : 'Back in your glaze lists';
     setArchived.mutate(
       { recipeId: recipe.id, isArchived },
       { onSuccess: () => showToast({ message }) },

@@ -28,7 +28,7 @@ export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
           />
         )}
       </View>
-      <View role="radiogroup" aria-label="Rating" className="flex-row">
+      <View role="radiogroup" aria-label="Rating" className="max-w-[340px] flex-row">
         {TILE_RATINGS.map(value => {
           const isFilled = value <= (rating ?? 0);
           return (

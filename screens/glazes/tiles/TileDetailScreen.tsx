@@ -60,11 +60,12 @@ function TileContent({ tile }: { tile: Tile }): ReactNode {
   const navigation = useNavigation();
   const rateTile = useRateTileMutation(tileId);
   const firingLabel = useFiringLabel(firingId);
+  const editTile = (): void => navigation.navigate('TileEditor', { tileId });
 
   return (
     <>
       <ScreenBody>
-        <TilePhotos photos={tile.photos} />
+        <TilePhotos photos={tile.photos} onAdd={editTile} />
         <RatingField rating={tile.rating} onChange={rating => rateTile.mutate(rating)} />
         <NotesCard title="Result" text={tile.result} />
         <RowGroup>
@@ -86,11 +87,7 @@ function TileContent({ tile }: { tile: Tile }): ReactNode {
         </RowGroup>
       </ScreenBody>
       <BottomBar>
-        <Button
-          label="Edit tile"
-          icon={Pencil}
-          onPress={() => navigation.navigate('TileEditor', { tileId })}
-        />
+        <Button label="Edit tile" icon={Pencil} onPress={editTile} />
       </BottomBar>
     </>
   );

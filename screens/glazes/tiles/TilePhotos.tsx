@@ -1,16 +1,39 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
 import { Photo } from '../../../components/display/Photo';
 import { usePhotoViewer } from '../../../components/photos/usePhotoViewer';
 import type { PhotoFile } from '../../../services/photos/photoRows';
 
 const COVER_CLASS = 'aspect-[6/5] w-full rounded-card';
 
+interface TilePhotosProps {
+  photos: PhotoFile[];
+  onAdd: () => void;
+}
+
 /** The first photo at full width, and the others as thumbnails below it. */
-export function TilePhotos({ photos }: { photos: PhotoFile[] }): ReactNode {
+export function TilePhotos({ photos, onAdd }: TilePhotosProps): ReactNode {
   const showPhotos = usePhotoViewer();
   if (photos.length === 0) {
-    return <Photo fileName={null} silhouette="tile" className="h-40 rounded-card" />;
+    return (
+      <Pressable
+        role="button"
+        aria-label="Add a photo"
+        onPress={onAdd}
+        className="active:opacity-80"
+      >
+        <Photo
+          fileName={null}
+          silhouette="tile"
+          className="h-44 items-center justify-end rounded-card pb-3"
+        >
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.5}>
+            Add a photo
+          </AppText>
+        </Photo>
+      </Pressable>
+    );
   }
 
   return (

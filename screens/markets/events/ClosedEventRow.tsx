@@ -29,7 +29,12 @@ export function ClosedEventRow({ event, onPress }: ClosedEventRowProps): ReactNo
       accessibilityLabel={`${event.name}, ${formatDate(event.date)}, ${countText}, ${totalText}`}
       leading={<DateTile date={event.date} tone="neutral" />}
       trailing={
-        <AppText variant="bodyStrong" isNumeric className="max-w-[40%] text-right">
+        <AppText
+          variant="bodyStrong"
+          isNumeric
+          maxFontSizeMultiplier={1.5}
+          className="max-w-[40%] text-right"
+        >
           {totalText}
         </AppText>
       }

@@ -17,7 +17,12 @@ export function AmountLine({ label, amount, isTotal = false }: AmountLineProps):
       <AppText variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
         {label}
       </AppText>
-      <AppText variant="bodyStrong" color={amount === null ? 'textMuted' : 'text'} isNumeric>
+      <AppText
+        variant="bodyStrong"
+        color={amount === null ? 'textMuted' : 'text'}
+        isNumeric
+        className="ml-auto"
+      >
         {amount === null ? 'Not counted' : formatAmount(amount)}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
@@ -8,6 +8,7 @@ import {
   calculateExpectedCash,
   type TillCounts,
 } from '../../../domain/reconciliation';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { EventOverview } from '../../../services/markets/eventQueries';
 import type { UnsoldStock } from '../../../services/markets/stockQueries';
 import { LiveAmountField, parseLiveAmount } from '../LiveAmountField';
@@ -24,7 +25,7 @@ interface TillCountFieldsProps {
 export function TillCountFields(props: TillCountFieldsProps): ReactNode {
   const { event, stock, counts, onChange } = props;
   const money = useMoneyFormatter();
-  const isLargeText = useWindowDimensions().fontScale > 1.3;
+  const isLargeText = useIsLargeText();
   const countedCash = parseLiveAmount(counts.countedCash, money).amount;
   const cardTotal = parseLiveAmount(counts.cardTotal, money).amount;
 

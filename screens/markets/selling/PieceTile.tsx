@@ -7,6 +7,7 @@ import { Icon } from '../../../components/display/Icon';
 import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
 import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 
 interface PieceTileProps {
@@ -20,6 +21,7 @@ interface PieceTileProps {
 /** A press toggles a single piece, and adds one more of a batch. */
 export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProps): ReactNode {
   const { formatShortAmount } = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
   const priceText = group.price === null ? 'No price' : formatShortAmount(group.price);
   const isBatch = group.pieceIds.length > 1;
   const isInBasket = basketCount > 0;
@@ -53,7 +55,7 @@ export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProp
             </View>
           )}
         </PiecePhoto>
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" numberOfLines={isLargeText ? 2 : 1}>
           {group.name}
         </AppText>
         <AppText

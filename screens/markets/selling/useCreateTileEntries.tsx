@@ -9,15 +9,14 @@ import type { Checkout } from './useCheckout';
 
 const MIN_TILE_WIDTH = 112;
 const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 5;
 
 /** Returns a function that lays groups out as rows of tiles, with fewer columns for larger text. */
 export function useCreateTileEntries(checkout: Checkout): (groups: PieceGroup[]) => ListEntry[] {
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
-  const columnCount = Math.max(
-    MIN_COLUMN_COUNT,
-    Math.round(rowWidth / (MIN_TILE_WIDTH * fontScale)),
-  );
+  const fittingCount = Math.round(rowWidth / (MIN_TILE_WIDTH * fontScale));
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, fittingCount));
 
   function createRowEntry(groups: PieceGroup[]): ListEntry {
     return {
