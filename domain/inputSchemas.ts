@@ -24,7 +24,7 @@ export function createAmountSchema(format: MoneyFormat): z.ZodType<number, strin
     const result = parseMoney(text, format);
     if (result.ok) return result.minorUnits;
     context.addIssue(result.errorCode);
-    return z.NEVER;
+    return NaN;
   });
 }
 

@@ -58,3 +58,8 @@ export function formatPlainAmount(minorUnits: number, format: MoneyFormat): stri
   const fraction = format.exponent === 0 ? '' : format.decimalSeparator + digits.slice(markIndex);
   return `${minorUnits < 0 ? '-' : ''}${digits.slice(0, markIndex)}${fraction}`;
 }
+
+/** The initial text of an amount field, which is blank if there is no amount. */
+export function formatFieldAmount(minorUnits: number | null, format: MoneyFormat): string {
+  return minorUnits === null ? '' : formatPlainAmount(minorUnits, format);
+}

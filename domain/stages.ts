@@ -34,3 +34,13 @@ export const DEFAULT_STAGES: readonly StageTemplate[] = [
   { name: 'Sold', kind: 'sold', firingRole: null, color: STAGE_COLORS.gold },
   { name: 'Failed', kind: 'failed', firingRole: null, color: STAGE_COLORS.red },
 ];
+
+/** The stage that follows an active one in board order. It is never a sold or a failed stage. */
+export function findNextStage<Stage extends { id: string; kind: StageKind }>(
+  stages: readonly Stage[],
+  stageId: string,
+): Stage | undefined {
+  const stageIndex = stages.findIndex(({ id }) => id === stageId);
+  if (stages[stageIndex]?.kind !== 'active') return undefined;
+  return stages.slice(stageIndex + 1).find(({ kind }) => kind === 'active' || kind === 'finished');
+}

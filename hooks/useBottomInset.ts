@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_HEIGHT } from '../theme/layout';
@@ -12,6 +12,6 @@ export function useBottomMargin(): number {
 
 /** The bottom padding that keeps scrolled content clear of the home bar and any tab bar. */
 export function useBottomInset(): number {
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTab = useContext(TabBarLayoutContext) !== undefined;
   return useBottomMargin() + (isInTab ? TAB_BAR_HEIGHT : 0) + 16;
 }

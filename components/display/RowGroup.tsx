@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-/** A card of rows with dividers between them. For a long list, use `GroupedRow` in a FlashList. */
+/** A card of rows with dividers between them. For a long list, use `GroupedList`. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (

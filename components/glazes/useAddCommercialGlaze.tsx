@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useShowSheet } from '../../contexts/SheetContext';
 import { useCreateCommercialGlazeMutation } from '../../hooks/glazes/useRecipeMutations';
+import { usePickValue } from '../../hooks/usePickValue';
 import { RecipeDetailsSheet } from './RecipeDetailsSheet';
 
 /** For an empty picker that offers to add the searched name. */
@@ -11,16 +11,9 @@ export const NO_GLAZES_MESSAGE =
 export function useAddCommercialGlaze(
   onAdded: (versionId: string) => void,
 ): (name: string) => void {
-  const showSheet = useShowSheet();
-
-  async function addGlaze(name: string): Promise<void> {
-    const versionId = await showSheet<string>(close => (
-      <CommercialGlazeSheet name={name} onAdded={close} />
-    ));
-    if (versionId !== undefined) onAdded(versionId);
-  }
-
-  return name => void addGlaze(name);
+  const pickValue = usePickValue();
+  return name =>
+    pickValue<string>(close => <CommercialGlazeSheet name={name} onAdded={close} />, onAdded);
 }
 
 interface CommercialGlazeSheetProps {

@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomMargin } from '../../hooks/useBottomInset';
-import { getErrorMessage } from '../../messages/getErrorMessage';
 import { Button, type ButtonProps } from '../controls/Button';
-import { Banner } from '../display/Banner';
+import { ErrorBanner } from '../display/ErrorBanner';
 import { BottomBar } from './BottomBar';
 
 const KEYBOARD_GAP = 12;
@@ -37,7 +36,7 @@ export function FormBody({ submitButton, error, footer, children }: FormBodyProp
         onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
       >
         <BottomBar>
-          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+          <ErrorBanner error={error} />
           {footer}
           <Button {...submitButton} />
         </BottomBar>

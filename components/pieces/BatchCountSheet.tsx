@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { parseBatchCount } from '../../domain/batchCounts';
 import { Button } from '../controls/Button';
-import { StepperField } from '../fields/StepperField';
 import { Sheet } from '../sheets/Sheet';
+import { BatchCountField } from './BatchCountField';
 
 interface BatchCountSheetProps {
   title: string;
@@ -16,8 +17,7 @@ interface BatchCountSheetProps {
 export function BatchCountSheet(props: BatchCountSheetProps): ReactNode {
   const { title, verb, pieceCount, onSelect } = props;
   const [countText, setCountText] = useState(String(Math.floor(pieceCount / 2)));
-  const count = Number(countText);
-  const isValid = /^\s*\d+\s*$/.test(countText) && count >= 1 && count <= pieceCount;
+  const count = parseBatchCount(countText, pieceCount);
 
   return (
     <Sheet
@@ -26,22 +26,19 @@ export function BatchCountSheet(props: BatchCountSheetProps): ReactNode {
       footer={<Button label={`${verb} all ${pieceCount}`} onPress={() => onSelect(pieceCount)} />}
     >
       <View className="flex-row items-start gap-3">
-        <StepperField
+        <BatchCountField
           className="w-[164px]"
-          label="How many"
           isLabelHidden
-          min={1}
-          max={pieceCount}
+          pieceCount={pieceCount}
           value={countText}
           onChangeText={setCountText}
-          error={isValid ? undefined : `Enter a number from 1 to ${pieceCount}.`}
         />
         <Button
           className="flex-1"
           variant="secondary"
-          label={isValid ? `${verb} ${count}` : verb}
-          isDisabled={!isValid}
-          onPress={() => onSelect(count)}
+          label={count === null ? verb : `${verb} ${count}`}
+          isDisabled={count === null}
+          onPress={() => count !== null && onSelect(count)}
         />
       </View>
     </Sheet>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShowSheet } from '../../contexts/SheetContext';
 import { useStage } from '../../contexts/StudioSetupContext';
 import { useCatalogName } from '../../hooks/catalog/useCatalogQuery';
 import { useRecipeName } from '../../hooks/glazes/useRecipeName';
+import { usePickValue } from '../../hooks/usePickValue';
 import type { CatalogKind } from '../../services/catalog/catalogItems';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import { CatalogSheet } from '../catalog/CatalogSheet';
@@ -29,13 +29,8 @@ interface FilterField {
 /** The search field and filter chips of a list of pieces. It includes the page gutters. */
 export function PieceFilterBar(props: PieceFilterBarProps): ReactNode {
   const { filter, onChange, hasStageFilter = true } = props;
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const fields = useFilterFields(filter).filter(({ key }) => hasStageFilter || key !== 'stageId');
-
-  async function pickValue({ key, renderSheet }: FilterField): Promise<void> {
-    const id = await showSheet<string>(renderSheet);
-    if (id !== undefined) onChange({ ...filter, [key]: id });
-  }
 
   return (
     <View className="gap-2 px-5 pb-2">
@@ -51,7 +46,9 @@ export function PieceFilterBar(props: PieceFilterBarProps): ReactNode {
             label={field.label}
             // A value that has since been deleted has no name, and must still be clearable.
             valueLabel={filter[field.key] && (field.valueName ?? field.label)}
-            onOpen={() => void pickValue(field)}
+            onOpen={() =>
+              pickValue(field.renderSheet, id => onChange({ ...filter, [field.key]: id }))
+            }
             onClear={() => onChange({ ...filter, [field.key]: undefined })}
           />
         ))}

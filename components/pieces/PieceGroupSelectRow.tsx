@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShowSheet } from '../../contexts/SheetContext';
+import { usePickValue } from '../../hooks/usePickValue';
 import type { PieceGroup } from '../../services/pieces/pieceGroups';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../controls/IconButton';
@@ -25,7 +25,7 @@ interface PieceGroupSelectRowProps {
 /** A press selects all of the group or none. A selected batch can then be reduced to some. */
 export function PieceGroupSelectRow(props: PieceGroupSelectRowProps): ReactNode {
   const { group, selectedIds, onChange, detail } = props;
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const pieceCount = group.pieceIds.length;
   const selectedGroupIds = group.pieceIds.filter(id => selectedIds.has(id));
   const selectedCount = selectedGroupIds.length;
@@ -35,11 +35,18 @@ export function PieceGroupSelectRow(props: PieceGroupSelectRowProps): ReactNode 
     onChange([...selectedGroupIds, ...unselectedIds].slice(0, count));
   }
 
-  async function askCount(): Promise<void> {
-    const count = await showSheet<number>(close => (
-      <BatchCountSheet title={group.name} verb="Select" pieceCount={pieceCount} onSelect={close} />
-    ));
-    if (count !== undefined) selectCount(count);
+  function askCount(): void {
+    pickValue<number>(
+      close => (
+        <BatchCountSheet
+          title={group.name}
+          verb="Select"
+          pieceCount={pieceCount}
+          onSelect={close}
+        />
+      ),
+      selectCount,
+    );
   }
 
   return (
@@ -65,7 +72,7 @@ export function PieceGroupSelectRow(props: PieceGroupSelectRowProps): ReactNode 
             <TextButton
               label={`${selectedCount} of ${pieceCount}`}
               accessibilityLabel={`How many ${group.name}, ${selectedCount} of ${pieceCount}`}
-              onPress={() => void askCount()}
+              onPress={askCount}
             />
           </View>
           <IconButton

@@ -4,6 +4,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { useListPieceIdsMutation } from '../../hooks/selection/useSelectionMutations';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
+import { replaceItems } from '../../utils/replaceItems';
 
 export interface PieceSelection {
   isActive: boolean;
@@ -28,14 +29,7 @@ export function usePieceSelection(): PieceSelection {
 
   const selection = useMemo<PieceSelection>(() => {
     function setSelected(pieceIds: readonly string[], isSelected: boolean): void {
-      setSelectedIds(currentIds => {
-        const nextIds = new Set(currentIds);
-        for (const id of pieceIds) {
-          if (isSelected) nextIds.add(id);
-          else nextIds.delete(id);
-        }
-        return nextIds;
-      });
+      setSelectedIds(ids => replaceItems(ids ?? NO_IDS, pieceIds, isSelected ? pieceIds : []));
     }
     return {
       isActive: selectedIds !== null,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../messages/getErrorMessage';
 import { Button, type ButtonProps } from '../controls/Button';
-import { Banner } from '../display/Banner';
+import { ErrorBanner } from '../display/ErrorBanner';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps {
@@ -21,7 +20,7 @@ export function FormSheet({ submitButton, error, ...props }: FormSheetProps): Re
       {...props}
       footer={
         <>
-          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+          <ErrorBanner error={error} />
           <Button {...submitButton} />
         </>
       }

@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QueryState } from '../../hooks/useServiceQuery';
-import { GUTTER } from '../../theme/layout';
 import { matchesSearch, normalizeName } from '../../utils/text';
 import { AppText } from '../display/AppText';
 import { CheckMark } from '../display/CheckMark';
-import { GroupedRow } from '../display/GroupedRow';
+import { GroupedList } from '../display/GroupedList';
 import { Icon } from '../display/Icon';
 import { ListRow } from '../display/ListRow';
 import { RowGroup } from '../display/RowGroup';
@@ -100,17 +98,10 @@ export function OptionListSheet<Value>(props: OptionListSheetProps<Value>): Reac
             </AppText>
           )
         )}
-        <FlashList
-          data={matches}
-          extraData={selectedValues}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}
-          renderItem={({ item, index }) => (
-            <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
-              {renderOption(item)}
-            </GroupedRow>
-          )}
+        <GroupedList
+          items={matches.map(option => ({ ...option, id: String(option.value) }))}
+          paddingBottom={8}
+          renderRow={renderOption}
         />
       </>
     );

@@ -11,6 +11,7 @@ import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useStages } from '../../contexts/StudioSetupContext';
 import type { StageRow } from '../../database/tables/catalog';
+import { findNextStage } from '../../domain/stages';
 import type { PieceGroup } from '../../services/pieces/pieceGroups';
 import { joinDetails } from '../../utils/text';
 import { BatchPiecesSheet } from './BatchPiecesSheet';
@@ -62,9 +63,8 @@ export function useCardActions(): CardActions {
   }
 
   async function showMenu(group: PieceGroup): Promise<void> {
-    const stageIndex = stages.findIndex(({ id }) => id === group.stageId);
-    const kind = stages[stageIndex]?.kind;
-    const nextStage = kind === 'active' ? stages[stageIndex + 1] : undefined;
+    const kind = stages.find(({ id }) => id === group.stageId)?.kind;
+    const nextStage = findNextStage(stages, group.stageId);
     await showSheet(() => (
       <MenuSheet
         title={group.name}

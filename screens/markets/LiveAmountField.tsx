@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/display/AppText';
 import { TextField, type TextFieldProps } from '../../components/fields/TextField';
+import { useAmountFieldProps } from '../../components/fields/useAmountFieldProps';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { createOptionalAmountSchema } from '../../domain/inputSchemas';
 import type { MoneyFormat } from '../../domain/money';
@@ -23,9 +23,7 @@ export function LiveAmountField(props: TextFieldProps & { value: string }): Reac
   const money = useMoneyFormatter();
   return (
     <TextField
-      inputMode={money.exponent === 0 ? 'numeric' : 'decimal'}
-      leading={<AppText color="textMuted">{money.currencySymbol}</AppText>}
-      selectTextOnFocus
+      {...useAmountFieldProps()}
       error={parseLiveAmount(props.value, money).error}
       {...props}
     />

@@ -1,15 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import notices from '../../assets/licenses/notices.json';
 import { AppText } from '../../components/display/AppText';
-import { GroupedRow } from '../../components/display/GroupedRow';
+import { GroupedList } from '../../components/display/GroupedList';
 import { ListRow } from '../../components/display/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { GUTTER } from '../../theme/layout';
+
+const NOTICES = notices.map(notice => ({ ...notice, id: notice.name }));
 
 export function LicensesScreen(): ReactNode {
   const showSheet = useShowSheet();
@@ -28,13 +28,15 @@ export function LicensesScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Licences" subtitle="Wareboard is built on this work" />
-      <FlashList
-        data={notices}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === notices.length - 1}>
-            <ListRow title={item.name} subtitle={item.license} onPress={() => showNotice(item)} />
-          </GroupedRow>
+      <GroupedList
+        items={NOTICES}
+        paddingBottom={paddingBottom}
+        renderRow={notice => (
+          <ListRow
+            title={notice.name}
+            subtitle={notice.license}
+            onPress={() => showNotice(notice)}
+          />
         )}
       />
     </Screen>

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { insertRows, selectValues } from '../../database/statements';
 import type { PieceRow } from '../../database/tables/pieces';
-import { formatPlainAmount } from '../../domain/money';
+import { formatFieldAmount } from '../../domain/money';
 import type { Platform } from '../../platform/platform';
 import { requireRow } from '../errors/serviceError';
 import { listPieceGlazes, replacePieceGlazes } from '../glazes/pieceGlazes';
@@ -76,7 +76,7 @@ export async function loadPieceValues(
       applicationNotes,
     })),
     photos: await listPhotos(executor, 'pieceId', id),
-    price: price === null ? '' : formatPlainAmount(price, moneyFormat),
+    price: formatFieldAmount(price, moneyFormat),
     quantity: '1',
   };
 }

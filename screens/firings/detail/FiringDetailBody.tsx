@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
 import { GroupedList } from '../../../components/display/GroupedList';
-import { FiringTilesSection } from '../../../components/glazes/FiringTilesSection';
+import { TilesSection } from '../../../components/glazes/TilesSection';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { countOutcomes, FIRING_OUTCOMES, splitGroupsByResult } from '../../../domain/firings';
@@ -57,7 +57,7 @@ export function FiringDetailBody({ detail }: { detail: FiringDetail }): ReactNod
         emptyState={<AppText color="textMuted">No pieces in this firing.</AppText>}
         footer={
           <View className="pt-4">
-            <FiringTilesSection firingId={firingId} />
+            <TilesSection owner={{ firingId }} emptyMessage="No test tiles in this firing." />
           </View>
         }
       />

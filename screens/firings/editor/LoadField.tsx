@@ -6,8 +6,8 @@ import { Card } from '../../../components/display/Card';
 import { ListRow } from '../../../components/display/ListRow';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useLoadGroupsQuery } from '../../../hooks/firings/useFiringQueries';
+import { usePickValue } from '../../../hooks/usePickValue';
 import { AddAllButton, type LoadProps } from './AddAllButton';
 import { LoadPickerSheet } from './LoadPickerSheet';
 
@@ -21,7 +21,7 @@ interface LoadFieldProps extends LoadProps {
 
 export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNode {
   const { pieceIds, isUnloaded, onChange } = props;
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const groups = useLoadGroupsQuery(pieceIds).data ?? [];
   const hiddenCount = groups.slice(MAX_THUMBNAILS).flatMap(group => group.pieceIds).length;
 
@@ -32,11 +32,17 @@ export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNod
       : 'Add more, or take some out';
   }
 
-  async function choosePieces(): Promise<void> {
-    const chosenIds = await showSheet<string[]>(close => (
-      <LoadPickerSheet {...props} includedIds={[...savedPieceIds, ...pieceIds]} onChange={close} />
-    ));
-    if (chosenIds) onChange(chosenIds);
+  function choosePieces(): void {
+    pickValue<string[]>(
+      close => (
+        <LoadPickerSheet
+          {...props}
+          includedIds={[...savedPieceIds, ...pieceIds]}
+          onChange={close}
+        />
+      ),
+      onChange,
+    );
   }
 
   return (
@@ -48,7 +54,7 @@ export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNod
               pieceIds.length === 0 ? 'Choose pieces' : pluralize('piece', pieceIds.length, true)
             }
             subtitle={getHint()}
-            onPress={() => void choosePieces()}
+            onPress={choosePieces}
           />
           {groups.length > 0 && (
             <View aria-hidden className="flex-row flex-wrap gap-2 pb-4">

@@ -10,6 +10,7 @@ import { QueryView } from '../../../components/states/QueryView';
 import { useStages } from '../../../contexts/StudioSetupContext';
 import { useLoadableGroupsQuery } from '../../../hooks/firings/useFiringQueries';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
+import { replaceItems } from '../../../utils/replaceItems';
 import { AddAllButton, type LoadProps } from './AddAllButton';
 
 interface LoadPickerSheetProps extends LoadProps {
@@ -28,7 +29,7 @@ export function LoadPickerSheet(props: LoadPickerSheetProps): ReactNode {
   const selectedIds = new Set(pieceIds);
 
   function selectInGroup(group: PieceGroup, selectedGroupIds: string[]): void {
-    setPieceIds([...pieceIds.filter(id => !group.pieceIds.includes(id)), ...selectedGroupIds]);
+    setPieceIds([...replaceItems(pieceIds, group.pieceIds, selectedGroupIds)]);
   }
 
   return (

@@ -8,10 +8,11 @@ import { IconTile } from '../../../components/display/IconTile';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
-import { StepperField } from '../../../components/fields/StepperField';
 import { TextField } from '../../../components/fields/TextField';
+import { BatchCountField } from '../../../components/pieces/BatchCountField';
 import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { parseBatchCount } from '../../../domain/batchCounts';
 import { PASSED_RESULT, type PieceResult, type ResultsByPieceId } from '../../../domain/firings';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
@@ -37,12 +38,11 @@ export function ResultSheet({ group, onSelect }: ResultSheetProps): ReactNode {
   const initialCount = group.outcome === 'passed' ? 1 : pieceCount;
   const [countText, setCountText] = useState(String(initialCount));
   const [typedReason, setTypedReason] = useState('');
-  const count = Number(countText);
-  const isCountValid = Number.isInteger(count) && count >= 1 && count <= pieceCount;
+  const count = parseBatchCount(countText, pieceCount);
   const hasTypedReason = typedReason.trim() !== '';
 
   function selectResult(result: PieceResult): void {
-    if (!isCountValid) return;
+    if (count === null) return;
     onSelect(Object.fromEntries(group.pieceIds.slice(-count).map(pieceId => [pieceId, result])));
   }
 
@@ -60,14 +60,7 @@ export function ResultSheet({ group, onSelect }: ResultSheetProps): ReactNode {
       }
     >
       {pieceCount > 1 && (
-        <StepperField
-          label="How many"
-          min={1}
-          max={pieceCount}
-          value={countText}
-          onChangeText={setCountText}
-          error={isCountValid ? undefined : `Enter a number from 1 to ${pieceCount}.`}
-        />
+        <BatchCountField pieceCount={pieceCount} value={countText} onChangeText={setCountText} />
       )}
       <FieldFrame label="Lost: what went wrong?">
         <View className="flex-row flex-wrap gap-x-2">

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
-import { Banner } from '../../../components/display/Banner';
+import { ErrorBanner } from '../../../components/display/ErrorBanner';
 import { GroupedList } from '../../../components/display/GroupedList';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { usePlatform } from '../../../contexts/PlatformContext';
@@ -22,7 +22,6 @@ import {
   useUnloadFiringMutation,
 } from '../../../hooks/firings/useFiringMutations';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { getErrorMessage } from '../../../messages/getErrorMessage';
 import type { FiringDetail } from '../../../services/firings/firingDetail';
 import type { Unload } from '../../../services/firings/unloadFiring';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
@@ -87,9 +86,7 @@ export function UnloadForm({ detail, onUnloaded }: UnloadFormProps): ReactNode {
         )}
       />
       <BottomBar>
-        {unloadFiring.error && (
-          <Banner tone="danger" message={getErrorMessage(unloadFiring.error)} />
-        )}
+        <ErrorBanner error={unloadFiring.error} />
         <Button
           label={`Unload ${pluralize('piece', firing.pieceCount, true)}`}
           isBusy={unloadFiring.isPending || unloadFiring.isSuccess}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { AppText } from '../../../components/display/AppText';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
+import { usePickValue } from '../../../hooks/usePickValue';
 import { BatchSizeSheet } from './BatchSizeSheet';
 
 const PRESET_SIZES = [
@@ -19,15 +19,15 @@ interface BatchSizeChipsProps {
 }
 
 export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): ReactNode {
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const weight = useRecipeFormatter().formatWeight(batchGrams);
   const isCustom = PRESET_SIZES.every(({ grams }) => grams !== batchGrams);
 
-  async function enterSize(): Promise<void> {
-    const grams = await showSheet<number>(close => (
-      <BatchSizeSheet initialGrams={batchGrams} onDone={close} />
-    ));
-    if (grams !== undefined) onChange(grams);
+  function enterSize(): void {
+    pickValue<number>(
+      close => <BatchSizeSheet initialGrams={batchGrams} onDone={close} />,
+      onChange,
+    );
   }
 
   return (
@@ -50,7 +50,7 @@ export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): R
           accessibilityLabel={isCustom ? `Other batch size, ${weight}` : 'Other batch size'}
           leadingIcon={isCustom ? Pencil : undefined}
           isSelected={isCustom}
-          onPress={() => void enterSize()}
+          onPress={enterSize}
         />
       </View>
     </View>

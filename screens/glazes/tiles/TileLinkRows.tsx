@@ -6,28 +6,20 @@ import { ValueRow } from '../../../components/display/ValueRow';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { FiringSheet } from '../../../components/firings/FiringSheet';
 import { VersionSheet } from '../../../components/glazes/VersionSheet';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useCatalogName } from '../../../hooks/catalog/useCatalogQuery';
 import { useVersionLabel } from '../../../hooks/glazes/useVersionLabel';
+import { usePickValue } from '../../../hooks/usePickValue';
 import { getCodeMessage } from '../../../messages/getErrorMessage';
 import type { TileValues } from '../../../services/glazes/saveTile';
 import { useFiringLabel } from './useFiringLabel';
 
 /** The glaze, clay body and firing of the tile form. */
 export function TileLinkRows({ control }: { control: Control<TileValues> }): ReactNode {
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const { field: version, fieldState } = useController({ control, name: 'recipeVersionId' });
   const { field: clayBody } = useController({ control, name: 'clayBodyId' });
   const { field: firing } = useController({ control, name: 'firingId' });
   const errorCode = fieldState.error?.message;
-
-  async function pickValue(
-    onChange: (id: string | null) => void,
-    renderSheet: (close: (id: string | null) => void) => ReactNode,
-  ): Promise<void> {
-    const id = await showSheet<string | null>(renderSheet);
-    if (id !== undefined) onChange(id);
-  }
 
   return (
     <FieldFrame label="Glaze" isLabelHidden error={errorCode && getCodeMessage(errorCode)}>
@@ -37,32 +29,43 @@ export function TileLinkRows({ control }: { control: Control<TileValues> }): Rea
           value={useVersionLabel(version.value)}
           placeholder="Choose"
           onPress={() =>
-            void pickValue(version.onChange, close => (
-              <VersionSheet selectedId={version.value} onSelect={close} />
-            ))
+            pickValue<string>(
+              close => <VersionSheet selectedId={version.value} onSelect={close} />,
+              version.onChange,
+            )
           }
         />
         <ValueRow
           label="Clay body"
           value={useCatalogName('clayBodies', clayBody.value)}
           onPress={() =>
-            void pickValue(clayBody.onChange, close => (
-              <CatalogSheet
-                kind="clayBodies"
-                selectedId={clayBody.value}
-                onSelect={close}
-                onClear={() => close(null)}
-              />
-            ))
+            pickValue<string | null>(
+              close => (
+                <CatalogSheet
+                  kind="clayBodies"
+                  selectedId={clayBody.value}
+                  onSelect={close}
+                  onClear={() => close(null)}
+                />
+              ),
+              clayBody.onChange,
+            )
           }
         />
         <ValueRow
           label="Firing"
           value={useFiringLabel(firing.value)}
           onPress={() =>
-            void pickValue(firing.onChange, close => (
-              <FiringSheet selectedId={firing.value} onSelect={close} onClear={() => close(null)} />
-            ))
+            pickValue<string | null>(
+              close => (
+                <FiringSheet
+                  selectedId={firing.value}
+                  onSelect={close}
+                  onClear={() => close(null)}
+                />
+              ),
+              firing.onChange,
+            )
           }
         />
       </RowGroup>

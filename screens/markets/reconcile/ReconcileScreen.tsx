@@ -4,13 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/controls/Button';
-import { Banner } from '../../../components/display/Banner';
+import { ErrorBanner } from '../../../components/display/ErrorBanner';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
+import { formatFieldAmount } from '../../../domain/money';
 import { createTillCountsSchema, type TillCounts } from '../../../domain/reconciliation';
 import {
   useCloseEventMutation,
@@ -19,13 +20,11 @@ import {
 import { useEventQuery } from '../../../hooks/markets/useEventQueries';
 import { useUnsoldStockQuery } from '../../../hooks/markets/useStockQueries';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { getErrorMessage } from '../../../messages/getErrorMessage';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { EventOverview } from '../../../services/markets/eventQueries';
 import type { UnsoldStock } from '../../../services/markets/stockQueries';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import { createRowEntries, createSection, EntryList, type ListEntry } from '../EntryList';
-import { formatFieldAmount } from '../formatFieldAmount';
 import { TillCountFields } from './TillCountFields';
 import { UnsoldRow } from './UnsoldRow';
 import { useUnsoldActions } from './useUnsoldActions';
@@ -121,7 +120,7 @@ function ReconcileForm({ event, stock, onClosed }: ReconcileFormProps): ReactNod
         ]}
       />
       <BottomBar>
-        {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+        <ErrorBanner error={error} />
         <Button
           icon={Lock}
           label="Close event"

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ValueRow } from '../../../components/display/ValueRow';
 import { describeEvent } from '../../../components/sales/describeEvent';
 import { PickerSheet } from '../../../components/sheets/PickerSheet';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import type { MarketEventRow } from '../../../database/tables/markets';
+import { usePickValue } from '../../../hooks/usePickValue';
 
 const NO_EVENT_LABEL = 'No event';
 
@@ -15,10 +15,10 @@ interface SaleEventRowProps {
 }
 
 export function SaleEventRow({ events, value, onChange }: SaleEventRowProps): ReactNode {
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const dateFormatter = useDateFormatter();
 
-  async function pickEvent(): Promise<void> {
+  function pickEvent(): void {
     const options = [
       { value: null, label: NO_EVENT_LABEL, detail: 'From the studio, a gallery or online' },
       ...events.map(event => ({
@@ -27,10 +27,12 @@ export function SaleEventRow({ events, value, onChange }: SaleEventRowProps): Re
         detail: describeEvent(event, dateFormatter),
       })),
     ];
-    const eventId = await showSheet<string | null>(close => (
-      <PickerSheet title="Sold at" options={options} selectedValue={value} onSelect={close} />
-    ));
-    if (eventId !== undefined) onChange(eventId);
+    pickValue<string | null>(
+      close => (
+        <PickerSheet title="Sold at" options={options} selectedValue={value} onSelect={close} />
+      ),
+      onChange,
+    );
   }
 
   return (
@@ -38,7 +40,7 @@ export function SaleEventRow({ events, value, onChange }: SaleEventRowProps): Re
       label="Event"
       value={events.find(event => event.id === value)?.name}
       placeholder={NO_EVENT_LABEL}
-      onPress={() => void pickEvent()}
+      onPress={pickEvent}
     />
   );
 }

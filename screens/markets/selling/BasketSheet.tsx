@@ -16,9 +16,8 @@ import {
   removeBasketItem,
   type Basket,
 } from '../../../domain/basket';
-import { formatPlainAmount } from '../../../domain/money';
+import { formatFieldAmount, formatPlainAmount } from '../../../domain/money';
 import type { PaymentMethod } from '../../../domain/sales';
-import { formatFieldAmount } from '../formatFieldAmount';
 import { LiveAmountField, parseLiveAmount } from '../LiveAmountField';
 import { PaymentButtons } from './PaymentButtons';
 

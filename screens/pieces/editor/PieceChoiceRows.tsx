@@ -6,9 +6,9 @@ import { TagsSheet } from '../../../components/catalog/TagsSheet';
 import { RowGroup } from '../../../components/display/RowGroup';
 import { ValueRow } from '../../../components/display/ValueRow';
 import { GlazeLayersSheet } from '../../../components/glazes/GlazeLayersSheet';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useCatalogName, useCatalogQuery } from '../../../hooks/catalog/useCatalogQuery';
 import { useGlazeLayersLabel } from '../../../hooks/glazes/useGlazeLayersLabel';
+import { usePickValue } from '../../../hooks/usePickValue';
 import type { GlazeLayer } from '../../../services/glazes/pieceGlazes';
 import type { PieceValues } from '../../../services/pieces/pieceValues';
 
@@ -32,20 +32,22 @@ export function PieceChoiceRows({ control }: RowProps): ReactNode {
 }
 
 function CatalogRow(props: RowProps & { name: keyof typeof CATALOG_KINDS_BY_FIELD }): ReactNode {
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const { value, onChange } = useController(props).field;
   const kind = CATALOG_KINDS_BY_FIELD[props.name];
 
-  async function chooseItem(): Promise<void> {
-    const id = await showSheet<string | null>(close => (
-      <CatalogSheet
-        kind={kind}
-        selectedId={value}
-        onSelect={close}
-        onClear={value === null ? undefined : () => close(null)}
-      />
-    ));
-    if (id !== undefined) onChange(id);
+  function chooseItem(): void {
+    pickValue<string | null>(
+      close => (
+        <CatalogSheet
+          kind={kind}
+          selectedId={value}
+          onSelect={close}
+          onClear={value === null ? undefined : () => close(null)}
+        />
+      ),
+      onChange,
+    );
   }
 
   return (
@@ -53,20 +55,20 @@ function CatalogRow(props: RowProps & { name: keyof typeof CATALOG_KINDS_BY_FIEL
       label={CATALOG_LABELS[kind].singular}
       value={useCatalogName(kind, value)}
       placeholder={PLACEHOLDER}
-      onPress={() => void chooseItem()}
+      onPress={chooseItem}
     />
   );
 }
 
 function GlazesRow({ control }: RowProps): ReactNode {
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const { value, onChange } = useController({ control, name: 'glazeLayers' }).field;
 
-  async function chooseLayers(): Promise<void> {
-    const layers = await showSheet<GlazeLayer[]>(close => (
-      <GlazeLayersSheet initialLayers={value} onDone={close} />
-    ));
-    if (layers) onChange(layers);
+  function chooseLayers(): void {
+    pickValue<GlazeLayer[]>(
+      close => <GlazeLayersSheet initialLayers={value} onDone={close} />,
+      onChange,
+    );
   }
 
   return (
@@ -74,21 +76,18 @@ function GlazesRow({ control }: RowProps): ReactNode {
       label="Glazes"
       value={useGlazeLayersLabel(value)}
       placeholder={PLACEHOLDER}
-      onPress={() => void chooseLayers()}
+      onPress={chooseLayers}
     />
   );
 }
 
 function TagsRow({ control }: RowProps): ReactNode {
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const { value, onChange } = useController({ control, name: 'tagIds' }).field;
   const selectedTags = useCatalogQuery('tags').data?.filter(tag => value.includes(tag.id));
 
-  async function chooseTags(): Promise<void> {
-    const tagIds = await showSheet<string[]>(close => (
-      <TagsSheet initialTagIds={value} onDone={close} />
-    ));
-    if (tagIds) onChange(tagIds);
+  function chooseTags(): void {
+    pickValue<string[]>(close => <TagsSheet initialTagIds={value} onDone={close} />, onChange);
   }
 
   return (
@@ -96,7 +95,7 @@ function TagsRow({ control }: RowProps): ReactNode {
       label="Tags"
       value={selectedTags?.map(tag => tag.name).join(', ')}
       placeholder={PLACEHOLDER}
-      onPress={() => void chooseTags()}
+      onPress={chooseTags}
     />
   );
 }
