@@ -69,4 +69,13 @@ test('pasting', async ({ app, page, captureScreen }) => {
   await getButton(page, 'Read recipe').click();
   await scrollToText(page, 'Not read as materials');
   await captureScreen('chemistry-paste-additions');
+
+  await getButton(page, 'Edit text').click();
+  await page.getByLabel('Recipe text').fill('Alumina hydrate 100');
+  await getButton(page, 'Read recipe').click();
+  await getButton(page, 'Use this recipe').click();
+  await page.getByLabel('Name', { exact: true }).fill('Kiln wash');
+  await getButton(page, 'Save recipe').click();
+  await page.getByRole('tab', { name: 'Chemistry' }).click();
+  await captureScreen('chemistry-no-flux');
 });

@@ -22,8 +22,17 @@ test('empty lab and recipe editor', async ({ app, page, captureScreen }) => {
   await captureScreen('glazes-empty');
   await openTab(page, 'Test tiles');
   await captureScreen('glazes-tiles-empty');
+  await getButton(page, 'Add a test tile').click();
+  await getButton(page, 'Save tile').click();
+  await captureScreen('glazes-tile-editor-invalid');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Add to the Glaze Lab').click();
   await captureScreen('glazes-add-menu');
+  await getButton(page, 'New commercial glaze').click();
+  await getButton(page, 'Save glaze').click();
+  await captureScreen('glazes-editor-commercial');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add to the Glaze Lab').click();
   await getButton(page, 'New recipe').click();
   await captureScreen('glazes-editor-new');
 
@@ -41,6 +50,7 @@ test('empty lab and recipe editor', async ({ app, page, captureScreen }) => {
   await captureScreen('glazes-editor-invalid');
 
   await getButton(page, 'Paste a recipe').click();
+  await captureScreen('glazes-editor-replace');
   await getButton(page, 'Continue').click();
   await page
     .getByLabel('Recipe text')
@@ -62,7 +72,18 @@ test('empty lab and recipe editor', async ({ app, page, captureScreen }) => {
   await captureScreen('glazes-batch-size');
   await getButton(page, 'Show weights').click();
   await captureScreen('glazes-recipe-long');
+  await pressAction(page, 'Change name or cone');
+  await captureScreen('glazes-rename');
+  await getButton(page, 'Close').click();
+  await pressAction(page, 'Delete');
+  await captureScreen('glazes-delete');
+  await getButton(page, 'Cancel').click();
+  await pressAction(page, 'Archive');
   await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Commercial' }).click();
+  await captureScreen('glazes-category-empty');
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen('glazes-archived');
   await app.setFault('failReads');
   await getButton(page, /^Grandmother/).click();
   await captureScreen('glazes-recipe-failed');
@@ -90,6 +111,9 @@ test('recipes', async ({ app, page, captureScreen }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Compare').click();
   await captureScreen('glazes-compare');
+  await getButton(page, 'From version 2').click();
+  await captureScreen('glazes-compare-versions');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await openTab(page, 'Tiles');
   await captureScreen('glazes-recipe-tiles');
@@ -110,6 +134,20 @@ test('tiles', async ({ app, page, captureScreen }) => {
   await openTab(page, 'Glaze Lab');
   await openTab(page, 'Test tiles');
   await captureScreen('glazes-tiles');
+  await getButton(page, /^Tile T14/).click();
+  await captureScreen('glazes-tile-unfired');
+  await getButton(page, 'Delete tile').click();
+  await captureScreen('glazes-tile-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('checkbox', { name: '4 or higher' }).click();
+  await getButton(page, 'Filter by glaze').click();
+  await captureScreen('glazes-filter-sheet');
+  await page.getByRole('radio', { name: 'Ash green' }).click();
+  await captureScreen('glazes-tiles-no-matches');
+  await getButton(page, 'Clear filters').click();
+
   await getButton(page, /^Tile T12/).click();
   await captureScreen('glazes-tile');
   await getButton(page, 'Edit tile').click();

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { insertEvent, insertStock } from '../../test/builders/markets';
 import { createTestContext } from '../../test/testContext';
+import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
 import { addToBasket, getButton, openEvent, pressDialogButton } from '../support/markets';
 import { test } from '../support/test';
 
@@ -73,6 +74,9 @@ test('stock', async ({ app, page, captureScreen }) => {
   await pressDialogButton(page, 'Close');
 
   await getButton(page, 'Add pieces').click();
+  await page.getByLabel('Search name, notes or tags').last().fill('gravy boat');
+  await captureScreen('markets-add-stock-no-matches');
+  await getButton(page, 'Clear filters').click();
   await getButton(page, 'Select all').click();
   await captureScreen('markets-add-stock');
   await page.getByRole('button', { name: /^Add \d+ pieces$/ }).click();
@@ -87,22 +91,9 @@ test('stock', async ({ app, page, captureScreen }) => {
   await captureScreen('markets-selling-failed');
 });
 
-test('a sale with no event', async ({ app, page, captureScreen }) => {
-  await app.open({ sample: true });
-  await openEvent(page, 'Spring Makers Fair');
-  await getButton(page, 'Reconcile').click();
-  await scrollBy(page, 900);
-  await getButton(page, 'Celadon mug').click();
-  await getButton(page, 'Record a forgotten sale').click();
-  await getButton(page, 'Sold 2').click();
-  await getButton(page, 'Event').click();
-  await captureScreen('markets-record-sale-event');
-  await page.getByRole('radio', { name: 'No event' }).click();
-  await captureScreen('markets-record-sale-batch');
-});
-
-test('500 pieces, some unpriced', async ({ app, page, captureScreen }) => {
-  const context = await createTestContext();
+test('500 pieces in yen, some unpriced', async ({ app, page, captureScreen }) => {
+  const locale = { ...TEST_LOCALE, currencyCode: 'JPY' };
+  const context = await createTestContext(createTestPlatform({ locale }));
   const eventId = await insertEvent(context, { date: '2026-03-01' });
   await insertStock(context, eventId, { name: 'Cup', pieceCount: 496, batchId: null });
   await insertStock(context, eventId, { name: 'Test bowl', price: null, pieceCount: 3 });
@@ -123,6 +114,22 @@ test('500 pieces, some unpriced', async ({ app, page, captureScreen }) => {
   await captureScreen('markets-selling-no-matches');
   await page.getByRole('tab', { name: 'Stock' }).click();
   await captureScreen('markets-stock-unpriced');
+
+  await getButton(page, 'Event options').click();
+  await getButton(page, 'Reconcile and close').click();
+  await page.getByLabel('Card total').fill('3800');
+  await getButton(page, 'Choose the one that sold').click();
+  await captureScreen('markets-forgotten-sale-picker');
+  await pressDialogButton(page, 'Close');
+  await getButton(page, 'Close event').click();
+  await pressDialogButton(page, 'Close event');
+  await getButton(page, 'Done').click();
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await captureScreen('markets-closed-no-sales');
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await captureScreen('markets-closed-documents');
+  await getButton(page, 'Reopen').click();
+  await captureScreen('markets-reopen');
 });
 
 test('selling', async ({ app, page, captureScreen }) => {
@@ -162,8 +169,18 @@ test('reconciling', async ({ app, page, captureScreen }) => {
   await captureScreen('markets-reconcile-unsold');
   await getButton(page, 'Moon jar').click();
   await captureScreen('markets-unsold-menu');
+  await getButton(page, 'Move to…').click();
+  await captureScreen('markets-unsold-locations');
+  await pressDialogButton(page, 'Close');
+  await getButton(page, 'Celadon mug').click();
   await getButton(page, 'Record a forgotten sale').click();
+  await captureScreen('markets-unsold-count');
+  await getButton(page, 'Sold 2').click();
   await captureScreen('markets-record-sale');
+  await getButton(page, 'Event').click();
+  await captureScreen('markets-record-sale-event');
+  await page.getByRole('radio', { name: 'No event' }).click();
+  await captureScreen('markets-record-sale-no-event');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Close event').click();
