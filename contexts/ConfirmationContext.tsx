@@ -6,7 +6,7 @@ import { useRequiredContext } from './useRequiredContext';
 interface DialogRequest<Choice> {
   title: string;
   message?: string;
-  /** At most two. The dialog adds the cancel action. */
+  /** At most two, the main one first. The dialog adds the cancel action. */
   choices: { value: Choice; label: string; isDestructive?: boolean }[];
   cancelLabel?: string;
 }
@@ -28,6 +28,10 @@ interface DialogState {
 
 const ConfirmationContext = createContext<AskChoice | null>(null);
 
+function getChoiceRole(index: number): DialogAction['role'] {
+  return index === 0 ? 'default' : 'secondary';
+}
+
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const { ConfirmationDialog } = usePlatform();
   const [dialog, setDialog] = useState<DialogState | null>(null);
@@ -40,9 +44,9 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
           resolve(choice?.value);
         }
         const onDismiss = (): void => closeDialog();
-        const actions = choices.map<DialogAction>(choice => ({
+        const actions = choices.map<DialogAction>((choice, index) => ({
           label: choice.label,
-          role: choice.isDestructive ? 'destructive' : 'default',
+          role: choice.isDestructive ? 'destructive' : getChoiceRole(index),
           onPress: () => closeDialog(choice),
         }));
         actions.unshift({ label: cancelLabel, role: 'cancel', onPress: onDismiss });

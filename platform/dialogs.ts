@@ -1,6 +1,6 @@
 export interface DialogAction {
   label: string;
-  role: 'default' | 'destructive' | 'cancel';
+  role: 'default' | 'secondary' | 'destructive' | 'cancel';
   onPress: () => void;
 }
 

@@ -49,8 +49,8 @@ export function useMovePieces(): PieceMover {
       title: 'Record the sale?',
       message: `A sale adds the money to your sales history. Just moving to ${stage.name} doesn’t.`,
       choices: [
-        { value: 'move', label: 'Just move' },
         { value: 'sell', label: 'Record sale' },
+        { value: 'move', label: 'Just move' },
       ],
     });
     if (choice === 'move') return moveWithUndo(unsoldIds, stage);

@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, Text, View } from 'react-native';
+import { Modal, Pressable, ScrollView, Text, View } from 'react-native';
 import type { DialogAction } from '../../platform/dialogs';
 import { SCRIM_COLOR } from '../../theme/colors';
 import { FLOATING_SHADOW } from '../../theme/shadows';
 
 const ACTION_CLASSES = {
   default: { button: 'bg-primary', label: 'text-onPrimary' },
+  secondary: { button: 'bg-primarySubtle', label: 'text-primary' },
   destructive: { button: 'bg-dangerSubtle', label: 'text-danger' },
   cancel: { button: 'bg-surfaceMuted', label: 'text-text' },
 };
@@ -26,13 +27,14 @@ export function DialogCard({ title, actions, onDismiss, children }: DialogCardPr
 
   return (
     <Modal transparent aria-label={title} onRequestClose={onDismiss}>
-      <View className="flex-1 items-center justify-center p-6">
+      <View className="flex-1 items-center justify-center px-5">
         <div
           style={{ position: 'absolute', inset: 0, background: SCRIM_COLOR }}
           onClick={onDismiss}
         />
-        <View
-          className="w-full max-w-xs gap-3 rounded-sheet bg-surface p-6"
+        <ScrollView
+          className="max-h-[80%] w-full max-w-[360px] grow-0 rounded-sheet bg-surface"
+          contentContainerClassName="gap-3 p-6"
           style={FLOATING_SHADOW}
         >
           <Text role="heading" className="font-serif-semibold text-heading text-text">
@@ -61,7 +63,7 @@ export function DialogCard({ title, actions, onDismiss, children }: DialogCardPr
               </Pressable>
             ))}
           </View>
-        </View>
+        </ScrollView>
       </View>
     </Modal>
   );

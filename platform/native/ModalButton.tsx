@@ -7,6 +7,7 @@ import type { DialogAction } from '../dialogs';
 
 const ROLE_COLORS: Record<DialogAction['role'], { fill: ColorToken; label: ColorToken }> = {
   default: { fill: 'primary', label: 'onPrimary' },
+  secondary: { fill: 'primarySubtle', label: 'primary' },
   destructive: { fill: 'dangerSubtle', label: 'danger' },
   cancel: { fill: 'surfaceMuted', label: 'text' },
 };
