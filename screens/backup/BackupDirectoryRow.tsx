@@ -45,7 +45,7 @@ export function BackupDirectoryRow({
   return (
     <ListRow
       title={directoryName === null ? 'Choose a backup folder' : 'Backup folder'}
-      subtitle={directoryName ?? 'Best is one that syncs to a cloud drive'}
+      subtitle={directoryName ?? 'Ideally one on a cloud drive'}
       leading={<IconTile icon={Folder} />}
       isDisabled={isDisabled}
       onPress={() => (directoryName === null ? chooseDirectory() : showMenu(directoryName))}

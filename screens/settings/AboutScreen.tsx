@@ -19,7 +19,7 @@ const CREDITS = [
     title: 'Material analyses and cones',
     subtitle: 'Aaron Filson’s glazecalc-catalog, with Orton’s cone temperatures',
   },
-  { title: 'Stull chart', subtitle: 'R. T. Stull, 1912, digitized by Derek Au' },
+  { title: 'Stull chart', subtitle: 'R. T. Stull, 1912, digitised by Derek Au' },
   { title: 'Type and icons', subtitle: 'Fraunces, Plus Jakarta Sans and Lucide' },
 ];
 

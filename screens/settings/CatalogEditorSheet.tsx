@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { CATALOG_LABELS } from '../../components/catalog/catalogLabels';
-import { TextButton } from '../../components/controls/TextButton';
+import { Button } from '../../components/controls/Button';
 import { FormTextField } from '../../components/fields/FormTextField';
 import { FormConeField } from '../../components/firings/FormConeField';
 import { FormSheet } from '../../components/sheets/FormSheet';
@@ -96,9 +97,10 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
         </>
       )}
       {entry && (
-        <TextButton
+        <Button
           label={`Delete ${noun}`}
-          color="danger"
+          variant="danger"
+          icon={Trash}
           onPress={() => void confirmDelete(entry)}
         />
       )}

@@ -7,8 +7,14 @@ import { usePlatform } from '../../contexts/PlatformContext';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useChangeCurrencyMutation } from '../../hooks/settings/useSettingsMutations';
+import { compareByName } from '../../services/catalog/catalogItems';
 import { joinDetails } from '../../utils/text';
 import { CURRENCY_NAMES } from './currencyNames';
+
+const CODES_BY_NAME = Object.entries(CURRENCY_NAMES)
+  .map(([code, name]) => ({ code, name }))
+  .sort(compareByName)
+  .map(({ code }) => code);
 
 export function CurrencyRow(): ReactNode {
   const { currencyCode } = useMoneyFormatter();
@@ -17,7 +23,7 @@ export function CurrencyRow(): ReactNode {
   const changeCurrency = useChangeCurrencyMutation();
 
   async function chooseCurrency(): Promise<void> {
-    const codes = new Set([currencyCode, deviceCurrencyCode, ...Object.keys(CURRENCY_NAMES)]);
+    const codes = new Set([currencyCode, deviceCurrencyCode, ...CODES_BY_NAME]);
     const chosenCode = await showSheet<string>(close => (
       <PickerSheet
         title="Currency"

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
-import { TextButton } from '../../components/controls/TextButton';
 import { Banner } from '../../components/display/Banner';
 import { FieldFrame } from '../../components/fields/FieldFrame';
 import { FormTextField } from '../../components/fields/FormTextField';
@@ -84,7 +85,12 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
         </FieldFrame>
       )}
       {stage?.firingRole === null && (
-        <TextButton label="Delete stage" color="danger" onPress={() => void confirmDelete(stage)} />
+        <Button
+          label="Delete stage"
+          variant="danger"
+          icon={Trash}
+          onPress={() => void confirmDelete(stage)}
+        />
       )}
     </FormSheet>
   );

@@ -31,7 +31,7 @@ export function StagesScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Stages" subtitle="New pieces start in the first one" />
+      <ScreenHeader title="Stages" subtitle="Tap to edit. New pieces start in the first." />
       <ScreenBody>
         <RowGroup>
           {stages.map((stage, index) => (
