@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { AppText, type TextColor } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -16,6 +17,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_STYLES;
+  /** Left out at large text, where the label needs the width. */
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -28,6 +30,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', icon, isBusy = false, isDisabled = false } = props;
   const { containerClass, color } = VARIANT_STYLES[variant];
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -46,7 +49,7 @@ export function Button(props: ButtonProps): ReactNode {
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon icon={icon} color={color} size={18} />
+        icon && !isLargeText && <Icon icon={icon} color={color} size={18} />
       )}
       <AppText variant="bodyStrong" color={color} className="shrink text-center">
         {label}

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { GUTTER } from '../../theme/layout';
 import { AppText } from '../display/AppText';
 import { ColorDot } from '../display/ColorDot';
 import { Icon } from '../display/Icon';
@@ -22,13 +23,15 @@ interface ChipProps {
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, isSelected = false, role = 'radio', dotColor } = props;
   const color = isSelected ? 'background' : 'text';
+  const maxWidth = useWindowDimensions().width - 2 * GUTTER;
   return (
     <Pressable
       role={role}
       aria-label={props.accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className="max-w-[260px] py-1 active:opacity-70"
+      className="py-1 active:opacity-70"
+      style={{ maxWidth }}
     >
       <View
         className={clsx(

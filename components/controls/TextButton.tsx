@@ -20,7 +20,7 @@ export function TextButton(props: TextButtonProps): ReactNode {
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 max-w-full items-center justify-center active:opacity-60"
+      className="min-h-11 min-w-11 max-w-full items-center justify-center py-1.5 active:opacity-60"
     >
       <AppText variant="captionStrong" color={color} className={clsx(isUnderlined && 'underline')}>
         {label}

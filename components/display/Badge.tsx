@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
   const { fillClass, color } = TONE_STYLES[tone];
   return (
     <View className={clsx('max-w-full rounded-full px-2.5 py-1', fillClass)}>
-      <AppText variant="captionStrong" color={color} isNumeric>
+      <AppText variant="captionStrong" color={color} isNumeric maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </View>

@@ -1,6 +1,8 @@
+import clsx from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -12,28 +14,31 @@ interface ValueRowProps {
   onPress?: () => void;
 }
 
-/** A label with its value on the right. As a button, its name is `label, value`. */
+/** A label with its value on the right, or below it at large text. As a button, its name is `label, value`. */
 export function ValueRow({
   label,
   value,
   placeholder = 'None',
   onPress,
 }: ValueRowProps): ReactNode {
+  const isStacked = useIsLargeText();
   const hasValue = !!value;
   const valueText = hasValue ? value : placeholder;
   const content = (
     <View className="min-h-[52px] flex-row items-center gap-1.5 py-3">
-      <AppText color="textMuted" className="mr-3 max-w-[60%]">
-        {label}
-      </AppText>
-      <AppText
-        variant={hasValue ? 'bodyStrong' : 'body'}
-        color={hasValue ? 'text' : 'textMuted'}
-        className="flex-1 text-right"
-        numberOfLines={3}
-      >
-        {valueText}
-      </AppText>
+      <View className={clsx('flex-1', !isStacked && 'flex-row items-center gap-4')}>
+        <AppText color="textMuted" className={clsx(!isStacked && 'max-w-[60%]')}>
+          {label}
+        </AppText>
+        <AppText
+          variant={hasValue ? 'bodyStrong' : 'body'}
+          color={hasValue ? 'text' : 'textMuted'}
+          className={clsx(!isStacked && 'flex-1 text-right')}
+          numberOfLines={3}
+        >
+          {valueText}
+        </AppText>
+      </View>
       {onPress && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </View>
   );

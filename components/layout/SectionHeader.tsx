@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-      <AppText variant="heading" role="heading" className="shrink">
+      <AppText variant="heading" role="heading" className="shrink py-1.5">
         {title}
       </AppText>
       {action && <TextButton {...action} />}

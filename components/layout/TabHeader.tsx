@@ -17,7 +17,13 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactNo
   return (
     <View className="flex-row items-end gap-1 px-5 pb-3 pt-2">
       <View className="flex-1">
-        <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-[18px]">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="min-h-[18px]"
+        >
           {eyebrow}
         </AppText>
         <AppText
@@ -28,7 +34,7 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactNo
           {title}
         </AppText>
       </View>
-      <View className={isCompact ? 'flex-row gap-0.5' : 'flex-row gap-2'}>{children}</View>
+      <View className={isCompact ? 'flex-row gap-1.5' : 'flex-row gap-2'}>{children}</View>
     </View>
   );
 }

@@ -37,15 +37,15 @@ export function Sheet(props: SheetProps): ReactNode {
   }
 
   const header = (
-    <View className="pb-2 pl-5 pr-2.5 pt-2">
+    <View className="pb-3 pl-5 pr-2.5 pt-2">
       <View className="ml-[-10px] h-1 w-9 self-center rounded-full bg-border" />
-      <View className="flex-row items-center gap-3 pt-1">
+      <View className="flex-row items-center gap-3 pt-2">
         <View className="flex-1">
-          <AppText variant="heading" role="heading" numberOfLines={2}>
+          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </AppText>
           )}
@@ -67,7 +67,7 @@ export function Sheet(props: SheetProps): ReactNode {
       ) : (
         <SheetScrollView>{children}</SheetScrollView>
       )}
-      {!!footer && <View className="gap-2.5 px-5 pt-3">{footer}</View>}
+      {!!footer && <View className="gap-2.5 border-t border-border px-5 pt-3">{footer}</View>}
     </SheetFrame>
   );
 }

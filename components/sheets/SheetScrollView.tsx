@@ -43,7 +43,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
       onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
       onLayout={event => (viewportHeight.current = event.nativeEvent.layout.height)}
     >
-      <View ref={content} collapsable={false} className="gap-4 px-5 pb-2 pt-1">
+      <View ref={content} collapsable={false} className="gap-4 px-5 pb-3 pt-1">
         {children}
       </View>
     </ScrollView>

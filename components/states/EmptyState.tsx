@@ -21,6 +21,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
         <AppText
           variant={illustration ? 'title' : 'heading'}
           role="heading"
+          maxFontSizeMultiplier={1.5}
           className="text-center"
         >
           {title}

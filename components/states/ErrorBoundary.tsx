@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 
@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <View className="flex-1 justify-center px-5">
+        <ScrollView contentContainerClassName="grow justify-center px-5">
           <EmptyState
             illustration="pots"
             title="Something went wrong"
@@ -31,7 +31,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
               onPress: () => this.setState({ hasError: false }),
             }}
           />
-        </View>
+        </ScrollView>
       </Screen>
     );
   }

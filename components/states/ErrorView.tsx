@@ -22,7 +22,7 @@ export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
       </View>
       <EmptyState
         title={isDeleted ? 'No longer here' : 'This couldn’t be loaded'}
-        message={getErrorMessage(error, 'Nothing has been changed. Try again in a moment.')}
+        message={getErrorMessage(error, 'Nothing has been changed.')}
         action={
           isDeleted
             ? undefined

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useThemeColors } from '../../theme/useThemeColors';
 
@@ -62,15 +62,21 @@ const DRAWINGS = {
   },
 };
 
+/** In points at the default text size. A shorter window needs the room for text and buttons. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
+const REDUCED_SCALE = 0.65;
+
 export type IllustrationSubject = keyof typeof DRAWINGS;
 
 /** A line drawing on a ware board, for empty states. */
 export function Illustration({ subject }: { subject: IllustrationSubject }): ReactNode {
   const colors = useThemeColors();
   const { shapes, lines } = DRAWINGS[subject];
+  const { height, fontScale } = useWindowDimensions();
+  const scale = height / fontScale < MIN_FULL_SIZE_WINDOW_HEIGHT ? REDUCED_SCALE : 1;
   return (
     <View aria-hidden>
-      <Svg width={220} height={140} viewBox="0 0 220 140">
+      <Svg width={220 * scale} height={140 * scale} viewBox="0 0 220 140">
         <Circle cx={110} cy={69} r={68} fill={colors.primarySubtle} />
         <G stroke={colors.primary} strokeWidth={2.5} strokeLinejoin="round" strokeLinecap="round">
           {shapes.map(shape => (

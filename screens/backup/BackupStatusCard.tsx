@@ -23,7 +23,7 @@ export function BackupStatusCard({ status, hasLocalBackup }: BackupStatusCardPro
     <Card className="items-center gap-3 px-5 pb-5 pt-4">
       <Illustration subject="crate" />
       <View className="gap-1">
-        <AppText variant="title" role="heading" className="text-center">
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5} className="text-center">
           {lastBackupAt === null ? noBackupTitle : `Backed up ${formatAge(lastBackupAt)}`}
         </AppText>
         <AppText color="textMuted" className="text-center">

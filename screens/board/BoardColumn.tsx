@@ -37,7 +37,13 @@ export function BoardColumn(props: BoardColumnProps): ReactNode {
       <TargetHighlight index={index} />
       <View className="min-h-11 flex-row items-center gap-2 px-4">
         <ColorDot color={stage.color} />
-        <AppText variant="bodyStrong" role="heading" numberOfLines={1} className="flex-1">
+        <AppText
+          variant="bodyStrong"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          className="flex-1"
+        >
           {stage.name}
         </AppText>
         {selection.isActive && pieceCount > 0 ? (

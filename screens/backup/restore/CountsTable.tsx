@@ -36,11 +36,21 @@ export function CountsTable({ heading, counts, currentCounts }: CountsTableProps
     <RowGroup>
       <View className="flex-row justify-end pb-2 pt-3.5" aria-hidden>
         {currentCounts && (
-          <AppText variant="overline" color="textMuted" className="text-right">
+          <AppText
+            variant="overline"
+            maxFontSizeMultiplier={1.4}
+            color="textMuted"
+            className="text-right"
+          >
             Now
           </AppText>
         )}
-        <AppText variant="overline" color="textMuted" className="min-w-[28%] pl-2 text-right">
+        <AppText
+          variant="overline"
+          maxFontSizeMultiplier={1.4}
+          color="textMuted"
+          className="min-w-[28%] pl-2 text-right"
+        >
           {heading}
         </AppText>
       </View>

@@ -19,7 +19,7 @@ export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNod
     <RowGroup>
       <View className="flex-row flex-wrap items-center gap-3 py-4">
         <FiringTypeTile type={firing.type} />
-        <View className="shrink grow">
+        <View className="min-w-[45%] flex-1">
           <AppText variant={coneRange ? 'title' : 'heading'}>
             {formatCone(firing.cone) || 'No cone noted'}
           </AppText>

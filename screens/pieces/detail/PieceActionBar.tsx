@@ -2,8 +2,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { useStages } from '../../../contexts/StudioSetupContext';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import type { PieceDetail } from '../../../services/pieces/getPieceDetail';
 import type { PieceActions } from './usePieceActions';
 
@@ -15,6 +17,7 @@ interface PieceActionBarProps {
 /** A journal entry, and the piece's next step: its next stage while active, and then its sale. */
 export function PieceActionBar({ piece, actions }: PieceActionBarProps): ReactNode {
   const stages = useStages();
+  const isCompact = useIsCompact();
 
   function getNextStep(): ButtonProps | null {
     const stageIndex = stages.findIndex(({ id }) => id === piece.stageId);
@@ -29,17 +32,16 @@ export function PieceActionBar({ piece, actions }: PieceActionBarProps): ReactNo
     return { label: `Move to ${nextStage.name}`, onPress: () => actions.moveToStage(nextStage.id) };
   }
   const nextStep = getNextStep();
+  const addEntry = { label: 'Add entry', icon: Camera, onPress: actions.addEntry };
 
   return (
     <BottomBar>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Add entry"
-          icon={Camera}
-          variant={nextStep ? 'secondary' : 'primary'}
-          onPress={actions.addEntry}
-          className="grow"
-        />
+      <View className="flex-row items-center gap-2">
+        {nextStep && isCompact ? (
+          <IconButton {...addEntry} />
+        ) : (
+          <Button {...addEntry} variant={nextStep ? 'secondary' : 'primary'} className="grow" />
+        )}
         {nextStep && <Button {...nextStep} className="shrink grow" />}
       </View>
     </BottomBar>

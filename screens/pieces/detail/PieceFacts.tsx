@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { RowGroup } from '../../../components/display/RowGroup';
 import { ValueRow } from '../../../components/display/ValueRow';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PieceGlaze } from '../../../services/glazes/pieceGlazes';
 import type { PieceDetail } from '../../../services/pieces/getPieceDetail';
 
@@ -33,6 +35,7 @@ export function PieceFacts({ piece }: { piece: PieceDetail }): ReactNode {
 
 function GlazeRow({ label, glaze }: { label: string; glaze: PieceGlaze }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { recipeId, recipeVersionId, applicationNotes } = glaze;
   return (
     <View>
@@ -44,7 +47,11 @@ function GlazeRow({ label, glaze }: { label: string; glaze: PieceGlaze }): React
         }
       />
       {applicationNotes !== '' && (
-        <AppText variant="caption" color="textMuted" className="-mt-3 pb-3 pr-6 text-right">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          className={clsx('-mt-3 pb-3 pr-6', !isLargeText && 'text-right')}
+        >
           {applicationNotes}
         </AppText>
       )}

@@ -31,7 +31,7 @@ export function PieceSummary({ piece, actions }: PieceSummaryProps): ReactNode {
     <View className="-mt-6 gap-4 rounded-t-sheet bg-background px-5 pb-1 pt-5">
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <View className="shrink grow basis-44">
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
             {piece.name}
           </AppText>
           <AppText variant="caption" color="textMuted">

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { FormAmountField } from '../../../components/fields/FormAmountField';
 import { StepperField } from '../../../components/fields/StepperField';
 import { MAX_BATCH_SIZE } from '../../../domain/limits';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { getCodeMessage } from '../../../messages/getErrorMessage';
 import type { PieceValues } from '../../../services/pieces/pieceValues';
-
-const FIELD_CLASS = 'min-w-[150px] flex-1';
 
 interface PriceAndQuantityFieldsProps {
   control: Control<PieceValues>;
@@ -17,9 +16,10 @@ interface PriceAndQuantityFieldsProps {
 
 export function PriceAndQuantityFields(props: PriceAndQuantityFieldsProps): ReactNode {
   const { control, hasQuantity } = props;
+  const fieldClass = useIsCompact() ? 'w-full' : 'flex-1';
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-      <FormAmountField control={control} name="price" label="Price" className={FIELD_CLASS} />
+      <FormAmountField control={control} name="price" label="Price" className={fieldClass} />
       {hasQuantity && (
         <Controller
           control={control}
@@ -33,7 +33,7 @@ export function PriceAndQuantityFields(props: PriceAndQuantityFieldsProps): Reac
               value={field.value}
               onChangeText={field.onChange}
               error={error?.message && getCodeMessage(error.message)}
-              className={FIELD_CLASS}
+              className={fieldClass}
             />
           )}
         />

@@ -46,7 +46,7 @@ export function PieceTile({ piece, isSelected, onPress, onLongPress }: PieceTile
         )}
       </PiecePhoto>
       <View className="flex-row flex-wrap justify-between gap-x-2 pt-2">
-        <AppText variant="bodyStrong" numberOfLines={1} className="min-w-[55%] flex-1">
+        <AppText variant="bodyStrong" numberOfLines={2} className="min-w-[55%] flex-1">
           {piece.name}
         </AppText>
         {price !== null && (
