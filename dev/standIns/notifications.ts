@@ -29,7 +29,7 @@ export class BannerReminderScheduler extends FakeReminderScheduler {
 
   override getPermission(): Promise<ReminderPermission> {
     const status = isFaultEnabled('denyPermissions') ? 'denied' : 'granted';
-    this.permission = { status, canScheduleExactly: true };
+    this.permission = { status, canScheduleExactly: !isFaultEnabled('inexactAlarms') };
     return super.getPermission();
   }
 

@@ -7,7 +7,7 @@ import type { SqlDriver } from '../../platform/sqlDriver';
 import { createFakeFileStore } from '../../test/fakes/fakeFileStore';
 import { FakeSqlDriver } from '../../test/fakes/fakeSqlDriver';
 import type { MemoryFileSystem } from '../../test/fakes/memoryFileSystem';
-import { isFaultEnabled } from '../faults';
+import { isFaultEnabled, waitWhileFaultEnabled } from '../faults';
 import { createBlob } from './browserFiles';
 
 const UNLOADABLE_IMAGE_URI = 'data:image/jpeg;base64,';
@@ -32,14 +32,15 @@ export function createBrowserSqlDriver(files: MemoryFileSystem): FakeSqlDriver {
   return driver;
 }
 
-/** Makes `driver` follow the `failWrites` and `failReads` faults. */
+/** Makes `driver` follow the `failWrites`, `failReads` and `stalledDatabase` faults. */
 export function applySqlFaults(driver: FakeSqlDriver): SqlDriver {
   return {
     async open(path) {
       const connection = await driver.open(path);
       return {
         ...connection,
-        execute(statement, parameters) {
+        async execute(statement, parameters) {
+          await waitWhileFaultEnabled('stalledDatabase');
           driver.shouldFailWrites = isFaultEnabled('failWrites');
           driver.shouldFailReads = isFaultEnabled('failReads');
           return connection.execute(statement, parameters);

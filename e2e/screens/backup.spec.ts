@@ -27,6 +27,12 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   await getButton(page, 'Close').click();
 
   await getButton(page, /^Choose a backup folder/).click();
+  await app.setFault('unreachableBackupDirectory');
+  await getButton(page, 'Back up now').click();
+  await expect(page.getByText(/folder couldn’t be reached/)).toBeVisible();
+  await captureScreen('backup-folder-unreachable');
+
+  await app.setFault('unreachableBackupDirectory', false);
   const download = page.waitForEvent('download');
   await getButton(page, 'Back up now').click();
   await (await download).saveAs(backupPath);
@@ -67,7 +73,9 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   await captureScreen('backup-recovery-copies');
   await getButton(page, /Before a restore/).click();
   await captureScreen('backup-recovery-menu');
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Delete').click();
+  await captureScreen('backup-recovery-delete');
+  await getButton(page, 'Cancel').click();
 
   await app.setFault('failReads');
   await app.relaunch();

@@ -79,6 +79,12 @@ test('loading and unloading', async ({ app, page, captureScreen }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen('firing-unload');
 
+  await app.setFault('failWrites');
+  await page.getByRole('button', { name: 'Unload 11 pieces' }).click();
+  await expect(page.getByText(/couldn’t be saved/)).toBeVisible();
+  await captureScreen('firing-unload-failed');
+
+  await app.setFault('failWrites', false);
   await page.getByRole('button', { name: 'Unload 11 pieces' }).click();
   await expect(page.getByText('Unloaded', { exact: true })).toBeVisible();
   await captureScreen('firing-detail-unloaded');

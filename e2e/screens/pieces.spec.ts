@@ -1,4 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { insertPiece } from '../../test/builders/pieces';
+import { createTestContext } from '../../test/testContext';
+import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Wood-fired tea bowl with a shino glaze and finger marks, second of the pair';
@@ -40,6 +43,7 @@ test('piece editor', async ({ app, page, captureScreen }) => {
   await page.getByRole('radio', { name: 'Damp box' }).click();
   await getButton(page, /^Tags/).click();
   await page.getByRole('checkbox', { name: 'mugs' }).click();
+  await captureScreen('pieces-editor-tags-sheet');
   await getButton(page, 'Done').click();
   await app.choosePhotos(getButton(page, 'Library'), ['mug-wet']);
   await expect(page.getByText('Cover', { exact: true })).toBeVisible();
@@ -129,4 +133,27 @@ test('piece detail variations', async ({ app, page, captureScreen }) => {
     .click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('pieces-detail-failed');
+});
+
+test('yen, in a studio with no clay bodies', async ({ app, page, captureScreen }) => {
+  const locale = { ...TEST_LOCALE, currencyCode: 'JPY' };
+  const context = await createTestContext(createTestPlatform({ locale }));
+  await insertPiece(context, { name: 'Yunomi', price: 4800, stageName: 'Finished' });
+  await insertPiece(context, { name: 'Chawan', price: 1_250_000, stageName: 'Finished' });
+  await app.openFiles(context.device.files);
+  await page.getByRole('tab', { name: 'Pieces' }).click();
+  await expect(page.getByText('¥1,250,000')).toBeVisible();
+  await captureScreen('grid-yen');
+
+  await openPiece(page, 'Chawan');
+  await captureScreen('pieces-detail-yen');
+  await getButton(page, 'Edit piece').click();
+  await page.getByLabel('Price').fill('4800.50');
+  await getButton(page, 'Save changes').click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen('pieces-editor-yen');
+
+  await getButton(page, /^Clay body/).click();
+  await expect(page.getByText(/^No clay bodies yet/)).toBeVisible();
+  await captureScreen('pieces-editor-clay-sheet-empty');
 });

@@ -14,7 +14,13 @@ test('settings, currency and about', async ({ app, page, captureScreen }) => {
   await pressButton(page, /^Currency/);
   await expect(page.getByRole('radio', { name: 'US dollar' })).toBeChecked();
   await captureScreen('settings-currency');
+  await page.getByRole('textbox', { name: 'Search' }).fill('shells');
+  await expect(page.getByText('Nothing matches “shells”.')).toBeVisible();
+  await captureScreen('settings-currency-no-matches');
   await pressButton(page, 'Close');
+
+  await page.getByText('About Wareboard').scrollIntoViewIfNeeded();
+  await captureScreen('settings-scrolled');
 
   await pressButton(page, /^About Wareboard/);
   await captureScreen('settings-about');
