@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { listChecks } from '../services/checks/listChecks';
 import { listRecipes } from '../services/glazes/listRecipes';
 import { listUnclosedEvents } from '../services/markets/eventQueries';
+import { insertFiring } from '../test/builders/firings';
 import { insertPiece } from '../test/builders/pieces';
-import { insertFiring } from '../test/builders/studio';
-import { typeNewRecipe } from '../test/glazeInteractions';
 import { pressTwice } from '../test/interactions';
-import { fillField, pressButton } from '../test/marketInteractions';
-import { findButton, openFirstPiece } from '../test/pieceScreens';
 import { renderApp } from '../test/renderApp';
 import { createTestContext } from '../test/testContext';
+import { fillField, findButton, pressButton } from '../test/ui/controls';
+import { typeNewRecipe } from '../test/ui/glazes';
+import { openFirstPiece } from '../test/ui/pieces';
 
 let context;
 

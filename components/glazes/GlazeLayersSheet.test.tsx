@@ -4,6 +4,7 @@ import { createRecipeVersion } from '../../services/glazes/saveRecipe';
 import { buildRecipe, insertRecipe } from '../../test/builders/glazes';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
+import { pressButton, pressControl } from '../../test/ui/controls';
 
 /** Opens the sheet from a new piece, in a studio with Tenmoku v1 and v2, Shino and an archived Oribe. */
 async function openLayersSheet() {
@@ -14,14 +15,12 @@ async function openLayersSheet() {
   const oribe = await insertRecipe(context, { name: 'Oribe' });
   await setRecipeArchived(context, { recipeId: oribe.recipeId, isArchived: true });
 
-  const { user } = await renderApp(context.platform);
-  const press = async (role: 'button' | 'checkbox' | 'radio', name: string | RegExp) =>
-    user.press(await screen.findByRole(role, { name }));
-  await press('button', 'Add');
-  await press('button', 'New piece');
-  await press('button', /^Glazes/);
+  const app = await renderApp(context.platform);
+  await pressButton(app, 'Add');
+  await pressButton(app, 'New piece');
+  await pressButton(app, /^Glazes/);
   await screen.findByRole('checkbox', { name: 'Tenmoku' });
-  return { user, press };
+  return app;
 }
 
 function findGlazesRow(label: string) {
@@ -29,10 +28,10 @@ function findGlazesRow(label: string) {
 }
 
 test('one tick and Done apply the latest version', async () => {
-  const { press } = await openLayersSheet();
+  const app = await openLayersSheet();
 
-  await press('checkbox', 'Tenmoku');
-  await press('button', 'Done');
+  await pressControl(app, 'checkbox', 'Tenmoku');
+  await pressButton(app, 'Done');
 
   expect(await findGlazesRow('Tenmoku v2')).toBeOnTheScreen();
 });
@@ -44,38 +43,38 @@ test('an archived recipe is not offered', async () => {
 });
 
 test('a layer can be applied earlier', async () => {
-  const { press } = await openLayersSheet();
-  await press('checkbox', 'Tenmoku');
-  await press('checkbox', 'Shino');
+  const app = await openLayersSheet();
+  await pressControl(app, 'checkbox', 'Tenmoku');
+  await pressControl(app, 'checkbox', 'Shino');
 
-  await press('button', /Order, versions and notes/);
-  await press('button', 'Apply Shino v1 earlier');
-  await press('button', 'Done');
+  await pressButton(app, /Order, versions and notes/);
+  await pressButton(app, 'Apply Shino v1 earlier');
+  await pressButton(app, 'Done');
 
   expect(await findGlazesRow('Shino v1 + Tenmoku v2')).toBeOnTheScreen();
 });
 
 test('a layer keeps its note when its version changes', async () => {
-  const { user, press } = await openLayersSheet();
-  await press('checkbox', 'Tenmoku');
-  await press('button', /Order, versions and notes/);
-  await user.paste(await screen.findByLabelText('Note for layer 1'), '2 coats');
+  const app = await openLayersSheet();
+  await pressControl(app, 'checkbox', 'Tenmoku');
+  await pressButton(app, /Order, versions and notes/);
+  await app.user.paste(await screen.findByLabelText('Note for layer 1'), '2 coats');
 
-  await press('button', 'Layer 1, Tenmoku v2');
-  await press('radio', 'Tenmoku v1');
+  await pressButton(app, 'Layer 1, Tenmoku v2');
+  await pressControl(app, 'radio', 'Tenmoku v1');
 
   expect(await screen.findByRole('button', { name: 'Layer 1, Tenmoku v1' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Note for layer 1')).toHaveDisplayValue('2 coats');
 });
 
 test('a commercial glaze added from the search becomes a layer', async () => {
-  const { user, press } = await openLayersSheet();
+  const app = await openLayersSheet();
 
-  await user.paste(screen.getByLabelText('Search or add'), 'Obsidian');
-  await press('button', 'Add “Obsidian”');
-  await press('button', 'Add glaze');
+  await app.user.paste(screen.getByLabelText('Search or add'), 'Obsidian');
+  await pressButton(app, 'Add “Obsidian”');
+  await pressButton(app, 'Add glaze');
   await screen.findByRole('checkbox', { name: 'Obsidian', checked: true });
-  await press('button', 'Done');
+  await pressButton(app, 'Done');
 
   expect(await findGlazesRow('Obsidian')).toBeOnTheScreen();
 });

@@ -1,41 +1,37 @@
 import { screen } from '@testing-library/react-native';
 import { countPieces } from '../../services/pieces/listPieces';
-import { launchOnTab } from '../../test/boardInteractions';
-import { getPieceRow, insertCatalogItem, listTagNames, tagPieces } from '../../test/builders/board';
+import { insertCatalogItem, listTagNames, tagPieces } from '../../test/builders/catalog';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
-import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { getPieceRow, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { pressDialogButton } from '../../test/interactions';
 import type { RenderedApp } from '../../test/renderApp';
 import { createTestContext, type TestContext } from '../../test/testContext';
+import { launchOnTab, pressButton, pressControl } from '../../test/ui/controls';
 
 let context: TestContext;
 let mugIds: string[];
-let user: RenderedApp['user'];
+let app: RenderedApp;
 
 beforeEach(async () => {
   context = await createTestContext();
   mugIds = await insertBatch(context, 3, { name: 'Mug', price: 3000 });
 });
 
-async function press(name: string | RegExp, role = 'button') {
-  await user.press(await screen.findByRole(role, { name }));
-}
-
 async function startSelecting(tabName: string) {
-  ({ user } = await launchOnTab(context, tabName));
-  await press('Select pieces');
+  app = await launchOnTab(context, tabName);
+  await pressButton(app, 'Select pieces');
 }
 
 async function selectAllInGrid() {
   await startSelecting('Pieces');
-  await press('Select all');
+  await pressButton(app, 'Select all');
   await screen.findByText('3 selected');
 }
 
 test('a long press on a tile starts a selection in place of the tab bar', async () => {
-  ({ user } = await launchOnTab(context, 'Pieces'));
+  app = await launchOnTab(context, 'Pieces');
 
-  await user.longPress(await screen.findByRole('button', { name: /^Mug, No\. 2/ }));
+  await app.user.longPress(await screen.findByRole('button', { name: /^Mug, No\. 2/ }));
 
   expect(screen.getByRole('checkbox', { name: /^Mug, No\. 2/ })).toBeChecked();
   expect(screen.queryByRole('tab', { name: 'Board' })).toBeNull();
@@ -43,12 +39,12 @@ test('a long press on a tile starts a selection in place of the tab bar', async 
 
 test('one photo becomes the cover of the whole selection', async () => {
   await selectAllInGrid();
-  await press('Edit selection');
-  await press('Cover photo');
+  await pressButton(app, 'Edit selection');
+  await pressButton(app, 'Cover photo');
 
-  await press('Camera');
+  await pressButton(app, 'Camera');
   await screen.findByRole('button', { name: 'Photo 1 of 1' });
-  await press('Set cover');
+  await pressButton(app, 'Set cover');
 
   expect(await screen.findByText('Cover changed on 3 pieces')).toBeOnTheScreen();
   expect(await getPieceRow(context, mugIds[2])).toMatchObject({ coverPhotoId: expect.any(String) });
@@ -57,9 +53,9 @@ test('one photo becomes the cover of the whole selection', async () => {
 test('Select all takes every match, including pages that have not loaded', async () => {
   await insertBatch(context, 90, { name: 'Bowl' });
   await startSelecting('Pieces');
-  await user.paste(screen.getByLabelText('Search name, notes or tags'), 'bowl');
+  await app.user.paste(screen.getByLabelText('Search name, notes or tags'), 'bowl');
 
-  await press('Select all');
+  await pressButton(app, 'Select all');
 
   expect(await screen.findByText('90 selected')).toBeOnTheScreen();
 });
@@ -67,11 +63,11 @@ test('Select all takes every match, including pages that have not loaded', async
 test('moving a whole column of the Board ends the selection', async () => {
   await insertPiece(context, { name: 'Jar' });
   await startSelecting('Board');
-  await press('Select all in Idea');
+  await pressButton(app, 'Select all in Idea');
   await screen.findByText('4 selected');
 
-  await press('Move selection');
-  await press('Wet', 'radio');
+  await pressButton(app, 'Move selection');
+  await pressControl(app, 'radio', 'Wet');
 
   expect(await screen.findByText('4 pieces moved to Wet')).toBeOnTheScreen();
   expect(await screen.findByRole('tab', { name: 'Board' })).toBeOnTheScreen();
@@ -79,9 +75,9 @@ test('moving a whole column of the Board ends the selection', async () => {
 
 test('a selected batch on the Board can be reduced to some', async () => {
   await startSelecting('Board');
-  await press(/^Mug, 3 pieces/, 'checkbox');
+  await pressControl(app, 'checkbox', /^Mug, 3 pieces/);
 
-  await press('One fewer Mug');
+  await pressButton(app, 'One fewer Mug');
 
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
@@ -90,9 +86,9 @@ test('glazes the whole selection', async () => {
   const { recipeId } = await insertRecipe(context);
   await selectAllInGrid();
 
-  await press('Glaze selection');
-  await press('Tenmoku', 'checkbox');
-  await press('Done');
+  await pressButton(app, 'Glaze selection');
+  await pressControl(app, 'checkbox', 'Tenmoku');
+  await pressButton(app, 'Done');
 
   await screen.findByText('Glazes changed on 3 pieces');
   expect(await countPieces(context.database, { recipeId })).toBe(3);
@@ -103,8 +99,8 @@ test('picking no glaze keeps glazes that differ between the pieces', async () =>
   await insertPieceGlazes(context, mugIds.slice(0, 1), [versionId]);
   await selectAllInGrid();
 
-  await press('Glaze selection');
-  await press('Done');
+  await pressButton(app, 'Glaze selection');
+  await pressButton(app, 'Done');
 
   expect(await countPieces(context.database, { recipeId })).toBe(1);
 });
@@ -113,9 +109,9 @@ test('sets a location', async () => {
   const locationId = await insertCatalogItem(context, 'locations', 'Gallery');
   await selectAllInGrid();
 
-  await press('Edit selection');
-  await press('Location');
-  await press('Gallery', 'radio');
+  await pressButton(app, 'Edit selection');
+  await pressButton(app, 'Location');
+  await pressControl(app, 'radio', 'Gallery');
 
   await screen.findByText('Location changed on 3 pieces');
   expect(await countPieces(context.database, { locationId })).toBe(3);
@@ -126,10 +122,10 @@ test('unticking a shared tag removes it, and keeps a tag that only some have', a
   await tagPieces(context, mugIds.slice(0, 1), 'seconds');
   await selectAllInGrid();
 
-  await press('Edit selection');
-  await press('Tags');
-  await press('mugs', 'checkbox');
-  await press('Done');
+  await pressButton(app, 'Edit selection');
+  await pressButton(app, 'Tags');
+  await pressControl(app, 'checkbox', 'mugs');
+  await pressButton(app, 'Done');
 
   await screen.findByText('Tags changed on 3 pieces');
   expect(await listTagNames(context, mugIds[0]!)).toEqual(['seconds']);
@@ -137,10 +133,10 @@ test('unticking a shared tag removes it, and keeps a tag that only some have', a
 
 describe('price', () => {
   async function submitPrice(text: string) {
-    await press('Edit selection');
-    await press('Price');
-    await user.paste(await screen.findByLabelText('Price of each'), text);
-    await press('Set price');
+    await pressButton(app, 'Edit selection');
+    await pressButton(app, 'Price');
+    await app.user.paste(await screen.findByLabelText('Price of each'), text);
+    await pressButton(app, 'Set price');
   }
 
   beforeEach(selectAllInGrid);
@@ -155,7 +151,7 @@ describe('price', () => {
     await submitPrice('12');
     await screen.findAllByText('$12');
 
-    await press('Undo');
+    await pressButton(app, 'Undo');
 
     expect(await screen.findAllByText('$30')).toHaveLength(3);
   });
@@ -179,10 +175,10 @@ describe('price', () => {
 
 test('deletes the selected pieces after a confirmation', async () => {
   await startSelecting('Pieces');
-  await press(/^Mug, No\. 1/, 'checkbox');
-  await press(/^Mug, No\. 3/, 'checkbox');
+  await pressControl(app, 'checkbox', /^Mug, No\. 1/);
+  await pressControl(app, 'checkbox', /^Mug, No\. 3/);
 
-  await press('Delete selection');
+  await pressButton(app, 'Delete selection');
   await pressDialogButton('Delete');
 
   await screen.findByText('2 pieces deleted');

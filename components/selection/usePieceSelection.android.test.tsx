@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { launchOnTab } from '../../test/boardInteractions';
 import { insertPiece } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
+import { launchOnTab } from '../../test/ui/controls';
 
 test('Android Back ends the selection and stays on the tab', async () => {
   const context = await createTestContext();

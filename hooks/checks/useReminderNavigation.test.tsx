@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { createContextWithReminders, planCheck } from '../../test/builders/checks';
+import { insertFiring } from '../../test/builders/firings';
 import { insertPiece } from '../../test/builders/pieces';
-import {
-  createContextWithReminders,
-  HOUR_MS,
-  insertFiring,
-  planCheck,
-} from '../../test/builders/studio';
 import { pressDialogButton, pressNotification } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { HOUR_MS } from '../../test/time';
+import { pressButton } from '../../test/ui/controls';
 
 let context;
 let pieceId;
@@ -23,16 +21,12 @@ async function deliverReminder(overrides = {}) {
   return checkId;
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function typeInNewCheck() {
-  const { user } = await renderApp(context.platform);
-  await pressButton(user, 'Add');
-  await pressButton(user, 'New check');
-  await user.paste(await screen.findByLabelText('What to check'), 'Half typed');
-  return user;
+  const app = await renderApp(context.platform);
+  await pressButton(app, 'Add');
+  await pressButton(app, 'New check');
+  await app.user.paste(await screen.findByLabelText('What to check'), 'Half typed');
+  return app;
 }
 
 test('a notification that launches the app opens its piece', async () => {
@@ -45,10 +39,10 @@ test('a notification that launches the app opens its piece', async () => {
 
 test('a notification with no piece closes a sheet and a screen to show Today', async () => {
   const checkId = await deliverReminder();
-  const { user } = await renderApp(context.platform);
-  await pressButton(user, 'Firings');
-  await pressButton(user, 'New firing');
-  await pressButton(user, /^Choose pieces/);
+  const app = await renderApp(context.platform);
+  await pressButton(app, 'Firings');
+  await pressButton(app, 'New firing');
+  await pressButton(app, /^Choose pieces/);
 
   await pressNotification(context.device, checkId);
 
@@ -57,11 +51,11 @@ test('a notification with no piece closes a sheet and a screen to show Today', a
 
 test('the piece opens on top of a form, which keeps its input', async () => {
   const checkId = await deliverReminder({ pieceId });
-  const user = await typeInNewCheck();
+  const app = await typeInNewCheck();
 
   await pressNotification(context.device, checkId);
   await screen.findByRole('heading', { name: 'Moon jar' });
-  await pressButton(user, 'Back');
+  await pressButton(app, 'Back');
 
   expect(await screen.findByLabelText('What to check')).toHaveDisplayValue('Half typed');
 });
@@ -79,11 +73,11 @@ test('a form asks before it closes for Today', async () => {
 test('a sheet with typed input stays open, and a toast names the check', async () => {
   const checkId = await deliverReminder({ pieceId });
   await insertFiring(context, { pieceIds: [pieceId] });
-  const { user } = await renderApp(context.platform);
-  await pressButton(user, /^Bisque firing/);
-  await pressButton(user, 'Unload the kiln');
-  await pressButton(user, /^Moon jar/);
-  await user.paste(await screen.findByLabelText('Another reason'), 'Half typed');
+  const app = await renderApp(context.platform);
+  await pressButton(app, /^Bisque firing/);
+  await pressButton(app, 'Unload the kiln');
+  await pressButton(app, /^Moon jar/);
+  await app.user.paste(await screen.findByLabelText('Another reason'), 'Half typed');
 
   await pressNotification(context.device, checkId);
 

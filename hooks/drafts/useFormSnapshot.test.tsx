@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { insertRecipe } from '../../test/builders/glazes';
 import { insertPiece } from '../../test/builders/pieces';
-import { openRecipe } from '../../test/glazeInteractions';
 import { advanceTime, findDialog } from '../../test/interactions';
-import { fillField, pressButton } from '../../test/marketInteractions';
-import { findButton } from '../../test/pieceScreens';
 import { relaunchApp, renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
+import { fillField, findButton, pressButton } from '../../test/ui/controls';
+import { openRecipe } from '../../test/ui/glazes';
 
 let app;
 

@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { chooseBackupDirectory } from '../../services/backup/backupDirectory';
 import { createBackup } from '../../services/backup/createBackup';
 import { listRecoveryCopies } from '../../services/recovery/recoveryFiles';
-import { pressSettingsRow } from '../../test/backupScreens';
 import { insertPhotographedPiece } from '../../test/builders/backup';
 import { closeUncountedEvent, insertEvent } from '../../test/builders/markets';
 import { insertPiece } from '../../test/builders/pieces';
-import { DAY_MS } from '../../test/builders/studio';
 import { advanceTime, pressDialogButton, setAppVisibility } from '../../test/interactions';
-import { pressButton, renderEvent } from '../../test/marketInteractions';
-import { findButton } from '../../test/pieceScreens';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
+import { DAY_MS } from '../../test/time';
+import { pressSettingsRow } from '../../test/ui/backup';
+import { findButton, pressButton } from '../../test/ui/controls';
+import { renderEvent } from '../../test/ui/markets';
 
 async function startBackup(context) {
   const app = await renderApp(context.platform);

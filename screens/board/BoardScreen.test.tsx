@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { findColumn, launchOnTab } from '../../test/boardInteractions';
 import { getStageId, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext, type TestContext } from '../../test/testContext';
+import { findColumn } from '../../test/ui/board';
+import { launchOnTab } from '../../test/ui/controls';
 import { TodayScreen } from '../today/TodayScreen';
 
 let context: TestContext;

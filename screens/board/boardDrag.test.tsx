@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { dragCard, findColumn, launchOnTab } from '../../test/boardInteractions';
-import { insertSaleRow, listJournalRows } from '../../test/builders/board';
-import { getStageName, insertBatch } from '../../test/builders/pieces';
+import { getStageName, insertBatch, listJournalRows } from '../../test/builders/pieces';
+import { insertSales } from '../../test/builders/sales';
 import { pressDialogButton } from '../../test/interactions';
 import { createTestContext } from '../../test/testContext';
+import { dragCard, findColumn } from '../../test/ui/board';
+import { launchOnTab } from '../../test/ui/controls';
 
 async function launchWithMugs(pieceCount: number, stageName = 'Wet') {
   const context = await createTestContext();
@@ -102,7 +103,7 @@ test('a drop on Sold can just move the piece', async () => {
 
 test('a piece with a sale cannot be dragged out of Sold', async () => {
   const { context, firstId } = await launchWithMugs(1, 'Sold');
-  await insertSaleRow(context, firstId);
+  await insertSales(context, [{ pieceId: firstId }]);
 
   await dragCard(firstId, 'Finished');
 

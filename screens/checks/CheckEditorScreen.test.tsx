@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createContextWithReminders, planCheck } from '../../test/builders/checks';
 import { insertBatch } from '../../test/builders/pieces';
-import { createContextWithReminders, DAY_MS, HOUR_MS, planCheck } from '../../test/builders/studio';
 import { pickDateTime, setAppVisibility } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { DAY_MS, HOUR_MS } from '../../test/time';
+import { getButton } from '../../test/ui/controls';
 
 let context;
 let scheduler;
@@ -18,8 +20,6 @@ async function startCheck(title = 'Trim the bowls') {
   await user.paste(await screen.findByLabelText('What to check'), title);
   return user;
 }
-
-const getButton = name => screen.getByRole('button', { name });
 
 test('a quick choice sets the due time', async () => {
   const dueAt = Date.now() + 4 * HOUR_MS;

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { launchOnTab } from '../../test/boardInteractions';
-import { insertDraftRow } from '../../test/builders/board';
+import { insertDraftRow } from '../../test/builders/drafts';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertPiece } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';
+import { launchOnTab } from '../../test/ui/controls';
 
 let context: TestContext;
 

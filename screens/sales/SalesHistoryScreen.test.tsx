@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { parseSharedCsv } from '../../test/builders/exports';
 import { closeUncountedEvent, insertEvent } from '../../test/builders/markets';
-import { insertSales, parseSharedCsv } from '../../test/builders/reports';
+import { insertSales } from '../../test/builders/sales';
 import { pickDateTime } from '../../test/interactions';
-import { fillField, pressButton } from '../../test/marketInteractions';
 import type { RenderedApp } from '../../test/renderApp';
-import { renderSalesHistory } from '../../test/reportInteractions';
 import { createTestContext } from '../../test/testContext';
+import { fillField, pressButton } from '../../test/ui/controls';
+import { renderSalesHistory } from '../../test/ui/markets';
 
 /** January: a $120 vase at an event with a $40 fee. March: a $38 mug with no event. */
 async function renderTwoSales(): Promise<RenderedApp> {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createContextWithReminders, planCheck } from '../../test/builders/checks';
 import { insertBatch } from '../../test/builders/pieces';
-import { createContextWithReminders, DAY_MS, HOUR_MS, planCheck } from '../../test/builders/studio';
 import { advanceTime, setAppVisibility } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { DAY_MS, HOUR_MS } from '../../test/time';
 
 let context;
 

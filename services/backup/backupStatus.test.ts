@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
+import { planCheck } from '../../test/builders/checks';
 import { importTestPhoto } from '../../test/builders/photos';
 import { insertPiece } from '../../test/builders/pieces';
-import { DAY_MS, planCheck } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
-import { TEST_START_TIME } from '../../test/time';
+import { DAY_MS, TEST_START_TIME } from '../../test/time';
 import { deletePieces } from '../pieces/deletePieces';
 import { changeCurrency } from '../settings/changeCurrency';
 import { runMaintenance } from '../startup/runMaintenance';

@@ -1,4 +1,4 @@
-import { insertDraftRow } from '../../test/builders/board';
+import { insertDraftRow } from '../../test/builders/drafts';
 import { getStageId, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { countPiecesByStage, listStageCards } from './boardQueries';

@@ -1,5 +1,4 @@
-import { moveToStageNamed } from '../../test/builders/board';
-import { insertBatch } from '../../test/builders/pieces';
+import { insertBatch, moveToStageNamed } from '../../test/builders/pieces';
 import { explainStatements } from '../../test/sqlStatements';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { listPieces } from '../pieces/listPieces';

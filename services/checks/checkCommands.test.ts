@@ -1,11 +1,6 @@
+import { buildCheck, createContextWithReminders, planCheck } from '../../test/builders/checks';
 import { insertPiece } from '../../test/builders/pieces';
-import {
-  buildCheck,
-  createContextWithReminders,
-  DAY_MS,
-  HOUR_MS,
-  planCheck,
-} from '../../test/builders/studio';
+import { DAY_MS, HOUR_MS } from '../../test/time';
 import { deleteCheck, insertCheck, setCheckDone, updateCheck } from './checkCommands';
 import { findCheck, listChecks, listPieceChecks } from './listChecks';
 

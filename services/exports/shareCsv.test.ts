@@ -1,7 +1,9 @@
+import { parseSharedCsv } from '../../test/builders/exports';
 import { insertRecipe } from '../../test/builders/glazes';
 import { insertEvent } from '../../test/builders/markets';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
-import { insertSales, parseSharedCsv } from '../../test/builders/reports';
+import { insertSales } from '../../test/builders/sales';
+import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext } from '../../test/testContext';
 import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
 import { createCatalogItem, type CatalogKind } from '../catalog/catalogItems';
@@ -57,11 +59,10 @@ describe('shareInventoryCsv', () => {
   test('runs two statements for 500 pieces', async () => {
     const context = await createTestContext();
     await insertBatch(context, 500);
-    context.device.sqlDriver.statements = [];
 
-    await shareInventoryCsv(context);
+    const statements = await recordStatements(context, () => shareInventoryCsv(context));
 
-    expect(context.device.sqlDriver.statements).toHaveLength(2);
+    expect(statements).toHaveLength(2);
   });
 });
 

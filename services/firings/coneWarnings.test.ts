@@ -1,6 +1,6 @@
+import { insertClayBody } from '../../test/builders/catalog';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch } from '../../test/builders/pieces';
-import { insertClayBody } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
 import { listConeWarnings } from './coneWarnings';
 

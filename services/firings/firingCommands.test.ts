@@ -1,5 +1,5 @@
-import { getStageName, insertPiece } from '../../test/builders/pieces';
-import { buildFiring, insertFiring, listJournalRows } from '../../test/builders/studio';
+import { buildFiring, insertFiring } from '../../test/builders/firings';
+import { getStageName, insertPiece, listJournalRows } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
 import { deleteFiring, linkPieceToFiring, updateFiring } from './firingCommands';
 import { listFiringPieceIds } from './firingPieces';

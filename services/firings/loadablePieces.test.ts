@@ -1,5 +1,5 @@
+import { insertFiring } from '../../test/builders/firings';
 import { insertPiece } from '../../test/builders/pieces';
-import { insertFiring } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
 import { getFiringEditorState } from './firingDetail';
 import { listLoadableGroups, listWaitingPieceIds } from './loadablePieces';

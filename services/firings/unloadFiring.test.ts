@@ -1,5 +1,12 @@
-import { getStageId, getStageName, insertBatch, insertPiece } from '../../test/builders/pieces';
-import { insertFiring, listJournalRows } from '../../test/builders/studio';
+import { insertFiring } from '../../test/builders/firings';
+import {
+  getStageId,
+  getStageName,
+  insertBatch,
+  insertPiece,
+  listJournalRows,
+} from '../../test/builders/pieces';
+import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext } from '../../test/testContext';
 import { movePieces } from '../stages/stageMoves';
 import { getFiring } from './listFirings';
@@ -24,9 +31,8 @@ async function countUnloadStatements(pieceCount) {
   const results = Object.fromEntries(
     pieceIds.slice(pieceCount / 2).map(id => [id, { outcome: 'failed', failureReason: id }]),
   );
-  context.device.sqlDriver.statements = [];
-  await unloadFiring(context, { firingId, results });
-  return context.device.sqlDriver.statements.length;
+  return (await recordStatements(context, () => unloadFiring(context, { firingId, results })))
+    .length;
 }
 
 test.each([

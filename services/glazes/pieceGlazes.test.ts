@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext } from '../../test/testContext';
 import { BATCHES_PER_PAGE } from '../pieces/pieceGroups';
 import { getRecipe } from './getRecipe';
@@ -55,9 +56,11 @@ test('glazing 200 pieces takes as many statements as glazing one', async () => {
   const { context, tenmoku, pieceId } = await createStudio();
   const batchIds = await insertBatch(context, 200);
   async function countStatements(pieceIds: string[]) {
-    context.device.sqlDriver.statements = [];
-    await insertPieceGlazes(context, pieceIds, [tenmoku.versionId]);
-    return context.device.sqlDriver.statements.length;
+    return (
+      await recordStatements(context, () =>
+        insertPieceGlazes(context, pieceIds, [tenmoku.versionId]),
+      )
+    ).length;
   }
 
   expect(await countStatements(batchIds)).toBe(await countStatements([pieceId]));

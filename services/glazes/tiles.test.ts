@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
+import { insertFiring } from '../../test/builders/firings';
 import { buildRecipe, insertRecipe, insertTile } from '../../test/builders/glazes';
-import { insertFiring } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
 import { createCatalogItem } from '../catalog/catalogItems';
 import { PAGE_SIZE } from '../page';

@@ -6,6 +6,7 @@ import {
   sellPieces,
 } from '../../test/builders/markets';
 import { getStageName, insertBatch, insertPiece } from '../../test/builders/pieces';
+import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext } from '../../test/testContext';
 import { createCatalogItem } from '../catalog/catalogItems';
 import { getEventOverview } from './eventQueries';
@@ -161,11 +162,12 @@ test('stocking, selling and closing take as many statements for 500 pieces as fo
   async function countStatements(pieceCount) {
     const eventId = await insertEvent(context);
     const pieceIds = await insertBatch(context, pieceCount, { stageName: 'Finished' });
-    context.device.sqlDriver.statements = [];
-    await addStock(context, { eventId, pieceIds });
-    await sellPieces(context, pieceIds.slice(pieceCount / 2), { eventId });
-    await closeUncountedEvent(context, eventId);
-    return context.device.sqlDriver.statements.length;
+    const statements = await recordStatements(context, async () => {
+      await addStock(context, { eventId, pieceIds });
+      await sellPieces(context, pieceIds.slice(pieceCount / 2), { eventId });
+      await closeUncountedEvent(context, eventId);
+    });
+    return statements.length;
   }
 
   expect(await countStatements(500)).toBe(await countStatements(2));

@@ -3,6 +3,7 @@ import { countRows } from '../../database/statements';
 import { insertRecipe } from '../../test/builders/glazes';
 import { importTestPhoto } from '../../test/builders/photos';
 import { getStageName } from '../../test/builders/pieces';
+import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { createCatalogItem } from '../catalog/catalogItems';
 import { createPieces } from './createPieces';
@@ -78,9 +79,8 @@ test('500 pieces take as many statements as one', async () => {
   const context = await createTestContext();
   const values = await createFullValues(context);
   async function countStatements(quantity: string) {
-    context.device.sqlDriver.statements = [];
-    await createPieces(context, { ...values, quantity });
-    return context.device.sqlDriver.statements.length;
+    return (await recordStatements(context, () => createPieces(context, { ...values, quantity })))
+      .length;
   }
 
   expect(await countStatements('500')).toBe(await countStatements('1'));

@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { countRows, insertRows } from '../../database/statements';
+import { createContextWithReminders, planCheck } from '../../test/builders/checks';
 import { insertDraft } from '../../test/builders/drafts';
 import {
   closeUncountedEvent,
@@ -9,8 +10,8 @@ import {
 } from '../../test/builders/markets';
 import { hasPhotoFile, importTestPhoto } from '../../test/builders/photos';
 import { insertPiece } from '../../test/builders/pieces';
-import { createContextWithReminders, HOUR_MS, planCheck } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
+import { HOUR_MS } from '../../test/time';
 import { createCatalogItem } from '../catalog/catalogItems';
 import { synchronizeReminders } from '../checks/synchronizeReminders';
 import { addJournalEntry } from '../journal/journalEntries';

@@ -1,5 +1,6 @@
-import { insertDraftRow, insertSaleRow } from '../../test/builders/board';
+import { insertDraftRow } from '../../test/builders/drafts';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { insertSales } from '../../test/builders/sales';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { PAGE_SIZE } from '../page';
 import { countPieces, listPieces, listUnsoldPieceIds } from './listPieces';
@@ -43,7 +44,7 @@ test('counts the saved pieces that match', async () => {
 test('leaves pieces with a sale out of the unsold ids', async () => {
   const soldId = await insertPiece(context);
   const unsoldId = await insertPiece(context);
-  await insertSaleRow(context, soldId);
+  await insertSales(context, [{ pieceId: soldId }]);
 
   expect(await listUnsoldPieceIds(context.database, [soldId, unsoldId])).toEqual([unsoldId]);
 });

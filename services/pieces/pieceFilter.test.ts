@@ -1,4 +1,5 @@
-import { insertCatalogItem, insertDraftRow, tagPieces } from '../../test/builders/board';
+import { insertCatalogItem, tagPieces } from '../../test/builders/catalog';
+import { insertDraftRow } from '../../test/builders/drafts';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { getStageId, insertPiece } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';

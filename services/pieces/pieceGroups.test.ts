@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
-import { insertCatalogItem, insertDraftRow, moveToStageNamed } from '../../test/builders/board';
+import { insertCatalogItem } from '../../test/builders/catalog';
+import { insertDraftRow } from '../../test/builders/drafts';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
-import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { insertBatch, insertPiece, moveToStageNamed } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';
 
 import { editPieces } from '../selection/editPieces';

@@ -1,4 +1,4 @@
-import { tagPieces } from '../../test/builders/board';
+import { tagPieces } from '../../test/builders/catalog';
 import { insertBatch } from '../../test/builders/pieces';
 import { explainStatements } from '../../test/sqlStatements';
 import { createTestContext } from '../../test/testContext';

@@ -6,9 +6,9 @@ import {
   restoreConfirmed,
 } from '../../test/builders/backup';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
-import { DAY_MS, HOUR_MS } from '../../test/builders/studio';
+import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext } from '../../test/testContext';
-import { setTimeZone, TEST_START_TIME } from '../../test/time';
+import { DAY_MS, HOUR_MS, setTimeZone, TEST_START_TIME } from '../../test/time';
 import { deletePieces } from '../pieces/deletePieces';
 import {
   createDailyRecoveryCopy,
@@ -156,14 +156,10 @@ test('an unreadable copy retains every deleted photo', async () => {
 test('the daily copy reads no records into JavaScript', async () => {
   const context = await createTestContext();
   await insertBatch(context, 500);
-  context.device.sqlDriver.statements = [];
 
-  await createDailyRecoveryCopy(context);
+  const statements = await recordStatements(context, () => createDailyRecoveryCopy(context));
 
-  expect(context.device.sqlDriver.statements).toEqual([
-    expect.stringMatching(/^SELECT count/),
-    'PRAGMA quick_check(1)',
-  ]);
+  expect(statements).toEqual([expect.stringMatching(/^SELECT count/), 'PRAGMA quick_check(1)']);
 });
 
 test('recovery copies are excluded from the system’s device backup', async () => {

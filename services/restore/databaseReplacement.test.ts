@@ -11,9 +11,9 @@ import {
   restoreConfirmed,
 } from '../../test/builders/backup';
 import { hasPhotoFile } from '../../test/builders/photos';
-import { HOUR_MS } from '../../test/builders/studio';
 import { createTestContext, relaunchContext } from '../../test/testContext';
 import { restartPlatform } from '../../test/testPlatform';
+import { HOUR_MS } from '../../test/time';
 import { chooseBackupDirectory } from '../backup/backupDirectory';
 import { createManualRecoveryCopy } from '../recovery/recoveryCopies';
 import { getRecoveryPath } from '../recovery/recoveryFiles';

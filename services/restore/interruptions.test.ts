@@ -10,10 +10,10 @@ import {
   restoreBackupBytes,
   restoreConfirmed,
 } from '../../test/builders/backup';
-import { DAY_MS } from '../../test/builders/studio';
 import { injectFaultAtEachCall } from '../../test/faultInjection';
 import { createTestContext } from '../../test/testContext';
 import { restartPlatform } from '../../test/testPlatform';
+import { DAY_MS } from '../../test/time';
 import { chooseBackupDirectory } from '../backup/backupDirectory';
 import { getBackupStatus } from '../backup/backupStatus';
 import { createBackup } from '../backup/createBackup';

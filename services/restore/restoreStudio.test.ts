@@ -10,9 +10,9 @@ import {
   restoreBackupBytes,
   restoreConfirmed,
 } from '../../test/builders/backup';
+import { createContextWithReminders, planCheck } from '../../test/builders/checks';
 import { hasPhotoFile } from '../../test/builders/photos';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
-import { createContextWithReminders, planCheck } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
 import { chooseBackupDirectory } from '../backup/backupDirectory';
 import { getPhotoPath } from '../photos/photoPaths';

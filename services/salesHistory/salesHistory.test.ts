@@ -1,7 +1,7 @@
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { closeUncountedEvent, insertEvent } from '../../test/builders/markets';
 import { insertPiece } from '../../test/builders/pieces';
-import { insertSales } from '../../test/builders/reports';
+import { insertSales } from '../../test/builders/sales';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { createCatalogItem } from '../catalog/catalogItems';
 import { PAGE_SIZE } from '../page';

@@ -1,12 +1,7 @@
-import {
-  getPieceRow,
-  insertCatalogItem,
-  insertDraftRow,
-  listTagNames,
-  tagPieces,
-} from '../../test/builders/board';
+import { insertCatalogItem, listTagNames, tagPieces } from '../../test/builders/catalog';
+import { insertDraftRow } from '../../test/builders/drafts';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
-import { insertBatch, insertPiece } from '../../test/builders/pieces';
+import { getPieceRow, insertBatch, insertPiece } from '../../test/builders/pieces';
 import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { listPieceGlazes } from '../glazes/pieceGlazes';

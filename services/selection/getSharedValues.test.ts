@@ -1,4 +1,4 @@
-import { tagPieces } from '../../test/builders/board';
+import { tagPieces } from '../../test/builders/catalog';
 import { insertPieceGlazes, insertRecipe } from '../../test/builders/glazes';
 import { insertBatch } from '../../test/builders/pieces';
 import { createTestContext, type TestContext } from '../../test/testContext';

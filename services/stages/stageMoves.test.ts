@@ -1,13 +1,15 @@
+import { insertDraftRow } from '../../test/builders/drafts';
+import { insertPendingStock, listStockOutcomes } from '../../test/builders/markets';
 import {
   getPieceRow,
-  insertDraftRow,
-  insertPendingStock,
-  insertSaleRow,
+  getStageId,
+  getStageName,
+  insertBatch,
+  insertPiece,
   listJournalRows,
   moveToStageNamed,
-} from '../../test/builders/board';
-import { listStockOutcomes } from '../../test/builders/markets';
-import { getStageId, getStageName, insertBatch, insertPiece } from '../../test/builders/pieces';
+} from '../../test/builders/pieces';
+import { insertSales } from '../../test/builders/sales';
 import { recordStatements } from '../../test/sqlStatements';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { TEST_START_TIME } from '../../test/time';
@@ -82,7 +84,7 @@ test('refuses a stage that does not exist', async () => {
 test('moves nothing if one piece has a sale, and names that piece', async () => {
   const unsoldId = await insertPiece(context, { stageName: 'Finished' });
   const soldId = await insertPiece(context, { name: 'Moon jar', stageName: 'Sold' });
-  await insertSaleRow(context, soldId);
+  await insertSales(context, [{ pieceId: soldId }]);
 
   await expect(moveToStageNamed(context, [unsoldId, soldId], 'Failed')).rejects.toMatchObject({
     code: 'PIECE_HAS_SALE',

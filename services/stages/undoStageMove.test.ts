@@ -1,13 +1,13 @@
 import sql from 'sql-template-tag';
+import { insertPendingStock, listStockOutcomes } from '../../test/builders/markets';
 import {
   getPieceRow,
-  insertPendingStock,
-  insertSaleRow,
+  getStageName,
+  insertPiece,
   listJournalRows,
   moveToStageNamed,
-} from '../../test/builders/board';
-import { listStockOutcomes } from '../../test/builders/markets';
-import { getStageName, insertPiece } from '../../test/builders/pieces';
+} from '../../test/builders/pieces';
+import { insertSales } from '../../test/builders/sales';
 import { createTestContext, type TestContext } from '../../test/testContext';
 import { deletePieces } from '../pieces/deletePieces';
 import { undoStageMove } from './undoStageMove';
@@ -62,7 +62,7 @@ test('leaves a piece that has moved again, with its journal', async () => {
 test('leaves a piece whose sale has since been recorded', async () => {
   const pieceId = await insertPiece(context, { stageName: 'Finished' });
   const move = await moveToStageNamed(context, [pieceId], 'Sold');
-  await insertSaleRow(context, pieceId);
+  await insertSales(context, [{ pieceId }]);
 
   await undoStageMove(context, move);
 

@@ -1,7 +1,8 @@
+import { planCheck } from '../../test/builders/checks';
+import { insertFiring } from '../../test/builders/firings';
 import { insertBatch, insertPiece } from '../../test/builders/pieces';
-import { DAY_MS, insertFiring, planCheck } from '../../test/builders/studio';
 import { createTestContext } from '../../test/testContext';
-import { setTimeZone } from '../../test/time';
+import { DAY_MS, setTimeZone } from '../../test/time';
 import { setCheckDone } from '../checks/checkCommands';
 import { unloadFiring } from '../firings/unloadFiring';
 import { getTodayOverview } from './getTodayOverview';

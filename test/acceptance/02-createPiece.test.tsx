@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
-import { findButton } from '../pieceScreens';
+import { findButton } from '../ui/controls';
 
 test('acceptance 2: a piece with a photo, clay body and tag is in the grid and the first stage', async () => {
   const { user } = await renderApp();

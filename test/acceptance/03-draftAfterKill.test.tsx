@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setAppVisibility } from '../interactions';
-import { findButton, openNewPieceEditor } from '../pieceScreens';
 import { relaunchApp } from '../renderApp';
+import { findButton } from '../ui/controls';
+import { openNewPieceEditor } from '../ui/pieces';
 
 test('acceptance 3: text typed before the app is killed is restored from a draft on Today', async () => {
   const { user, device, platform } = await openNewPieceEditor();

@@ -1,7 +1,7 @@
-import { dragCard, findColumn, launchOnTab } from '../boardInteractions';
-import { listJournalRows } from '../builders/board';
-import { getStageName, insertPiece } from '../builders/pieces';
+import { getStageName, insertPiece, listJournalRows } from '../builders/pieces';
 import { createTestContext } from '../testContext';
+import { dragCard, findColumn } from '../ui/board';
+import { launchOnTab } from '../ui/controls';
 
 test('acceptance 4: dragging a piece from Leather hard to Bisqued changes its stage and journals it', async () => {
   const context = await createTestContext();

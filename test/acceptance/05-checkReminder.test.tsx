@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { MINUTE_MS } from '../builders/studio';
 import { advanceTime, pickDateTime } from '../interactions';
 import { renderApp } from '../renderApp';
+import { MINUTE_MS } from '../time';
 
 async function planCheckInTwoMinutes() {
   const { user, device } = await renderApp();

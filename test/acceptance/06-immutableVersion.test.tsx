@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getRecipe } from '../../services/glazes/getRecipe';
 import { buildRecipe, insertRecipe, insertTile } from '../builders/glazes';
-import { openRecipe, pressRecipeAction } from '../glazeInteractions';
 import { findDialog, pressDialogButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { createTestContext } from '../testContext';
+import { openRecipe, pressRecipeAction } from '../ui/glazes';
 
 async function editTestedVersion() {
   const context = await createTestContext();

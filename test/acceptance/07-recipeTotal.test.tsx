@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { listRecipes } from '../../services/glazes/listRecipes';
-import { typeNewRecipe } from '../glazeInteractions';
 import { renderApp } from '../renderApp';
 import { createTestContext } from '../testContext';
+import { typeNewRecipe } from '../ui/glazes';
 
 test('acceptance 7: saving ingredients that sum to 97 shows a validation error', async () => {
   const context = await createTestContext();

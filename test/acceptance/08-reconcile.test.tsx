@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { insertEvent, insertStock, sellPieces } from '../builders/markets';
 import { pressDialogButton } from '../interactions';
-import { fillField, pressButton, renderEvent } from '../marketInteractions';
 import { createTestContext } from '../testContext';
+import { fillField, pressButton } from '../ui/controls';
+import { renderEvent } from '../ui/markets';
 
 test('acceptance 8: counting 168.00 against 170.00 shows −2.00, and closing locks the event', async () => {
   const context = await createTestContext();

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { insertEvent, insertStock } from '../builders/markets';
 import { insertPiece } from '../builders/pieces';
-import { pressButton, renderEvent } from '../marketInteractions';
 import { createTestContext } from '../testContext';
+import { pressButton } from '../ui/controls';
+import { renderEvent } from '../ui/markets';
 
 test('acceptance 9: a piece sold at one event is not offered as stock for another', async () => {
   const context = await createTestContext();

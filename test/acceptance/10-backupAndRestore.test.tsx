@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { completeRestore, pressSettingsRow } from '../backupScreens';
 import { insertPhotographedPiece } from '../builders/backup';
 import { sellPieces } from '../builders/markets';
 import { hasPhotoFile } from '../builders/photos';
 import { insertPiece } from '../builders/pieces';
 import { pressDialogButton } from '../interactions';
-import { findButton } from '../pieceScreens';
 import { renderApp } from '../renderApp';
 import { createTestContext } from '../testContext';
+import { completeRestore, pressSettingsRow } from '../ui/backup';
+import { findButton } from '../ui/controls';
 
 test('acceptance 10: a piece deleted after a backup returns with the restore', async () => {
   const context = await createTestContext();

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { pressSettingsRow } from '../backupScreens';
 import {
   createBackupBytes,
   editArchive,
@@ -8,6 +7,7 @@ import {
 } from '../builders/backup';
 import { renderApp } from '../renderApp';
 import { createTestContext } from '../testContext';
+import { pressSettingsRow } from '../ui/backup';
 
 test('acceptance 11: a zip without manifest.json is refused, and the data is unchanged', async () => {
   const context = await createTestContext();

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { parseSharedCsv } from '../builders/exports';
 import { sellPieces } from '../builders/markets';
 import { insertPiece } from '../builders/pieces';
-import { parseSharedCsv } from '../builders/reports';
-import { pressButton } from '../marketInteractions';
-import { renderSalesHistory } from '../reportInteractions';
 import { createTestContext, type TestContext } from '../testContext';
 import type { TestDevice } from '../testDevice';
 import { setTimeZone } from '../time';
+import { pressButton } from '../ui/controls';
+import { renderSalesHistory } from '../ui/markets';
 
 /** `localTime` has no offset, so it is read in the current time zone. */
 async function sellPieceAt(context: TestContext, localTime: string, price: number) {

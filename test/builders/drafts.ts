@@ -4,6 +4,7 @@ import { listDrafts } from '../../services/drafts/listDrafts';
 import { requireRow } from '../../services/errors/serviceError';
 import type { PieceValues } from '../../services/pieces/pieceValues';
 import type { ServiceContext } from '../../services/serviceContext';
+import { insertPiece } from './pieces';
 
 /** Opens the piece editor without its screen. `values` is what the form starts with. */
 export async function openEditor(
@@ -24,4 +25,8 @@ export async function insertDraft(
   await session.saveDraft({ ...values, ...changes });
   const [draft] = await listDrafts(context);
   return requireRow(draft, 'inserted draft').id;
+}
+
+export function insertDraftRow(context: ServiceContext): Promise<string> {
+  return insertPiece(context, { isDraft: 1, serialNumber: null });
 }

@@ -84,3 +84,15 @@ export async function listStockOutcomes(
     WHERE eventId = ${eventId} ORDER BY serialNumber`);
   return rows.map(row => row.outcome);
 }
+
+/** Makes the piece pending stock at a new planned event, and returns the event's id. */
+export async function insertPendingStock(
+  context: ServiceContext,
+  pieceId: string,
+): Promise<string> {
+  const eventId = await insertEvent(context);
+  await context.database.execute(
+    sql`INSERT INTO eventStock (eventId, pieceId, outcome) VALUES (${eventId}, ${pieceId}, 'pending')`,
+  );
+  return eventId;
+}

@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import { insertRows } from '../../database/statements';
-import type { PieceRow } from '../../database/tables/pieces';
+import type { JournalEntryRow, PieceRow } from '../../database/tables/pieces';
 import { requireRow } from '../../services/errors/serviceError';
 import { createPieceSearchText } from '../../services/pieces/pieceFilter';
 import type { ServiceContext } from '../../services/serviceContext';
 import { getSettings } from '../../services/settings/getSettings';
+import { movePieces, type StageMove } from '../../services/stages/stageMoves';
 import { listStages } from '../../services/stages/stageQueries';
 
 type PieceOverrides = Partial<PieceRow> & { stageName?: string };
@@ -66,4 +67,29 @@ export async function insertPiece(
 ): Promise<string> {
   const [pieceId] = await insertBatch(context, 1, overrides);
   return requireRow(pieceId, 'inserted piece');
+}
+
+export async function moveToStageNamed(
+  context: ServiceContext,
+  pieceIds: string[],
+  stageName: string,
+): Promise<StageMove> {
+  return movePieces(context, { pieceIds, stageId: await getStageId(context, stageName) });
+}
+
+export async function getPieceRow(
+  { database }: ServiceContext,
+  pieceId: string,
+): Promise<PieceRow> {
+  const row = await database.queryFirst<PieceRow>(sql`SELECT * FROM pieces WHERE id = ${pieceId}`);
+  return requireRow(row, `pieceId ${pieceId}`);
+}
+
+export function listJournalRows(
+  { database }: ServiceContext,
+  pieceId: string,
+): Promise<JournalEntryRow[]> {
+  return database.queryAll(
+    sql`SELECT * FROM journalEntries WHERE pieceId = ${pieceId} ORDER BY rowid`,
+  );
 }

@@ -12,9 +12,10 @@ import { createRecipeVersion } from '../../services/glazes/saveRecipe';
 import { deleteTile } from '../../services/glazes/saveTile';
 import { changeCurrency } from '../../services/settings/changeCurrency';
 import { createStage, deleteStage, reorderStage } from '../../services/stages/editStages';
+import { planCheck } from '../builders/checks';
+import { insertFiring } from '../builders/firings';
 import { buildRecipe, insertRecipe, insertTile } from '../builders/glazes';
 import { importTestPhoto } from '../builders/photos';
-import { insertFiring, planCheck } from '../builders/studio';
 import { SAVED_PIECES, type StudioCommand } from './studioCommand';
 
 const CATALOG_KINDS = ['clayBodies', 'locations', 'tags'] as const;

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import sql from 'sql-template-tag';
 import { createManualRecoveryCopy } from '../../../services/recovery/recoveryCopies';
-import { completeRestore, pressSettingsRow } from '../../../test/backupScreens';
 import { corruptDatabaseFile, createBackupBytes } from '../../../test/builders/backup';
 import { insertPiece } from '../../../test/builders/pieces';
 import { pressDialogButton } from '../../../test/interactions';
-import { findButton } from '../../../test/pieceScreens';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
 import { restartPlatform } from '../../../test/testPlatform';
+import { completeRestore, pressSettingsRow } from '../../../test/ui/backup';
+import { findButton } from '../../../test/ui/controls';
 
 /** Opens, on a fresh install, the preview of a backup that has a teapot in a renamed stage. */
 async function openPreviewOnFreshInstall() {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { insertClayBody } from '../../../test/builders/catalog';
 import { insertBatch } from '../../../test/builders/pieces';
-import { insertClayBody } from '../../../test/builders/studio';
 import { findDialog } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { pressButton, pressControl } from '../../../test/ui/controls';
 
 let context;
 let app;
@@ -12,14 +13,10 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function pressControl(role, name) {
-  await app.user.press(await screen.findByRole(role, { name }));
-}
-
 async function startFiring() {
   app = await renderApp(context.platform);
-  await pressControl('button', 'Add');
-  await pressControl('button', 'New firing');
+  await pressButton(app, 'Add');
+  await pressButton(app, 'New firing');
 }
 
 test('60 pieces are loaded in at most 6 taps', async () => {
@@ -27,9 +24,9 @@ test('60 pieces are loaded in at most 6 taps', async () => {
     await insertBatch(context, 20, { name, stageName: 'Dry' });
 
   await startFiring();
-  await pressControl('radio', 'Cone 04');
-  await pressControl('button', 'Add all 60 dry pieces');
-  await pressControl('button', 'Save firing');
+  await pressControl(app, 'radio', 'Cone 04');
+  await pressButton(app, 'Add all 60 dry pieces');
+  await pressButton(app, 'Save firing');
 
   await screen.findByRole('button', { name: 'Unload the kiln' });
   expect(screen.getByRole('heading', { name: '60 pieces' })).toBeOnTheScreen();
@@ -40,11 +37,11 @@ test('the picker loads part of a batch', async () => {
   await insertBatch(context, 6, { stageName: 'Bisqued' });
   await startFiring();
 
-  await pressControl('button', /^Choose pieces/);
-  await pressControl('checkbox', 'Mug, 6 pieces · Bisqued');
-  await pressControl('button', 'One fewer Mug');
-  await pressControl('button', 'Done');
-  await pressControl('button', 'Save firing');
+  await pressButton(app, /^Choose pieces/);
+  await pressControl(app, 'checkbox', 'Mug, 6 pieces · Bisqued');
+  await pressButton(app, 'One fewer Mug');
+  await pressButton(app, 'Done');
+  await pressButton(app, 'Save firing');
 
   expect(await screen.findByRole('heading', { name: '5 pieces' })).toBeOnTheScreen();
 });
@@ -54,12 +51,12 @@ test('a cone that is too hot for the clay warns without blocking the save', asyn
   await insertBatch(context, 4, { stageName: 'Glazed', clayBodyId });
   await startFiring();
 
-  await pressControl('button', 'Add all 4 glazed pieces');
-  await pressControl('radio', 'Cone 10');
+  await pressButton(app, 'Add all 4 glazed pieces');
+  await pressControl(app, 'radio', 'Cone 10');
   expect(
     await screen.findByText('Too hot for 4 pieces in Red stoneware (cone 5–6).'),
   ).toBeOnTheScreen();
-  await pressControl('button', 'Save firing');
+  await pressButton(app, 'Save firing');
 
   expect(await screen.findByRole('button', { name: 'Unload the kiln' })).toBeOnTheScreen();
 });
@@ -69,7 +66,7 @@ test('a failed save keeps the input', async () => {
   await app.user.paste(await screen.findByLabelText('Notes'), 'Hold for 10 minutes');
   context.device.sqlDriver.shouldFailWrites = true;
 
-  await pressControl('button', 'Save firing');
+  await pressButton(app, 'Save firing');
 
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Hold for 10 minutes');
@@ -78,9 +75,9 @@ test('a failed save keeps the input', async () => {
 test('closing with a changed load asks first', async () => {
   await insertBatch(context, 2, { stageName: 'Dry' });
   await startFiring();
-  await pressControl('button', 'Add all 2 dry pieces');
+  await pressButton(app, 'Add all 2 dry pieces');
 
-  await pressControl('button', 'Close');
+  await pressButton(app, 'Close');
 
   expect((await findDialog()).getByText('Discard your changes?')).toBeOnTheScreen();
 });

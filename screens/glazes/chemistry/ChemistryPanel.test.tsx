@@ -3,9 +3,9 @@ import type { RecipeRow } from '../../../domain/recipes';
 import { setMaterialMatch } from '../../../services/chemistry/materialMatches';
 import { createRecipeVersion } from '../../../services/glazes/saveRecipe';
 import { buildRecipe, insertRecipe } from '../../../test/builders/glazes';
-import { openRecipe } from '../../../test/glazeInteractions';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { openRecipe } from '../../../test/ui/glazes';
 
 const LEACH_BASE = [
   { material: 'Potash feldspar', percent: 40 },

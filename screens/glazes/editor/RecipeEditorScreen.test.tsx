@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { insertRecipe } from '../../../test/builders/glazes';
-import { openGlazeLab, openRecipe, typeNewRecipe } from '../../../test/glazeInteractions';
 import { findDialog } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { getButton } from '../../../test/ui/controls';
+import { openGlazeLab, openRecipe, typeNewRecipe } from '../../../test/ui/glazes';
 
 const PASTED_RECIPE = 'Leach clear\nPotash feldspar 40\nSilica 30\nWhiting 20\nKaolin 10';
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
 
 async function pasteRecipe(user: Awaited<ReturnType<typeof renderApp>>['user']) {
   await user.press(getButton('Paste a recipe'));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { typeNewRecipe } from '../../../test/glazeInteractions';
 import { renderApp } from '../../../test/renderApp';
+import { typeNewRecipe } from '../../../test/ui/glazes';
 
 const WEIGHED_RECIPE = 'Bucket batch\nCuster 3000 g\nSilica 2000 g\n+ Rutile 100 g';
 

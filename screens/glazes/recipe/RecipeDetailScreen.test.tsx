@@ -7,10 +7,10 @@ import {
   insertTile,
 } from '../../../test/builders/glazes';
 import { insertPiece } from '../../../test/builders/pieces';
-import { openRecipe, pressRecipeAction } from '../../../test/glazeInteractions';
 import { pressDialogButton } from '../../../test/interactions';
 import { relaunchApp, renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { openRecipe, pressRecipeAction } from '../../../test/ui/glazes';
 
 async function createStudio() {
   const context = await createTestContext();

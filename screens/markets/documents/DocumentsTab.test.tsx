@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { insertEvent, insertStock } from '../../../test/builders/markets';
-import { pressButton, renderEvent } from '../../../test/marketInteractions';
 import type { RenderedApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { pressButton } from '../../../test/ui/controls';
+import { renderEvent } from '../../../test/ui/markets';
 
 async function renderDocuments(pieceCount: number): Promise<RenderedApp> {
   const context = await createTestContext();

@@ -3,9 +3,10 @@ import { createCatalogItem } from '../../../services/catalog/catalogItems';
 import { listEventSales } from '../../../services/sales/saleQueries';
 import { insertEvent, insertStock, listStockOutcomes } from '../../../test/builders/markets';
 import { advanceTime, findDialog, pressDialogButton, pressTwice } from '../../../test/interactions';
-import { fillField, openEvent, pressButton, renderEvent } from '../../../test/marketInteractions';
 import { relaunchApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { fillField, pressButton } from '../../../test/ui/controls';
+import { openEvent, renderEvent } from '../../../test/ui/markets';
 
 let context, eventId;
 

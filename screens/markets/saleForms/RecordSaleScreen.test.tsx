@@ -3,9 +3,9 @@ import { getPieceSaleState } from '../../../services/sales/saleQueries';
 import { insertEvent, insertStock } from '../../../test/builders/markets';
 import { getStageName, insertPiece } from '../../../test/builders/pieces';
 import { advanceTime } from '../../../test/interactions';
-import { fillField, pressButton } from '../../../test/marketInteractions';
-import { openFirstPiece } from '../../../test/pieceScreens';
 import { createTestContext } from '../../../test/testContext';
+import { fillField, pressButton } from '../../../test/ui/controls';
+import { openFirstPiece } from '../../../test/ui/pieces';
 
 let context;
 

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createPieces } from '../../../services/pieces/createPieces';
+import { insertFiring } from '../../../test/builders/firings';
 import { insertPieceGlazes, insertRecipe } from '../../../test/builders/glazes';
 import { importTestPhoto } from '../../../test/builders/photos';
 import { insertBatch, insertPiece } from '../../../test/builders/pieces';
-import { insertFiring } from '../../../test/builders/studio';
 import { pressDialogButton } from '../../../test/interactions';
-import { findButton, openFirstPiece } from '../../../test/pieceScreens';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { findButton } from '../../../test/ui/controls';
+import { openFirstPiece } from '../../../test/ui/pieces';
 
 test('the main button moves an active piece to its next stage, and the journal shows it', async () => {
   const context = await createTestContext();

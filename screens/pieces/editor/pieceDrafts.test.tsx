@@ -4,9 +4,10 @@ import { listDrafts } from '../../../services/drafts/listDrafts';
 import { insertDraft } from '../../../test/builders/drafts';
 import { insertPiece } from '../../../test/builders/pieces';
 import { advanceTime, findDialog, pressDialogButton } from '../../../test/interactions';
-import { findButton, openFirstPiece, openNewPieceEditor } from '../../../test/pieceScreens';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { findButton } from '../../../test/ui/controls';
+import { openFirstPiece, openNewPieceEditor } from '../../../test/ui/pieces';
 
 async function typeIntoNewPiece() {
   const context = await createTestContext();

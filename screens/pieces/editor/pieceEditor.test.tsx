@@ -3,9 +3,10 @@ import { getPieceDetail } from '../../../services/pieces/getPieceDetail';
 import { sellPieces } from '../../../test/builders/markets';
 import { getStageName, insertPiece } from '../../../test/builders/pieces';
 import { pressDialogButton } from '../../../test/interactions';
-import { findButton, openFirstPiece, openNewPieceEditor } from '../../../test/pieceScreens';
 import { renderApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { findButton } from '../../../test/ui/controls';
+import { openFirstPiece, openNewPieceEditor } from '../../../test/ui/pieces';
 
 test('24 identical mugs take at most 5 taps from the Pieces tab', async () => {
   const { user, getTapCount } = await renderApp();

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addJournalEntry } from '../../../services/journal/journalEntries';
 import { insertPiece } from '../../../test/builders/pieces';
 import { pressDialogButton } from '../../../test/interactions';
-import { findButton, openFirstPiece } from '../../../test/pieceScreens';
 import { createTestContext } from '../../../test/testContext';
+import { findButton } from '../../../test/ui/controls';
+import { openFirstPiece } from '../../../test/ui/pieces';
 
 async function openNewEntry() {
   const context = await createTestContext();

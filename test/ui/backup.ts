@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressDialogButton } from './interactions';
-import { findButton } from './pieceScreens';
-import type { RenderedApp } from './renderApp';
+import { pressDialogButton } from '../interactions';
+import type { RenderedApp } from '../renderApp';
+import { findButton } from './controls';
 
 /** Starts on any tab. */
 export async function pressSettingsRow({ user }: RenderedApp, name: RegExp): Promise<void> {

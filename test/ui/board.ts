@@ -2,16 +2,8 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State, type PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { DEFAULT_STAGES } from '../domain/stages';
-import { calculateBoardLayout, COLUMN_GAP } from '../screens/board/boardLayout';
-import { renderApp, type RenderedApp } from './renderApp';
-import type { TestContext } from './testContext';
-
-export async function launchOnTab(context: TestContext, tabName: string): Promise<RenderedApp> {
-  const app = await renderApp(context.platform);
-  await app.user.press(await screen.findByRole('tab', { name: tabName }));
-  return app;
-}
+import { DEFAULT_STAGES } from '../../domain/stages';
+import { calculateBoardLayout, COLUMN_GAP } from '../../screens/board/boardLayout';
 
 /** Returns the queries of a stage's column on the Board. */
 export async function findColumn(stageName: string): Promise<ReturnType<typeof within>> {

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, type RenderedApp } from './renderApp';
-import type { TestPlatform } from './testPlatform';
-
-export function findButton(name: string | RegExp): ReturnType<typeof screen.findByRole> {
-  return screen.findByRole('button', { name });
-}
+import { renderApp, type RenderedApp } from '../renderApp';
+import type { TestPlatform } from '../testPlatform';
+import { findButton } from './controls';
 
 /** Launches the app and opens a blank piece editor from Today. */
 export async function openNewPieceEditor(platform?: TestPlatform): Promise<RenderedApp> {
