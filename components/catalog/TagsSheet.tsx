@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useCreateCatalogItemMutation } from '../../hooks/catalog/useCatalogMutations';
+import { useCatalogQuery } from '../../hooks/catalog/useCatalogQuery';
+import { matchesSearch } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { OptionListSheet } from '../sheets/OptionListSheet';
 import { useCatalogOptions } from './useCatalogOptions';
@@ -14,6 +16,11 @@ interface TagsSheetProps {
 export function TagsSheet({ title = 'Tags', initialTagIds, onDone }: TagsSheetProps): ReactNode {
   const [tagIds, setTagIds] = useState(initialTagIds);
   const createTag = useCreateCatalogItemMutation('tags');
+  const [searchText, setSearchText] = useState('');
+  const tags = useCatalogQuery('tags').data ?? [];
+  const typedName = searchText.trim();
+  // Text that matches no tag is a new tag's name, not a search.
+  const hasNewName = typedName !== '' && !tags.some(tag => matchesSearch(tag.name, typedName));
 
   function addTag(tagId: string): void {
     setTagIds(ids => [...new Set([...ids, tagId])]);
@@ -24,6 +31,20 @@ export function TagsSheet({ title = 'Tags', initialTagIds, onDone }: TagsSheetPr
     else addTag(tagId);
   }
 
+  function createAndAddTag(name: string, clearSearch: () => void): void {
+    createTag.mutate(name, {
+      onSuccess: tag => {
+        addTag(tag.id);
+        clearSearch();
+      },
+    });
+  }
+
+  function finishSelection(): void {
+    if (hasNewName) createTag.mutate(typedName, { onSuccess: tag => onDone([...tagIds, tag.id]) });
+    else onDone([...tagIds]);
+  }
+
   return (
     <OptionListSheet
       {...useCatalogOptions('tags', true)}
@@ -32,8 +53,14 @@ export function TagsSheet({ title = 'Tags', initialTagIds, onDone }: TagsSheetPr
       selectedValues={tagIds}
       isDirty={tagIds !== initialTagIds}
       onPressOption={toggleTag}
-      onCreate={name => createTag.mutate(name, { onSuccess: tag => addTag(tag.id) })}
-      footer={<Button label="Done" onPress={() => onDone([...tagIds])} />}
+      onCreate={createAndAddTag}
+      onSearchTextChange={setSearchText}
+      footer={
+        <Button
+          label={hasNewName ? `Done, with “${typedName}”` : 'Done'}
+          onPress={finishSelection}
+        />
+      }
     />
   );
 }

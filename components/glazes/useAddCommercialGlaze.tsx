@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useCreateCommercialGlazeMutation } from '../../hooks/glazes/useRecipeMutations';
 import { usePickValue } from '../../hooks/usePickValue';
+import type { CreateOption } from '../sheets/OptionListSheet';
 import { RecipeDetailsSheet } from './RecipeDetailsSheet';
 
 /** For an empty picker that offers to add the searched name. */
@@ -8,12 +9,16 @@ export const NO_GLAZES_MESSAGE =
   'No glazes yet. Type a name above to add a commercial glaze, or write a recipe in the Glaze Lab.';
 
 /** Returns a function that asks for the details of a new commercial glaze, starting from `name`. */
-export function useAddCommercialGlaze(
-  onAdded: (versionId: string) => void,
-): (name: string) => void {
+export function useAddCommercialGlaze(onAdded: (versionId: string) => void): CreateOption {
   const pickValue = usePickValue();
-  return name =>
-    pickValue<string>(close => <CommercialGlazeSheet name={name} onAdded={close} />, onAdded);
+  return (name, clearSearch) =>
+    pickValue<string>(
+      close => <CommercialGlazeSheet name={name} onAdded={close} />,
+      versionId => {
+        clearSearch();
+        onAdded(versionId);
+      },
+    );
 }
 
 interface CommercialGlazeSheetProps {

@@ -20,6 +20,9 @@ export interface PickerOption<Value> {
   leading?: ReactNode;
 }
 
+/** Calls `clearSearch` only once the option exists, so that a failed save keeps the typed name. */
+export type CreateOption = (name: string, clearSearch: () => void) => void;
+
 export interface OptionSource<Value> {
   title: string;
   subtitle?: string;
@@ -34,7 +37,8 @@ interface OptionListSheetProps<Value> extends OptionSource<Value> {
   selectedValues: readonly (Value | undefined)[];
   onPressOption: (value: Value) => void;
   /** Offers to add the searched text as a new option. */
-  onCreate?: (name: string) => void;
+  onCreate?: CreateOption;
+  onSearchTextChange?: (searchText: string) => void;
   isDirty?: boolean;
   footer?: ReactNode;
 }
@@ -47,6 +51,11 @@ export function OptionListSheet<Value>(props: OptionListSheetProps<Value>): Reac
   const { title, subtitle, options, role, selectedValues, onCreate, isDirty, footer } = props;
   const [searchText, setSearchText] = useState('');
   const sheetProps = { title, subtitle, isDirty, footer };
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    props.onSearchTextChange?.(text);
+  }
 
   function renderOption(option: PickerOption<Value>): ReactNode {
     const isChecked = selectedValues.includes(option.value);
@@ -84,10 +93,7 @@ export function OptionListSheet<Value>(props: OptionListSheetProps<Value>): Reac
                 titleColor="primary"
                 leading={<Icon icon={Plus} color="primary" />}
                 trailing={null}
-                onPress={() => {
-                  onCreate(newName);
-                  setSearchText('');
-                }}
+                onPress={() => onCreate(newName, () => changeSearchText(''))}
               />
             </RowGroup>
           </View>
@@ -122,7 +128,7 @@ export function OptionListSheet<Value>(props: OptionListSheetProps<Value>): Reac
         className="px-5 pb-3"
         placeholder={onCreate ? 'Search or add' : 'Search'}
         value={searchText}
-        onChangeText={setSearchText}
+        onChangeText={changeSearchText}
       />
       {isQuery ? (
         <QueryView query={options}>{renderSearchResults}</QueryView>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { OptionListSheet, type OptionSource } from './OptionListSheet';
+import { OptionListSheet, type CreateOption, type OptionSource } from './OptionListSheet';
 
 interface PickerSheetProps<Value> extends OptionSource<Value> {
   selectedValue?: Value;
   onSelect: (value: Value) => void;
   /** Offers to add the searched text as a new option. */
-  onCreate?: (name: string) => void;
+  onCreate?: CreateOption;
   footer?: ReactNode;
 }
 
