@@ -46,6 +46,31 @@ test('24 mugs are made with one form', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Mug, No. 24, Idea' })).toBeVisible();
 });
 
+test('a batch moves on from its card on Today', async ({ app, page }) => {
+  await app.open({ sample: true });
+  await page.getByRole('button', { name: /^Breakfast mug, 12 pieces, Wet/ }).click();
+
+  await page.getByRole('button', { name: 'Move to Leather hard' }).click();
+  await page.getByRole('button', { name: 'Move all 12' }).click();
+
+  await expect(page.getByText('12 pieces moved to Leather hard')).toBeVisible();
+});
+
+test('one photo becomes the cover of a whole batch', async ({ app, page }) => {
+  await app.open({ sample: true });
+  await page.getByRole('tab', { name: 'Pieces' }).click();
+  await page.getByLabel('Search name, notes or tags').fill('breakfast mug');
+  await page.getByRole('button', { name: 'Select pieces' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+
+  await page.getByRole('button', { name: 'Edit selection' }).click();
+  await page.getByRole('button', { name: 'Cover photo' }).click();
+  await app.choosePhotos(page.getByRole('button', { name: 'Library' }), ['mug-celadon']);
+  await page.getByRole('button', { name: 'Set cover' }).click();
+
+  await expect(page.getByText(/^Cover changed on \d+ pieces$/)).toBeVisible();
+});
+
 test('the viewer turns to the next photo on a swipe, and zooms on a double tap', async ({
   app,
   page,

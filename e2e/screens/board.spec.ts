@@ -54,6 +54,12 @@ test('grid and selection', async ({ app, page, captureScreen }) => {
   await expect(page.getByText(/Price changed on/)).toBeVisible();
   await captureScreen('grid-large-prices');
 
+  await press('Edit selection');
+  await press('Cover photo');
+  await expect(page.getByRole('button', { name: 'Set cover' })).toBeVisible();
+  await captureScreen('grid-selection-cover');
+  await page.getByRole('dialog', { name: 'Cover photo' }).getByLabel('Close').click();
+
   await press('Glaze selection');
   await captureScreen('grid-selection-glaze');
   await press('Close');
