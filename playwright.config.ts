@@ -42,6 +42,7 @@ export default defineConfig<VariantOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', use: { deviceScaleFactor: 1 } },
+    { name: 'timing', testDir: 'e2e/timing', use: { deviceScaleFactor: 1 }, workers: 1 },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name,
       testDir: 'e2e/screens',

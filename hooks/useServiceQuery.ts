@@ -6,9 +6,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServiceContext } from '../contexts/StudioContext';
+import { useEnclosingTab } from '../contexts/TabContext';
 import type { Page } from '../services/page';
 import type { ServiceContext } from '../services/serviceContext';
 import type { QueryKey } from './queryKeys';
+
+// A tab stays mounted once visited. While it is hidden its queries wait, and those that a write has
+// invalidated load when it is selected again. Its name in each key keeps other screens from reading
+// such an outdated result.
 
 /** The part of a query result that `QueryView` draws. */
 export interface QueryState<Data> {
@@ -34,10 +39,11 @@ export function useServiceQuery<Data>(
   { isEnabled = true, keepsPreviousData = false }: ServiceQueryOptions = {},
 ): UseQueryResult<Data> {
   const context = useServiceContext();
+  const { tabName, isHidden } = useEnclosingTab();
   return useQuery({
-    queryKey,
+    queryKey: [tabName, ...queryKey],
     queryFn: () => load(context),
-    enabled: isEnabled,
+    enabled: isEnabled && !isHidden,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -48,8 +54,10 @@ export function usePagedServiceQuery<Item, Cursor = number>(
   loadPage: (context: ServiceContext, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ): PagedQueryState<Item> {
   const context = useServiceContext();
+  const { tabName, isHidden } = useEnclosingTab();
   const query = useInfiniteQuery({
-    queryKey,
+    queryKey: [tabName, ...queryKey],
+    enabled: !isHidden,
     queryFn: ({ pageParam }) => loadPage(context, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: page => page.nextCursor,
@@ -61,7 +69,10 @@ export function usePagedServiceQuery<Item, Cursor = number>(
     data: query.data,
     error: query.error,
     refetch: query.refetch,
-    loadNextPage: () => void query.fetchNextPage({ cancelRefetch: false }),
+    loadNextPage: () => {
+      // A new page would mark the outdated pages before it as fresh.
+      if (!isHidden) void query.fetchNextPage({ cancelRefetch: false });
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { TabProvider } from '../contexts/TabContext';
 import { useReminderNavigation } from '../hooks/checks/useReminderNavigation';
 import { useMaintenance } from '../hooks/useMaintenance';
 import { BoardScreen } from '../screens/board/BoardScreen';
@@ -19,6 +20,9 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <TabProvider tabName={route.name}>{children}</TabProvider>
+      )}
       tabBar={props => <CapsuleTabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />

@@ -33,9 +33,12 @@ const pageVisibilityMonitor: AppStateMonitor = {
 };
 
 export function createPreviewPlatform(files: MemoryFileSystem): Platform {
+  const sqlDriver = createBrowserSqlDriver(files);
+  // sql.js saves a commit by copying the whole database, which would distort a timing.
+  sqlDriver.shouldPersistCommits = sessionStorage.getItem('isTiming') === null;
   return {
     ...createDocumentStandIns(files),
-    sqlDriver: applySqlFaults(createBrowserSqlDriver(files)),
+    sqlDriver: applySqlFaults(sqlDriver),
     fileStore: createBrowserFileStore(files),
     photoPicker: createBrowserPhotoPicker(files),
     imageResizer: createCanvasImageResizer(files),

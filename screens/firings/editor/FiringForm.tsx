@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { RowGroup } from '../../../components/display/RowGroup';
 import { FormSuggestionField } from '../../../components/fields/FormSuggestionField';
@@ -8,7 +8,7 @@ import { FormTextField } from '../../../components/fields/FormTextField';
 import { LocalDateRow } from '../../../components/fields/LocalDateRow';
 import { FormConeField } from '../../../components/firings/FormConeField';
 import { FormBody } from '../../../components/layout/FormBody';
-import { firingInputSchema, type FiringType } from '../../../domain/firings';
+import { firingInputSchema, type FiringInput, type FiringType } from '../../../domain/firings';
 import { useSaveFiringMutation } from '../../../hooks/firings/useFiringMutations';
 import { useConeWarningsQuery } from '../../../hooks/firings/useFiringQueries';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -52,9 +52,7 @@ export function FiringForm({ firingId, values, isUnloaded, onSaved }: FiringForm
   const typeField = useController({ control, name: 'type' }).field;
   const dateField = useController({ control, name: 'date' }).field;
   const piecesField = useController({ control, name: 'pieceIds' }).field;
-  const cone = useWatch({ control, name: 'cone' });
   const load = { type: typeField.value, pieceIds: piecesField.value };
-  const warnings = useConeWarningsQuery({ ...load, cone }).data ?? [];
   const disableGuard = useUnsavedChangesGuard(formState.isDirty);
   const saveFiring = useSaveFiringMutation(firingId);
 
@@ -92,7 +90,7 @@ export function FiringForm({ firingId, values, isUnloaded, onSaved }: FiringForm
         placeholder="Such as 6 or 04"
         suggestions={CONE_SUGGESTIONS[typeField.value]}
       />
-      {!isUnloaded && <ConeWarningBanner warnings={warnings} />}
+      {!isUnloaded && <LoadWarnings control={control} />}
       <LoadField
         {...load}
         firingId={firingId}
@@ -116,4 +114,10 @@ export function FiringForm({ firingId, values, isUnloaded, onSaved }: FiringForm
       />
     </FormBody>
   );
+}
+
+/** Watches the fields itself, so that typing a cone does not render the whole form. */
+function LoadWarnings({ control }: { control: Control<FiringInput> }): ReactNode {
+  const [type, cone, pieceIds] = useWatch({ control, name: ['type', 'cone', 'pieceIds'] });
+  return <ConeWarningBanner warnings={useConeWarningsQuery({ type, cone, pieceIds }).data ?? []} />;
 }
