@@ -18,7 +18,7 @@ import { GlazeLayersSheet } from '../glazes/GlazeLayersSheet';
 import { useMovePieces } from '../pieces/useMovePieces';
 import { MenuSheet } from '../sheets/MenuSheet';
 import { CoverPhotoSheet } from './CoverPhotoSheet';
-import { PriceSheet } from './PriceSheet';
+import { SelectionPriceSheet } from './SelectionPriceSheet';
 import { useEditPieces } from './useEditPieces';
 import type { PieceSelection } from './usePieceSelection';
 
@@ -54,7 +54,7 @@ export function useSelectionActions(selection: PieceSelection): SelectionActions
   }
 
   function editPrice(): void {
-    void showSheet(close => <PriceSheet pieceIds={pieceIds} onSaved={close} />);
+    void showSheet(close => <SelectionPriceSheet pieceIds={pieceIds} onSaved={close} />);
   }
 
   function editCoverPhoto(): void {

@@ -84,7 +84,7 @@ export function Illustration({ subject }: { subject: IllustrationSubject }): Rea
           ))}
           <Path d={lines} fill="none" />
         </G>
-        <Rect x={8} y={115} width={204} height={11} rx={5.5} fill={colors.primary} />
+        <Rect transform="translate(8 115)" width={204} height={11} rx={5.5} fill={colors.primary} />
       </Svg>
     </View>
   );

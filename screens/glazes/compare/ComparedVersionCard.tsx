@@ -6,9 +6,9 @@ import { Card } from '../../../components/display/Card';
 import { Icon } from '../../../components/display/Icon';
 import { TilePhoto } from '../../../components/glazes/TilePhoto';
 import { PickerSheet } from '../../../components/sheets/PickerSheet';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import { useBestTileQuery } from '../../../hooks/glazes/useTileQueries';
+import { usePickValue } from '../../../hooks/usePickValue';
 import type { RecipeVersion } from '../../../services/glazes/getRecipe';
 
 interface ComparedVersionCardProps {
@@ -21,32 +21,34 @@ interface ComparedVersionCardProps {
 /** One side of a comparison, pictured by its best tile. Pressing it picks another version. */
 export function ComparedVersionCard(props: ComparedVersionCardProps): ReactNode {
   const { label, versions, version, onChange } = props;
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const { formatDate } = useDateFormatter();
   const tile = useBestTileQuery(version.id).data;
 
-  async function pickVersion(): Promise<void> {
+  function pickVersion(): void {
     const options = versions.map(({ id, versionNumber, createdAt }) => ({
       value: id,
       label: `Version ${versionNumber}`,
       detail: formatDate(createdAt),
     }));
-    const versionId = await showSheet<string>(close => (
-      <PickerSheet
-        title={`Compare ${label.toLowerCase()}`}
-        options={options}
-        selectedValue={version.id}
-        onSelect={close}
-      />
-    ));
-    if (versionId !== undefined) onChange(versionId);
+    pickValue<string>(
+      close => (
+        <PickerSheet
+          title={`Compare ${label.toLowerCase()}`}
+          options={options}
+          selectedValue={version.id}
+          onSelect={close}
+        />
+      ),
+      onChange,
+    );
   }
 
   return (
     <Pressable
       role="button"
       aria-label={`${label} version ${version.versionNumber}`}
-      onPress={() => void pickVersion()}
+      onPress={pickVersion}
       className="flex-1 active:opacity-70"
     >
       <Card className="p-1.5">

@@ -10,10 +10,10 @@ import { FilterChip } from '../../../components/controls/FilterChip';
 import { RecipeSheet } from '../../../components/glazes/RecipeSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
-import { useShowSheet } from '../../../contexts/SheetContext';
 import { useCatalogName } from '../../../hooks/catalog/useCatalogQuery';
 import { useRecipeName } from '../../../hooks/glazes/useRecipeName';
 import { useTilesQuery } from '../../../hooks/glazes/useTileQueries';
+import { usePickValue } from '../../../hooks/usePickValue';
 import type { VersionReference } from '../../../services/glazes/saveRecipe';
 import type { TileFilter } from '../../../services/glazes/tileQueries';
 import { TileGrid } from './TileGrid';
@@ -28,20 +28,12 @@ interface TileBrowserProps {
 /** Filter chips above a grid of test tiles. */
 export function TileBrowser({ scope }: TileBrowserProps): ReactNode {
   const navigation = useNavigation();
-  const showSheet = useShowSheet();
+  const pickValue = usePickValue();
   const [filter, setFilter] = useState<TileFilter>({});
   const query = useTilesQuery({ ...filter, recipeId: scope?.recipeId ?? filter.recipeId });
   const recipeName = useRecipeName(filter.recipeId);
   const clayBodyName = useCatalogName('clayBodies', filter.clayBodyId);
   const isFiltered = Object.values(filter).some(value => value !== undefined);
-
-  async function pickValue(
-    key: 'recipeId' | 'clayBodyId',
-    renderSheet: (onSelect: (id: string) => void) => ReactNode,
-  ): Promise<void> {
-    const id = await showSheet<string>(renderSheet);
-    if (id !== undefined) setFilter({ ...filter, [key]: id });
-  }
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -80,7 +72,12 @@ export function TileBrowser({ scope }: TileBrowserProps): ReactNode {
               <FilterChip
                 label="Glaze"
                 valueLabel={filter.recipeId && (recipeName ?? 'Glaze')}
-                onOpen={() => void pickValue('recipeId', close => <RecipeSheet onSelect={close} />)}
+                onOpen={() =>
+                  pickValue<string>(
+                    close => <RecipeSheet onSelect={close} />,
+                    recipeId => setFilter({ ...filter, recipeId }),
+                  )
+                }
                 onClear={() => setFilter({ ...filter, recipeId: undefined })}
               />
             )}
@@ -88,9 +85,10 @@ export function TileBrowser({ scope }: TileBrowserProps): ReactNode {
               label="Clay"
               valueLabel={filter.clayBodyId && (clayBodyName ?? 'Clay')}
               onOpen={() =>
-                void pickValue('clayBodyId', close => (
-                  <CatalogSheet kind="clayBodies" canCreate={false} onSelect={close} />
-                ))
+                pickValue<string>(
+                  close => <CatalogSheet kind="clayBodies" canCreate={false} onSelect={close} />,
+                  clayBodyId => setFilter({ ...filter, clayBodyId }),
+                )
               }
               onClear={() => setFilter({ ...filter, clayBodyId: undefined })}
             />

@@ -19,7 +19,7 @@ import {
 } from '../../../hooks/markets/useSaleMutations';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import type { RecordedSale } from '../../../services/sales/recordSale';
-import { PriceSheet } from '../PriceSheet';
+import { GroupPriceSheet } from '../GroupPriceSheet';
 import { useAnnounceSale } from '../useAnnounceSale';
 import { BasketSheet } from './BasketSheet';
 import { CustomItemSheet } from './CustomItemSheet';
@@ -57,7 +57,7 @@ export function useCheckout(eventId: string, savedBasket: Basket, onSold: () => 
       group.price ??
       items[0]?.price ??
       (await showSheet<number>(close => (
-        <PriceSheet group={group} submitLabel="Add to basket" onSubmit={close} />
+        <GroupPriceSheet group={group} submitLabel="Add to basket" onSubmit={close} />
       )));
     if (price === undefined) return;
     setBasket(addBasketItem(basket, { pieceId, description: group.name, price }));

@@ -25,6 +25,7 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { PieceFilter } from '../../../services/pieces/pieceFilter';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
+import { replaceItems } from '../../../utils/replaceItems';
 import { describePrice } from '../describePrice';
 import { createRowEntries, createSection, EntryList, type ListEntry } from '../EntryList';
 
@@ -42,8 +43,7 @@ export function AddStockScreen({ navigation, route }: RootScreenProps<'AddStock'
   const disableGuard = useUnsavedChangesGuard(selectedIds.size > 0);
 
   function replaceSelection(oldIds: readonly string[], newIds: readonly string[]): void {
-    const oldIdSet = new Set(oldIds);
-    setSelectedIds(ids => new Set([...[...ids].filter(id => !oldIdSet.has(id)), ...newIds]));
+    setSelectedIds(ids => replaceItems(ids, oldIds, newIds));
   }
 
   function createEntries(groups: PieceGroup[]): ListEntry[] {

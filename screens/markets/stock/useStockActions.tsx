@@ -20,7 +20,7 @@ import {
 } from '../../../hooks/markets/useStockMutations';
 import type { StockAddition } from '../../../services/markets/stockChanges';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
-import { PriceSheet } from '../PriceSheet';
+import { GroupPriceSheet } from '../GroupPriceSheet';
 
 interface StockActions {
   setPacked: (pieceIds: string[], isPacked: boolean) => void;
@@ -103,7 +103,7 @@ function StockPriceSheet({ eventId, group }: { eventId: string; group: PieceGrou
   const money = useMoneyFormatter();
   const setPrice = useSetPriceMutation();
   return (
-    <PriceSheet
+    <GroupPriceSheet
       group={group}
       submitLabel="Save price"
       isBusy={setPrice.isPending}

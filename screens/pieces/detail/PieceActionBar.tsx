@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { useStages } from '../../../contexts/StudioSetupContext';
+import { findNextStage } from '../../../domain/stages';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import type { PieceDetail } from '../../../services/pieces/getPieceDetail';
 import type { PieceActions } from './usePieceActions';
@@ -20,14 +21,11 @@ export function PieceActionBar({ piece, actions }: PieceActionBarProps): ReactNo
   const isCompact = useIsCompact();
 
   function getNextStep(): ButtonProps | null {
-    const stageIndex = stages.findIndex(({ id }) => id === piece.stageId);
-    const kind = stages[stageIndex]?.kind;
+    const kind = stages.find(({ id }) => id === piece.stageId)?.kind;
     if (piece.saleId !== null || kind === 'failed') return null;
     if (kind !== 'active') return { label: 'Record sale', onPress: actions.recordSale };
 
-    const nextStage = stages
-      .slice(stageIndex + 1)
-      .find(stage => stage.kind === 'active' || stage.kind === 'finished');
+    const nextStage = findNextStage(stages, piece.stageId);
     if (!nextStage) return null;
     return { label: `Move to ${nextStage.name}`, onPress: () => actions.moveToStage(nextStage.id) };
   }
