@@ -20,7 +20,7 @@ const MAX_RECIPE_TEXT_LENGTH = 20_000;
 const MAX_ADDITIONS_SHARE = 0.9;
 
 /** The amounts are as written, percentages or weights, and all in one unit. */
-export interface ParsedRecipe {
+export interface RecipeTextContent {
   ingredients: ParsedRow[];
   additions: ParsedRow[];
   /** Titles, firing notes and remarks: the text that became no row. */
@@ -28,11 +28,11 @@ export interface ParsedRecipe {
 }
 
 type RecipeTextResult =
-  ({ ok: true } & ParsedRecipe) | { ok: false; errorCode: RecipeTextErrorCode };
+  ({ ok: true } & RecipeTextContent) | { ok: false; errorCode: RecipeTextErrorCode };
 
 /** Reads a pasted recipe in linear time. Text that has several meanings is refused. Never throws. */
 export function parseRecipeText(text: string): RecipeTextResult {
-  const result = tryReadRecipe(text);
+  const result = readRecipeOrError(text);
   return result instanceof RecipeTextError
     ? { ok: false, errorCode: result.code }
     : { ok: true, ...result };
@@ -40,11 +40,11 @@ export function parseRecipeText(text: string): RecipeTextResult {
 
 /** Returns the line for which `parseRecipeText` refuses `text`, if a single line is the cause. */
 export function findRefusedLine(text: string): string | undefined {
-  const result = tryReadRecipe(text);
+  const result = readRecipeOrError(text);
   return result instanceof RecipeTextError ? result.line : undefined;
 }
 
-function tryReadRecipe(text: string): ParsedRecipe | RecipeTextError {
+function readRecipeOrError(text: string): RecipeTextContent | RecipeTextError {
   try {
     return readRecipe(text);
   } catch (error) {
@@ -53,7 +53,7 @@ function tryReadRecipe(text: string): ParsedRecipe | RecipeTextError {
   }
 }
 
-function readRecipe(text: string): ParsedRecipe {
+function readRecipe(text: string): RecipeTextContent {
   if (text.length > MAX_RECIPE_TEXT_LENGTH) throw new RecipeTextError('RECIPE_TEXT_TOO_LONG');
   if (text.trim() === '') throw new RecipeTextError('RECIPE_TEXT_EMPTY');
 
@@ -75,7 +75,7 @@ function readRecipe(text: string): ParsedRecipe {
     baseAmounts,
     additionRows.map(row => selectAmount(row, column)),
   );
-  if (sumAmounts(ingredients) === 0) throw new RecipeTextError('RECIPE_TEXT_NO_ROWS');
+  if (sumRowAmounts(ingredients) === 0) throw new RecipeTextError('RECIPE_TEXT_NO_ROWS');
   if (hasSeveralRecipes(ingredients, additions)) {
     throw new RecipeTextError('RECIPE_TEXT_SEVERAL_RECIPES');
   }
@@ -88,7 +88,7 @@ function readRecipe(text: string): ParsedRecipe {
   };
 }
 
-function sumAmounts(rows: readonly ParsedRow[]): number {
+function sumRowAmounts(rows: readonly ParsedRow[]): number {
   return sumPercents(rows.map(row => row.amount));
 }
 
@@ -97,6 +97,6 @@ function hasSeveralRecipes(ingredients: ParsedRow[], additions: ParsedRow[]): bo
   const materialKeys = new Set(ingredients.map(row => createMaterialKey(row.material)));
   return (
     ingredients.length - materialKeys.size > 1 ||
-    sumAmounts(additions) >= sumAmounts(ingredients) * MAX_ADDITIONS_SHARE
+    sumRowAmounts(additions) >= sumRowAmounts(ingredients) * MAX_ADDITIONS_SHARE
   );
 }

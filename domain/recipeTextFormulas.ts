@@ -1,5 +1,5 @@
 import { calculateTotal, isTotalValid, scaleToHundred, type RecipeFormula } from './recipes';
-import type { ParsedRecipe } from './recipeText';
+import type { RecipeTextContent } from './recipeText';
 
 export interface FormulaOption {
   kind: 'trailingAdditions' | 'scaled' | 'asWritten';
@@ -10,7 +10,7 @@ export interface FormulaOption {
 const MAX_TRAILING_ADDITIONS_TOTAL = 25;
 
 /** Returns the ways to turn pasted amounts into percentages, with the likeliest first. */
-export function listFormulaOptions(recipe: ParsedRecipe): [FormulaOption, ...FormulaOption[]] {
+export function listFormulaOptions(recipe: RecipeTextContent): [FormulaOption, ...FormulaOption[]] {
   const formula = {
     ingredients: recipe.ingredients.map(({ material, amount }) => ({ material, percent: amount })),
     additions: recipe.additions.map(({ material, amount }) => ({ material, percent: amount })),

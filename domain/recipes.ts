@@ -74,10 +74,10 @@ export function calculateBatch(
   formula: RecipeFormula,
   batchGrams: number,
 ): Record<keyof RecipeFormula, BatchRow[]> {
-  const weighRows = (section: keyof RecipeFormula): BatchRow[] =>
+  const createBatchRows = (section: keyof RecipeFormula): BatchRow[] =>
     formula[section].map((row, index) => {
       const grams = (toUnits(row.percent) * batchGrams) / (100 * UNITS_PER_PERCENT);
       return { ...row, grams, key: `${section}:${index}:${row.material}:${grams}` };
     });
-  return { ingredients: weighRows('ingredients'), additions: weighRows('additions') };
+  return { ingredients: createBatchRows('ingredients'), additions: createBatchRows('additions') };
 }

@@ -37,8 +37,8 @@ export function splitTotal(total: number, prices: readonly number[]): number[] {
     return { amount: Number(product / weightSum), remainder: Number(product % weightSum) };
   });
 
-  const leftover = total - sumAmounts(shares.map(share => share.amount));
+  const remainingUnits = total - sumAmounts(shares.map(share => share.amount));
   const sharesByRemainder = [...shares].sort((first, second) => second.remainder - first.remainder);
-  for (const share of sharesByRemainder.slice(0, leftover)) share.amount += 1;
+  for (const share of sharesByRemainder.slice(0, remainingUnits)) share.amount += 1;
   return shares.map(share => share.amount);
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { dragCard, launchOnTab } from '../test/boardInteractions';
 import { insertPiece } from '../test/builders/pieces';
 import { recordStatements } from '../test/sqlStatements';
 import { createTestContext } from '../test/testContext';
+import { dragCard } from '../test/ui/board';
+import { launchOnTab } from '../test/ui/controls';
 
 /** Visits the Glaze Lab and the grid, and then stays on the Board. */
 async function visitTabs() {

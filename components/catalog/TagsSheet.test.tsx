@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { insertCatalogItem } from '../../test/builders/board';
-import { fillField, pressButton } from '../../test/marketInteractions';
-import { findButton, openNewPieceEditor } from '../../test/pieceScreens';
+import { insertCatalogItem } from '../../test/builders/catalog';
 import { createTestContext } from '../../test/testContext';
+import { fillField, findButton, pressButton } from '../../test/ui/controls';
+import { openNewPieceEditor } from '../../test/ui/pieces';
 
 async function searchTags(text) {
   const context = await createTestContext();

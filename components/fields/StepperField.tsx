@@ -18,7 +18,7 @@ interface StepperFieldProps extends FieldFrameProps {
 /** A whole number that can be typed or stepped. */
 export function StepperField({ min, max, ...props }: StepperFieldProps): ReactNode {
   const count = Number.parseInt(props.value, 10) || 0;
-  const stepBy = (step: number): void =>
+  const addToCount = (step: number): void =>
     props.onChangeText(String(Math.min(max, Math.max(min, count + step))));
 
   return (
@@ -34,7 +34,7 @@ export function StepperField({ min, max, ...props }: StepperFieldProps): ReactNo
             label="One fewer"
             variant="plain"
             isDisabled={count <= min}
-            onPress={() => stepBy(-1)}
+            onPress={() => addToCount(-1)}
           />
         </View>
       }
@@ -45,7 +45,7 @@ export function StepperField({ min, max, ...props }: StepperFieldProps): ReactNo
             label="One more"
             variant="plain"
             isDisabled={count >= max}
-            onPress={() => stepBy(1)}
+            onPress={() => addToCount(1)}
           />
         </View>
       }

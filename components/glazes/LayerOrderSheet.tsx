@@ -35,7 +35,7 @@ export function LayerOrderSheet({ initialLayers, onDone }: LayerOrderSheetProps)
   const { fields, append, update, swap, remove } = useFieldArray({ control, name: 'layers' });
   const versions = useVersionsQuery().data;
   const showSheet = useShowSheet();
-  const submit = handleSubmit(({ layers }) => onDone(layers));
+  const submitForm = handleSubmit(({ layers }) => onDone(layers));
 
   async function addLayer(): Promise<void> {
     const recipeVersionId = await showSheet<string>(close => <VersionSheet onSelect={close} />);
@@ -55,7 +55,7 @@ export function LayerOrderSheet({ initialLayers, onDone }: LayerOrderSheetProps)
       title="Glaze layers"
       subtitle="Layer 1 goes on the clay"
       isDirty={formState.isDirty}
-      submitButton={{ label: 'Done', onPress: () => void submit() }}
+      submitButton={{ label: 'Done', onPress: () => void submitForm() }}
     >
       {fields.map((field, index) => {
         const version = versions?.find(({ id }) => id === field.recipeVersionId);

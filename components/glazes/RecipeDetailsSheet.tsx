@@ -24,7 +24,7 @@ export function RecipeDetailsSheet<Result>(props: RecipeDetailsSheetProps<Result
     resolver: zodResolver(recipeDetailsSchema),
     defaultValues: initialDetails,
   });
-  const submit = handleSubmit(details =>
+  const submitForm = handleSubmit(details =>
     mutation.mutate(details, { onSuccess: result => onSaved(result) }),
   );
 
@@ -37,7 +37,7 @@ export function RecipeDetailsSheet<Result>(props: RecipeDetailsSheetProps<Result
       submitButton={{
         label: submitLabel,
         isBusy: mutation.isPending,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <FormTextField control={control} name="name" label="Name" />

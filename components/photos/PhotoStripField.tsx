@@ -54,7 +54,7 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
     );
   }
 
-  function revealLastPhoto(): void {
+  function scrollToLastPhoto(): void {
     const lastPhotoOffset = (photos.length - 1) * (TILE_SIZE + TILE_GAP);
     if (hasAddedPhotos.current) scrollView.current?.scrollTo({ x: lastPhotoOffset });
     hasAddedPhotos.current = false;
@@ -67,7 +67,7 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={revealLastPhoto}
+        onContentSizeChange={scrollToLastPhoto}
         className="-mx-5 shrink-0 grow-0"
         contentContainerStyle={{ gap: TILE_GAP, paddingHorizontal: GUTTER }}
       >

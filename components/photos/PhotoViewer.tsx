@@ -34,7 +34,7 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerProps): ReactNo
 
   useAndroidBack(dismiss, !isClosing);
 
-  function stepBy(step: number): void {
+  function showAdjacentPhoto(step: number): void {
     setIndex(current => Math.min(photos.length - 1, Math.max(0, current + step)));
   }
 
@@ -52,7 +52,7 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerProps): ReactNo
             key={photo.fileName}
             photo={photo}
             label={`Photo ${index + 1} of ${photos.length}, full screen`}
-            onSwipeSideways={stepBy}
+            onSwipeSideways={showAdjacentPhoto}
             onSwipeDown={dismiss}
           />
         )}
@@ -65,14 +65,14 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerProps): ReactNo
               icon={ChevronLeft}
               label="Previous photo"
               isDisabled={index === 0}
-              onPress={() => stepBy(-1)}
+              onPress={() => showAdjacentPhoto(-1)}
             />
             <Badge label={`${index + 1} of ${photos.length}`} />
             <IconButton
               icon={ChevronRight}
               label="Next photo"
               isDisabled={index === photos.length - 1}
-              onPress={() => stepBy(1)}
+              onPress={() => showAdjacentPhoto(1)}
             />
           </View>
         )}

@@ -25,7 +25,7 @@ export function usePhotoMenu({
 
   return index => {
     const otherPhotos = photos.filter((_, otherIndex) => otherIndex !== index);
-    const moveTo = (newIndex: number): void =>
+    const movePhoto = (newIndex: number): void =>
       onChange([
         ...otherPhotos.slice(0, newIndex),
         ...photos.slice(index, index + 1),
@@ -37,12 +37,16 @@ export function usePhotoMenu({
         title={`Photo ${index + 1} of ${photos.length}`}
         items={[
           { label: 'View', icon: Expand, onPress: () => viewPhotos(photos, index) },
-          hasCover && index > 0 && { label: 'Make cover', icon: Star, onPress: () => moveTo(0) },
-          index > 0 && { label: 'Move earlier', icon: ArrowLeft, onPress: () => moveTo(index - 1) },
+          hasCover && index > 0 && { label: 'Make cover', icon: Star, onPress: () => movePhoto(0) },
+          index > 0 && {
+            label: 'Move earlier',
+            icon: ArrowLeft,
+            onPress: () => movePhoto(index - 1),
+          },
           index < photos.length - 1 && {
             label: 'Move later',
             icon: ArrowRight,
-            onPress: () => moveTo(index + 1),
+            onPress: () => movePhoto(index + 1),
           },
           {
             label: 'Remove photo',

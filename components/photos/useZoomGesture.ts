@@ -47,7 +47,7 @@ export function useZoomGesture(
   }
 
   /** Animates to the nearest offset at which no edge of the content is inside the viewport. */
-  function settleAt(nextScale: number, x: number, y: number): void {
+  function animateZoom(nextScale: number, x: number, y: number): void {
     'worklet';
     const maxX = Math.max(0, (width * nextScale - viewportWidth) / 2);
     const maxY = Math.max(0, (height * nextScale - viewportHeight) / 2);
@@ -65,7 +65,7 @@ export function useZoomGesture(
       offsetY.set(y);
       scale.set(nextScale);
     })
-    .onEnd(() => settleAt(scale.get(), offsetX.get(), offsetY.get()));
+    .onEnd(() => animateZoom(scale.get(), offsetX.get(), offsetY.get()));
 
   const pan = Gesture.Pan()
     .averageTouches(true)
@@ -75,7 +75,7 @@ export function useZoomGesture(
       offsetY.set(offsetY.get() + event.changeY);
     })
     .onEnd(({ translationX, translationY }) => {
-      settleAt(scale.get(), offsetX.get(), offsetY.get());
+      animateZoom(scale.get(), offsetX.get(), offsetY.get());
       if (scale.get() > 1 || hasPinched.get()) return;
       if (Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY))) {
         scheduleOnRN(onSwipeSideways, translationX < 0 ? 1 : -1);
@@ -90,7 +90,7 @@ export function useZoomGesture(
     .onEnd(event => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
       const [x, y] = getZoomedOffset(nextScale, event.x, event.y);
-      settleAt(nextScale, x, y);
+      animateZoom(nextScale, x, y);
     });
 
   const zoomStyle = useAnimatedStyle<ViewStyle>(() => ({

@@ -93,14 +93,14 @@ const STUDIO_STOCK = ['Planter', 'Dinner plate', 'Black tea bowl'];
 export async function addSampleMarkets(studio: SampleStudio): Promise<void> {
   const { context, setDaysAgo } = studio;
   for (const [index, event] of CLOSED_EVENTS.entries()) {
-    const eventId = await holdEvent(studio, event, []);
+    const eventId = await addEventWithSales(studio, event, []);
     await closeCountedEvent(context, eventId, index % 2 === 0 ? 0 : -2);
   }
 
   setDaysAgo(48);
   await sellBaskets(context, null, [['Oatmeal mug', 'Oatmeal mug'], ['Shino tumbler']]);
 
-  await holdEvent(studio, OPEN_EVENT, [...PLANNED_EVENT_STOCK, ...STUDIO_STOCK]);
+  await addEventWithSales(studio, OPEN_EVENT, [...PLANNED_EVENT_STOCK, ...STUDIO_STOCK]);
   const now = context.platform.clock.now();
   const eventId = await createEvent(context, {
     name: 'Ceramics in the City',
@@ -116,7 +116,7 @@ export async function addSampleMarkets(studio: SampleStudio): Promise<void> {
 }
 
 /** Creates the event on its day, packs every available piece not in `excludedNames`, and sells. */
-async function holdEvent(
+async function addEventWithSales(
   { context, setDaysAgo }: SampleStudio,
   { daysAgo, baskets, ...values }: SampleEvent,
   excludedNames: string[],

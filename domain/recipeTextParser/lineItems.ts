@@ -3,7 +3,7 @@ import { RecipeTextError, type RecipeTextErrorCode } from './recipeTextError';
 import { listRowReadings, type RowReading } from './rowReadings';
 import { isMaterialRow, splitRowList } from './rowLists';
 import type { SourceLine } from './sourceLines';
-import { groupTokens, isOnlyAmounts, joinTokens, tokenize, type Token } from './tokens';
+import { groupTokens, isOnlyAmounts, joinTokens, splitIntoTokens, type Token } from './tokens';
 import { findColorWord, isSentence, mentionsMaterial } from './vocabulary';
 
 type ItemContent =
@@ -30,7 +30,8 @@ export function listLineItems({ original, text }: SourceLine): LineItem[] {
   const createItem = (content: ItemContent): LineItem[] => [
     { ...content, line: original, text: original },
   ];
-  if (TOTAL.test(text) || isOnlyAmounts(tokenize(text))) return createItem({ kind: 'total' });
+  if (TOTAL.test(text) || isOnlyAmounts(splitIntoTokens(text)))
+    return createItem({ kind: 'total' });
   if (NOTES_HEADING.test(text)) return createItem({ kind: 'notesHeading' });
 
   const { heading, body } = splitHeading(text);
@@ -67,11 +68,11 @@ function splitHeading(text: string): HeadingSplit {
 /** True in `Red iron oxide: 4` and `Silica: 27, Whiting: 21`, and false in `Blue: 1% cobalt`. */
 function isRowLabel(label: string, textAfterLabel: string): boolean {
   if (!STARTS_WITH_AMOUNT.test(textAfterLabel)) return false;
-  return mentionsMaterial(label) || listRowReadings(tokenize(textAfterLabel)).length === 0;
+  return mentionsMaterial(label) || listRowReadings(splitIntoTokens(textAfterLabel)).length === 0;
 }
 
 function listBodyItems(body: string, line: string): LineItem[] {
-  const tokens = tokenize(body.replace(PLUS_MARK, '+').replaceAll(':', '\t'));
+  const tokens = splitIntoTokens(body.replace(PLUS_MARK, '+').replaceAll(':', '\t'));
   const segments = splitRowList(tokens);
   if (offersAlternatives(tokens)) throw new RecipeTextError('RECIPE_TEXT_ALTERNATIVES', line);
 

@@ -1,7 +1,7 @@
 import { isTotalValid } from '../recipes';
 import { RecipeTextError } from './recipeTextError';
 import { estimateRowValue, hasUnit, type ResolvedItem, type ResolvedRow } from './rowLayout';
-import { tokenize } from './tokens';
+import { splitIntoTokens } from './tokens';
 import { findColorWord, mentionsMaterial } from './vocabulary';
 
 interface RecipeSections {
@@ -101,6 +101,6 @@ function readOtherItem(
 /** False for a subheading such as `Clay:`, and for a title with no amount at either end. */
 function resemblesRow(text: string, isBetweenRows: boolean): boolean {
   if (!mentionsMaterial(text) || text.endsWith(':')) return false;
-  const tokens = tokenize(text);
+  const tokens = splitIntoTokens(text);
   return isBetweenRows || !!tokens[0]?.amount || !!tokens.at(-1)?.amount;
 }

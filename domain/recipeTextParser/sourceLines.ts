@@ -1,6 +1,6 @@
 import { isBuiltInName } from '../materials/materialCatalog';
 import { normalizeTableLines } from './tables';
-import { hasAmount, isOnlyAmounts, tokenize } from './tokens';
+import { hasAmount, isOnlyAmounts, splitIntoTokens } from './tokens';
 import { mentionsMaterial } from './vocabulary';
 
 export interface SourceLine {
@@ -66,7 +66,7 @@ function normalizeSeparators(line: string): string {
 
 /** A table copied from a phone's browser has each cell on a line of its own. This rejoins its rows. */
 function joinStackedLines(lines: SourceLine[]): SourceLine[] {
-  const tokenLines = lines.map(line => tokenize(line.text));
+  const tokenLines = lines.map(line => splitIntoTokens(line.text));
   const isAmountLine = tokenLines.map(isOnlyAmounts);
   const amountLineCount = isAmountLine.filter(Boolean).length;
   const rowLineCount = tokenLines.filter(hasAmount).length - amountLineCount;

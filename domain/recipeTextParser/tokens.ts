@@ -42,7 +42,7 @@ const NUMBER_LABEL = /^(?:cones?|kegel|no\.?|nr\.?|#|[\^∆Δ])$/i;
 /** A number of four digits or more after one of these words is a product code. */
 const PRODUCT_LABEL = /^(?:frit|fritte|stain|mason|ferro|fusion|pigment)$/i;
 
-export function tokenize(text: string): Token[] {
+export function splitIntoTokens(text: string): Token[] {
   return text
     .replace(DETACHED_UNIT, '$1')
     .split('\t')

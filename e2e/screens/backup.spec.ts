@@ -1,103 +1,99 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { DAY_MS } from '../../test/time';
+import { getTopButton } from '../support/controls';
 import { test } from '../support/test';
-
-const DAY_MS = 86_400_000;
-
-function getButton(page: Page, name: string | RegExp): ReturnType<Page['getByRole']> {
-  return page.getByRole('button', { name, exact: true }).last();
-}
 
 test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   const backupPath = testInfo.outputPath('backup.zip');
   await app.open({ sample: true });
-  await getButton(page, 'Settings').click();
-  await getButton(page, /^Back up, /).click();
+  await getTopButton(page, 'Settings').click();
+  await getTopButton(page, /^Back up, /).click();
   await expect(page.getByRole('heading', { name: 'No backup yet' })).toBeVisible();
   await captureScreen('backup-first');
 
   await app.setFault('stalledArchiver');
-  await getButton(page, 'Back up now').click();
+  await getTopButton(page, 'Back up now').click();
   await expect(page.getByText('Packing your photos')).toBeVisible();
   await captureScreen('backup-running');
   await app.setFault('stalledArchiver', false);
   await expect(page.getByText('Saved on this phone only')).toBeVisible();
   await captureScreen('backup-local');
-  await getButton(page, /Backup on this phone/).click();
+  await getTopButton(page, /Backup on this phone/).click();
   await captureScreen('backup-local-menu');
-  await getButton(page, 'Close').click();
+  await getTopButton(page, 'Close').click();
 
-  await getButton(page, /^Choose a backup folder/).click();
+  await getTopButton(page, /^Choose a backup folder/).click();
   await app.setFault('unreachableBackupDirectory');
-  await getButton(page, 'Back up now').click();
+  await getTopButton(page, 'Back up now').click();
   await expect(page.getByText(/folder couldn’t be reached/)).toBeVisible();
   await captureScreen('backup-folder-unreachable');
 
   await app.setFault('unreachableBackupDirectory', false);
   const download = page.waitForEvent('download');
-  await getButton(page, 'Back up now').click();
+  await getTopButton(page, 'Back up now').click();
   await (await download).saveAs(backupPath);
   await expect(page.getByText('Saved to your backup folder')).toBeInViewport();
   await captureScreen('backup-delivered');
-  await getButton(page, /^Backup folder/).click();
+  await getTopButton(page, /^Backup folder/).click();
   await captureScreen('backup-folder-menu');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+  await getTopButton(page, 'Close').click();
+  await getTopButton(page, 'Back').click();
 
-  await app.chooseFiles(getButton(page, /^Restore a backup/), ['package.json']);
+  await app.chooseFiles(getTopButton(page, /^Restore a backup/), ['package.json']);
   await expect(page.getByText("This backup can't be read")).toBeVisible();
   await captureScreen('backup-restore-refused');
 
-  await app.chooseFiles(getButton(page, 'Choose another file'), [backupPath]);
-  await expect(getButton(page, 'Restore this backup')).toBeVisible();
+  await app.chooseFiles(getTopButton(page, 'Choose another file'), [backupPath]);
+  await expect(getTopButton(page, 'Restore this backup')).toBeVisible();
   await captureScreen('backup-restore-preview');
-  await getButton(page, 'Restore this backup').click();
+  await getTopButton(page, 'Restore this backup').click();
   await captureScreen('backup-restore-confirm');
   await app.setFault('stalledArchiver');
-  await getButton(page, 'Restore').click();
+  await getTopButton(page, 'Restore').click();
   await expect(page.getByText('Unpacking the backup')).toBeVisible();
   await captureScreen('backup-restore-running');
   await app.setFault('stalledArchiver', false);
   await expect(page.getByText('Your studio is restored')).toBeVisible();
   await captureScreen('backup-restore-result');
-  await getButton(page, 'Open my studio').click();
+  await getTopButton(page, 'Open my studio').click();
 
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 20 * DAY_MS);
   await app.relaunch();
-  await getButton(page, /^Time for a backup/).scrollIntoViewIfNeeded();
+  await getTopButton(page, /^Time for a backup/).scrollIntoViewIfNeeded();
   await captureScreen('backup-prompt');
 
-  await getButton(page, 'Settings').click();
-  await getButton(page, /^Recovery copies/).click();
-  await getButton(page, 'Make a copy now').click();
-  await expect(getButton(page, /Made by you/)).toBeVisible();
+  await getTopButton(page, 'Settings').click();
+  await getTopButton(page, /^Recovery copies/).click();
+  await getTopButton(page, 'Make a copy now').click();
+  await expect(getTopButton(page, /Made by you/)).toBeVisible();
   await captureScreen('backup-recovery-copies');
-  await getButton(page, /Before a restore/).click();
+  await getTopButton(page, /Before a restore/).click();
   await captureScreen('backup-recovery-menu');
-  await getButton(page, 'Delete').click();
+  await getTopButton(page, 'Delete').click();
   await captureScreen('backup-recovery-delete');
-  await getButton(page, 'Cancel').click();
+  await getTopButton(page, 'Cancel').click();
 
   await app.setFault('failReads');
   await app.relaunch();
   await expect(page.getByText('Your studio couldn’t be opened')).toBeVisible();
   await captureScreen('backup-startup-failure');
   await app.setFault('failReads', false);
-  await getButton(page, /Made by you/).click();
-  await expect(getButton(page, 'Restore this copy')).toBeVisible();
+  await getTopButton(page, /Made by you/).click();
+  await expect(getTopButton(page, 'Restore this copy')).toBeVisible();
   await captureScreen('backup-startup-preview');
 });
 
 test('empty and waiting states', async ({ app, page, captureScreen }) => {
   await app.open();
-  await getButton(page, 'Settings').click();
-  await getButton(page, /^Recovery copies/).click();
+  await getTopButton(page, 'Settings').click();
+  await getTopButton(page, /^Recovery copies/).click();
   await expect(page.getByText('No recovery copies yet')).toBeVisible();
   await captureScreen('backup-recovery-empty');
-  await getButton(page, 'Back').click();
+  await getTopButton(page, 'Back').click();
 
   await Promise.all([
     page.waitForEvent('filechooser'),
-    getButton(page, /^Restore a backup/).click(),
+    getTopButton(page, /^Restore a backup/).click(),
   ]);
   await expect(page.getByText('Looking inside')).toBeVisible();
   await captureScreen('backup-restore-opening');

@@ -1,4 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { getButton } from '../support/controls';
 import { test } from '../support/test';
 
 const WEIGHED_RECIPE = `Harbour green, bucket batch
@@ -9,10 +10,6 @@ Whiting\t2,100 g
 EPK\t1,400 g
 Add: Copper carbonate\t150 g
 Dip for three seconds.`;
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openChemistry(page: Page, recipeName: string): Promise<void> {
   await page.getByLabel('Search name or material').fill(recipeName);

@@ -1,11 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { getButton } from '../support/controls';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Grandmother’s cone 10 reduction chün with hare’s fur streaks, second notebook';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();

@@ -1,14 +1,11 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { insertPiece } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
 import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
+import { getButton } from '../support/controls';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Wood-fired tea bowl with a shino glaze and finger marks, second of the pair';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openPiece(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Pieces' }).click();

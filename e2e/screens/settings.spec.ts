@@ -1,82 +1,79 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { getTopButton } from '../support/controls';
 import { test } from '../support/test';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('settings, currency and about', async ({ app, page, captureScreen }) => {
   await app.open({ sample: true });
-  await pressButton(page, 'Settings');
+  await getTopButton(page, 'Settings').click();
   await expect(page.getByText('Clay bodies')).toBeVisible();
   await captureScreen('settings');
 
-  await pressButton(page, /^Currency/);
+  await getTopButton(page, /^Currency/).click();
   await expect(page.getByRole('radio', { name: 'US dollar' })).toBeChecked();
   await captureScreen('settings-currency');
   await page.getByRole('textbox', { name: 'Search' }).fill('shells');
   await expect(page.getByText('Nothing matches “shells”.')).toBeVisible();
   await captureScreen('settings-currency-no-matches');
-  await pressButton(page, 'Close');
+  await getTopButton(page, 'Close').click();
 
   await page.getByText('About Wareboard').scrollIntoViewIfNeeded();
   await captureScreen('settings-scrolled');
 
-  await pressButton(page, /^About Wareboard/);
+  await getTopButton(page, /^About Wareboard/).click();
   await captureScreen('settings-about');
-  await pressButton(page, 'Open-source licences');
+  await getTopButton(page, 'Open-source licences').click();
   await captureScreen('settings-licences');
-  await pressButton(page, /^glazecalc-catalog/);
+  await getTopButton(page, /^glazecalc-catalog/).click();
   await captureScreen('settings-licence-text');
 });
 
 test('stages', async ({ app, page, captureScreen }) => {
   await app.open();
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Stages/);
+  await getTopButton(page, 'Settings').click();
+  await getTopButton(page, /^Stages/).click();
   await captureScreen('settings-stages');
 
-  await pressButton(page, 'Edit Dry');
+  await getTopButton(page, 'Edit Dry').click();
   await captureScreen('settings-stage-firing-role');
-  await pressButton(page, 'Close');
+  await getTopButton(page, 'Close').click();
 
-  await pressButton(page, 'Edit Finished');
-  await pressButton(page, 'Delete stage');
+  await getTopButton(page, 'Edit Finished').click();
+  await getTopButton(page, 'Delete stage').click();
   await captureScreen('settings-stage-delete');
-  await pressButton(page, 'Delete');
+  await getTopButton(page, 'Delete').click();
   await expect(page.getByText(/only stage of its kind/)).toBeVisible();
   await captureScreen('settings-stage-refused');
 });
 
 test('clay bodies', async ({ app, page, captureScreen }) => {
   await app.open({ sample: true });
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Clay bodies/);
+  await getTopButton(page, 'Settings').click();
+  await getTopButton(page, /^Clay bodies/).click();
   await expect(page.getByText('Porcelain')).toBeVisible();
   await captureScreen('settings-clay-bodies');
 
-  await pressButton(page, /^Porcelain/);
+  await getTopButton(page, /^Porcelain/).click();
   await captureScreen('settings-clay-body-editor');
-  await pressButton(page, 'Delete clay body');
+  await getTopButton(page, 'Delete clay body').click();
   await captureScreen('settings-clay-body-delete');
 });
 
 test('empty and failed lists', async ({ app, page, captureScreen }) => {
   await app.open();
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Locations/);
+  await getTopButton(page, 'Settings').click();
+  await getTopButton(page, /^Locations/).click();
   await expect(page.getByText('No locations yet')).toBeVisible();
   await captureScreen('settings-locations-empty');
 
-  await pressButton(page, 'Add a location');
-  await pressButton(page, 'Save location');
+  await getTopButton(page, 'Add a location').click();
+  await getTopButton(page, 'Save location').click();
   await expect(page.getByText('Enter a name.')).toBeVisible();
   await captureScreen('settings-location-invalid');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
+  await getTopButton(page, 'Close').click();
+  await getTopButton(page, 'Back').click();
 
   await app.setFault('failReads');
-  await pressButton(page, /^Tags/);
+  await getTopButton(page, /^Tags/).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen('settings-tags-failed');
 });

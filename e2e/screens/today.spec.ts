@@ -1,53 +1,53 @@
 import { expect } from '@playwright/test';
+import { getButton } from '../support/controls';
 import { test } from '../support/test';
 
 const LONG_TITLE =
   'Take the plastic off the big commission planters and turn them to face the window';
 
 test('first launch and the first check', async ({ app, page, captureScreen }) => {
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await app.open();
   await app.setFault('inexactAlarms');
   await expect(page.getByText('No checks planned')).toBeVisible();
   await captureScreen('today-first-launch');
 
-  await getButton('Add').click();
-  await expect(getButton('New check')).toBeVisible();
+  await getButton(page, 'Add').click();
+  await expect(getButton(page, 'New check')).toBeVisible();
   await captureScreen('today-add-menu');
 
-  await getButton('New check').click();
-  await getButton('Save check').click();
+  await getButton(page, 'New check').click();
+  await getButton(page, 'Save check').click();
   await expect(page.getByText('Say what to check.')).toBeVisible();
   await captureScreen('check-editor-invalid');
 
   await page.getByRole('textbox', { name: 'What to check' }).fill(LONG_TITLE);
-  await getButton('Allow exact alarms').scrollIntoViewIfNeeded();
+  await getButton(page, 'Allow exact alarms').scrollIntoViewIfNeeded();
   await captureScreen('check-editor-exact-alarms');
-  await getButton('Close').click();
+  await getButton(page, 'Close').click();
   await captureScreen('check-editor-discard');
-  await getButton('Keep editing').click();
+  await getButton(page, 'Keep editing').click();
 
   await app.setFault('denyPermissions');
   await page.getByRole('radio', { name: 'In a week' }).click();
-  await getButton('Save check').click();
+  await getButton(page, 'Save check').click();
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await captureScreen('today-nothing-due');
 
   await page.getByRole('button', { name: LONG_TITLE }).click();
-  await getButton('Delete check').scrollIntoViewIfNeeded();
-  await expect(getButton('Allow in system settings')).toBeVisible();
+  await getButton(page, 'Delete check').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Allow in system settings')).toBeVisible();
   await captureScreen('check-editor-denied');
 
-  await getButton('Close').click();
-  await getButton('All checks').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'All checks').click();
   await page.getByRole('tab', { name: 'Done' }).click();
   await expect(page.getByText('Nothing done yet')).toBeVisible();
   await captureScreen('checks-done-empty');
 
-  await getButton('Back').click();
+  await getButton(page, 'Back').click();
   await app.setFault('failReads');
   await page.clock.fastForward('24:00:00');
-  await expect(getButton('Retry')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('today-failed');
 });
 

@@ -22,8 +22,8 @@ const DELETE_FAILURE = { failureMessage: 'That couldn’t be deleted. Try again.
 interface BackupRun {
   mutation: ServiceMutation<void, BackupResult | null>;
   progress: BackupProgress;
-  start: () => void;
-  cancel: () => void;
+  startBackup: () => void;
+  cancelBackup: () => void;
 }
 
 export function useBackupRun(): BackupRun {
@@ -40,14 +40,14 @@ export function useBackupRun(): BackupRun {
     { errorDisplay: 'inline' },
   );
 
-  function start(): void {
+  function startBackup(): void {
     if (runningBackup.current) return;
     runningBackup.current = new AbortController();
     setProgress({ step: 'records' });
     mutation.mutate();
   }
 
-  return { mutation, progress, start, cancel: () => runningBackup.current?.abort() };
+  return { mutation, progress, startBackup, cancelBackup: () => runningBackup.current?.abort() };
 }
 
 export function useChooseBackupDirectoryMutation(): ServiceMutation<void> {

@@ -33,12 +33,12 @@ export function useDraftAutosave(
     setStatus(nextStatus);
     return nextStatus;
   }
-  const autosave = useEffectEvent(() => void flushDraft());
+  const runAutosave = useEffectEvent(() => void flushDraft());
 
   useEffect(() => {
-    const timer = setInterval(() => autosave(), AUTOSAVE_INTERVAL_MS);
+    const timer = setInterval(() => runAutosave(), AUTOSAVE_INTERVAL_MS);
     const unsubscribe = appState.subscribe(visibility => {
-      if (visibility === 'background') autosave();
+      if (visibility === 'background') runAutosave();
     });
     return () => {
       clearInterval(timer);

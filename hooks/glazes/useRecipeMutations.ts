@@ -16,7 +16,7 @@ export type RecipeTarget =
   | { mode: 'newVersion'; recipeId: string }
   | { mode: 'edit'; recipeId: string; versionId: string };
 
-export function useSaveRecipeMutation(
+export function useSaveGlazeMutation(
   target: RecipeTarget,
 ): ServiceMutation<RecipeValues, VersionReference> {
   return useServiceMutation(

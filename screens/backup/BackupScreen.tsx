@@ -35,11 +35,11 @@ export function BackupScreen({ navigation, route }: RootScreenProps<'Backup'>): 
   const query = useBackupOverviewQuery();
   const confirm = useConfirm();
   const { showExportMenu, showFullMenu } = useLocalBackupActions();
-  const { mutation, progress, start, cancel } = useBackupRun();
+  const { mutation, progress, startBackup, cancelBackup } = useBackupRun();
   const { data: result, error, isPending: isRunning } = mutation;
 
   const startIfRequested = useEffectEvent(() => {
-    if (route.params?.shouldStart) start();
+    if (route.params?.shouldStart) startBackup();
   });
   useEffect(() => startIfRequested(), []);
 
@@ -52,7 +52,7 @@ export function BackupScreen({ navigation, route }: RootScreenProps<'Backup'>): 
       isDestructive: true,
     }).then(isConfirmed => {
       if (!isConfirmed) return;
-      cancel();
+      cancelBackup();
       navigation.dispatch(action);
     });
   });
@@ -113,11 +113,11 @@ export function BackupScreen({ navigation, route }: RootScreenProps<'Backup'>): 
               label="Cancel"
               variant="secondary"
               isDisabled={progress.step === 'delivery'}
-              onPress={cancel}
+              onPress={cancelBackup}
             />
           </>
         ) : (
-          <Button label="Back up now" icon={Archive} onPress={start} />
+          <Button label="Back up now" icon={Archive} onPress={startBackup} />
         )}
       </BottomBar>
     </Screen>

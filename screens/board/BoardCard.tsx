@@ -22,12 +22,12 @@ export function BoardCard({ group }: BoardCardProps): ReactNode {
   const { selection } = useBoardContext();
   return (
     <View className="pb-2">
-      {selection.isActive ? <SelectableCard group={group} /> : <DraggableCard group={group} />}
+      {selection.isActive ? <MultiSelectCard group={group} /> : <DraggableCard group={group} />}
     </View>
   );
 }
 
-function SelectableCard({ group }: BoardCardProps): ReactNode {
+function MultiSelectCard({ group }: BoardCardProps): ReactNode {
   const { selection } = useBoardContext();
   return (
     <View className="rounded-2xl bg-surface px-3" style={CARD_SHADOW}>

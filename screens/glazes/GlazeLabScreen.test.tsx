@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setRecipeArchived } from '../../services/glazes/removeRecipe';
+import { insertFiring } from '../../test/builders/firings';
 import { insertRecipe, insertTile } from '../../test/builders/glazes';
-import { insertFiring } from '../../test/builders/studio';
-import { openGlazeLab, openRecipe } from '../../test/glazeInteractions';
 import { pressDialogButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
+import { openGlazeLab, openRecipe } from '../../test/ui/glazes';
 
 async function openTilesWithRatings(ratings: (number | null)[]) {
   const context = await createTestContext();

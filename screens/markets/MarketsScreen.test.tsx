@@ -8,9 +8,10 @@ import {
 } from '../../test/builders/markets';
 import { insertBatch } from '../../test/builders/pieces';
 import { findDialog, pressDialogButton } from '../../test/interactions';
-import { fillField, pressButton, renderEvent } from '../../test/marketInteractions';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
+import { fillField, pressButton } from '../../test/ui/controls';
+import { renderEvent } from '../../test/ui/markets';
 
 let context;
 

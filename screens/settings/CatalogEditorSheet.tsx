@@ -40,7 +40,7 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
     },
   });
 
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     saveItem.mutate(
       { ...values, kind, id: entry?.id },
       {
@@ -73,7 +73,7 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
       submitButton={{
         label: `Save ${noun}`,
         isBusy: saveItem.isPending,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <FormTextField

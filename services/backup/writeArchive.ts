@@ -50,7 +50,10 @@ export async function writeArchive(
 
   const dataBytes = await fileStore.getSizeBytes(dataPath);
   if (dataBytes > MAX_DATA_BYTES) {
-    throw new ServiceError('STUDIO_TOO_LARGE', `dataBytes ${dataBytes} exceeds MAX_DATA_BYTES`);
+    throw new ServiceError(
+      'STUDIO_TOO_LARGE',
+      `dataBytes ${dataBytes} exceeds MAX_DATA_BYTES ${MAX_DATA_BYTES}`,
+    );
   }
   entrySizes.set(DATA_FILE_NAME, dataBytes);
   entrySizes.set(MANIFEST_FILE_NAME, await fileStore.getSizeBytes(manifestPath));

@@ -12,7 +12,7 @@ import type { PieceValues } from '../pieces/pieceValues';
 import { movePieces } from '../stages/stageMoves';
 import { listDrafts } from './listDrafts';
 
-async function arrangePiece() {
+async function createContextWithPiece() {
   const context = await createTestContext();
   const pieceId = await insertPiece(context, { name: 'Mug', price: 3800, stageName: 'Wet' });
   return { context, pieceId };
@@ -28,7 +28,7 @@ async function moveToStage(context: TestContext, pieceId: string, stageName: str
 }
 
 test('a piece is unchanged while its edit is a draft', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
 
   const draftId = await insertDraft(context, { name: 'Cup' }, { pieceId });
 
@@ -39,7 +39,7 @@ test('a piece is unchanged while its edit is a draft', async () => {
 });
 
 test('editing a piece again resumes its draft, and saving consumes it', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   await insertDraft(context, { name: 'Cup' }, { pieceId });
 
   await saveEdit(context, pieceId);
@@ -49,7 +49,7 @@ test('editing a piece again resumes its draft, and saving consumes it', async ()
 });
 
 test('a field that changed after the draft was written is not overwritten', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   await insertDraft(context, { name: 'Cup' }, { pieceId });
   await context.database.execute(sql`UPDATE pieces SET price = 4200 WHERE id = ${pieceId}`);
 
@@ -59,7 +59,7 @@ test('a field that changed after the draft was written is not overwritten', asyn
 });
 
 test('a field that changed while the editor was open is not overwritten', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   const { session, values } = await openEditor(context, { pieceId });
   await context.database.execute(sql`UPDATE pieces SET price = 4200 WHERE id = ${pieceId}`);
 
@@ -69,7 +69,7 @@ test('a field that changed while the editor was open is not overwritten', async 
 });
 
 test('clearing the price removes it', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
 
   await saveEdit(context, pieceId, { price: '' });
 
@@ -77,7 +77,7 @@ test('clearing the price removes it', async () => {
 });
 
 test('search finds a piece by its edited notes', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
 
   await saveEdit(context, pieceId, { notes: 'Céladon rim' });
 
@@ -86,7 +86,7 @@ test('search finds a piece by its edited notes', async () => {
 });
 
 test('a drafted stage is applied with a journal entry', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   await insertDraft(context, { stageId: await getStageId(context, 'Dry') }, { pieceId });
 
   await saveEdit(context, pieceId);
@@ -96,7 +96,7 @@ test('a drafted stage is applied with a journal entry', async () => {
 });
 
 test('a drafted stage is ignored if the piece has moved since', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   await insertDraft(context, { stageId: await getStageId(context, 'Dry') }, { pieceId });
   await moveToStage(context, pieceId, 'Bisqued');
 
@@ -106,7 +106,7 @@ test('a drafted stage is ignored if the piece has moved since', async () => {
 });
 
 test('an edited stage is ignored if the piece moved while the editor was open', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   const { session, values } = await openEditor(context, { pieceId });
   await moveToStage(context, pieceId, 'Bisqued');
 

@@ -44,7 +44,7 @@ export class EditorSession {
 
   /** Resolves to the ids of the saved pieces, or to null if the session had already ended. */
   savePieces(values: PieceValues): Promise<string[] | null> {
-    return this.closeWith(async () => {
+    return this.runFinalWrite(async () => {
       const { source, baseValues } = this.state;
       if (!source) return createPieces(this.context, values, this.draftId);
 
@@ -55,10 +55,10 @@ export class EditorSession {
   }
 
   async discardDraft(): Promise<void> {
-    await this.closeWith(() => deleteDraft(this.context, this.draftId));
+    await this.runFinalWrite(() => deleteDraft(this.context, this.draftId));
   }
 
-  private closeWith<Result>(operation: () => Promise<Result>): Promise<Result | null> {
+  private runFinalWrite<Result>(operation: () => Promise<Result>): Promise<Result | null> {
     return this.mutex.runExclusive(async () => {
       if (this.isClosed) return null;
       const result = await operation();

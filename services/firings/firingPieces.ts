@@ -34,7 +34,7 @@ export async function addFiringPieces(
   pieceIds: readonly string[],
 ): Promise<void> {
   const isUnloaded = firing.unloadedAt !== null;
-  if (!isUnloaded) await validateNotLoadedElsewhere(transaction, firing.id, pieceIds);
+  if (!isUnloaded) await assertNotLoadedElsewhere(transaction, firing.id, pieceIds);
 
   const addedRows = await transaction.queryAll<{ pieceId: string }>(sql`
     INSERT INTO firingPieces (firingId, pieceId, outcome)
@@ -87,7 +87,7 @@ export function getJournalTime(firingDate: LocalDate, now: number): number {
   return firingDate < toLocalDate(now) ? parseLocalDate(firingDate).setHours(12) : now;
 }
 
-export async function validateNotLoadedElsewhere(
+export async function assertNotLoadedElsewhere(
   transaction: SqlExecutor,
   firingId: string,
   pieceIds: readonly string[],

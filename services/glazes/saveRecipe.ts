@@ -61,7 +61,10 @@ export async function createRecipeVersion(
       FROM glazeRecipes WHERE id = ${recipeId}`);
     const { kind, lastVersionNumber } = requireRow(recipe, `recipeId ${recipeId}`);
     if (kind === 'commercial' || values.kind === 'commercial') {
-      throw new ServiceError('RECIPE_KIND_MISMATCH', 'kind commercial allows only one version');
+      throw new ServiceError(
+        'RECIPE_KIND_MISMATCH',
+        `recipeId ${recipeId} has kind ${kind} and values.kind is ${values.kind}, expected mixed`,
+      );
     }
     await writeDetails(transaction, recipeId, values);
     const versionNumber = lastVersionNumber + 1;

@@ -7,7 +7,7 @@ import { movePieces } from '../stages/stageMoves';
 import { addJournalEntry, deleteJournalEntry, updateJournalEntry } from './journalEntries';
 import { listJournalPage } from './listJournalPage';
 
-async function arrangePiece() {
+async function createContextWithPiece() {
   const context = await createTestContext();
   const pieceId = await insertPiece(context);
   const listEntries = async () => (await listJournalPage(context, pieceId, null)).items;
@@ -15,7 +15,7 @@ async function arrangePiece() {
 }
 
 test('an entry with only text is a note', async () => {
-  const { context, pieceId, listEntries } = await arrangePiece();
+  const { context, pieceId, listEntries } = await createContextWithPiece();
 
   await addJournalEntry(context, { pieceId, text: ' Trimmed ', photos: [] });
 
@@ -23,7 +23,7 @@ test('an entry with only text is a note', async () => {
 });
 
 test('an entry with photos needs no text, and lists them in order', async () => {
-  const { context, pieceId, listEntries } = await arrangePiece();
+  const { context, pieceId, listEntries } = await createContextWithPiece();
   const photos = [await importTestPhoto(context), await importTestPhoto(context)].reverse();
 
   await addJournalEntry(context, { pieceId, text: '', photos });
@@ -32,7 +32,7 @@ test('an entry with photos needs no text, and lists them in order', async () => 
 });
 
 test('refuses an entry with no text and no photo', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
 
   await expect(addJournalEntry(context, { pieceId, text: '\n', photos: [] })).rejects.toMatchObject(
     { code: 'JOURNAL_ENTRY_EMPTY' },
@@ -40,7 +40,7 @@ test('refuses an entry with no text and no photo', async () => {
 });
 
 test('an edited entry keeps its date', async () => {
-  const { context, pieceId, listEntries } = await arrangePiece();
+  const { context, pieceId, listEntries } = await createContextWithPiece();
   const entryId = await addJournalEntry(context, { pieceId, text: 'Trimed', photos: [] });
   jest.setSystemTime(Date.now() + 60_000);
 
@@ -52,7 +52,7 @@ test('an edited entry keeps its date', async () => {
 });
 
 test('deleting an entry removes its photo file', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   const photo = await importTestPhoto(context);
   const entryId = await addJournalEntry(context, { pieceId, text: '', photos: [photo] });
 
@@ -62,7 +62,7 @@ test('deleting an entry removes its photo file', async () => {
 });
 
 test('refuses to delete a stage entry', async () => {
-  const { context, pieceId, listEntries } = await arrangePiece();
+  const { context, pieceId, listEntries } = await createContextWithPiece();
   await movePieces(context, { pieceIds: [pieceId], stageId: await getStageId(context, 'Wet') });
   const [entry] = await listEntries();
 
@@ -72,7 +72,7 @@ test('refuses to delete a stage entry', async () => {
 });
 
 test('pages list each entry once, newest first, even when all share one instant', async () => {
-  const { context, pieceId } = await arrangePiece();
+  const { context, pieceId } = await createContextWithPiece();
   const texts = Array.from({ length: PAGE_SIZE + 5 }, (_, index) => `Note ${index}`);
   for (const text of texts) await addJournalEntry(context, { pieceId, text, photos: [] });
 

@@ -1,10 +1,9 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { EventStockRow } from '../../database/tables/markets';
+import { IS_UNSOLD } from '../pieces/pieceColumns';
 import { matchStageKind } from '../stages/stageQueries';
 
 // Each of these is a condition on `pieces`.
-
-export const IS_UNSOLD = sql`NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)`;
 
 const IS_FINISHED_AND_UNSOLD = sql`pieces.isDraft = 0 AND ${matchStageKind('finished')} AND ${IS_UNSOLD}`;
 

@@ -3,10 +3,10 @@ import type { SqlExecutor } from '../../database/database';
 import { countRows } from '../../database/statements';
 import type { Page } from '../page';
 import { listPieceIdsWhere } from '../pieces/listPieces';
-import { COVER_FILE_NAME } from '../pieces/pieceColumns';
+import { COVER_FILE_NAME, IS_UNSOLD } from '../pieces/pieceColumns';
 import { matchPieceFilter, matchPieceFilterForPage, type PieceFilter } from '../pieces/pieceFilter';
 import { listPieceGroupPage, listPieceGroups, type PieceGroup } from '../pieces/pieceGroups';
-import { IS_AVAILABLE, IS_UNSOLD, matchSellable, matchStock } from './stockConditions';
+import { IS_AVAILABLE, matchSellable, matchStock } from './stockConditions';
 
 const MAX_COVER_COUNT = 5;
 const IS_FINISHED_STAGE = sql`stages.kind = 'finished'`;

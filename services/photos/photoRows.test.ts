@@ -13,7 +13,7 @@ async function setPiecePhotos(context: TestContext, ownerIds: string[], photos: 
   await removeUnreferencedPhotoFiles(context);
 }
 
-async function arrangePieceWithTwoPhotos() {
+async function createPieceWithTwoPhotos() {
   const context = await createTestContext();
   const pieceId = await insertPiece(context);
   const [front, back] = [await importTestPhoto(context), await importTestPhoto(context)];
@@ -22,7 +22,7 @@ async function arrangePieceWithTwoPhotos() {
 }
 
 test('lists photos in the order in which they were last given', async () => {
-  const { context, pieceId, front, back } = await arrangePieceWithTwoPhotos();
+  const { context, pieceId, front, back } = await createPieceWithTwoPhotos();
 
   await setPiecePhotos(context, [pieceId], [back, front]);
 
@@ -30,7 +30,7 @@ test('lists photos in the order in which they were last given', async () => {
 });
 
 test('the first photo of a piece is its cover', async () => {
-  const { context, pieceId, front, back } = await arrangePieceWithTwoPhotos();
+  const { context, pieceId, front, back } = await createPieceWithTwoPhotos();
 
   await setPiecePhotos(context, [pieceId], [back, front]);
 
@@ -39,7 +39,7 @@ test('the first photo of a piece is its cover', async () => {
 });
 
 test('removes only the file of the photo that was dropped', async () => {
-  const { context, pieceId, front, back } = await arrangePieceWithTwoPhotos();
+  const { context, pieceId, front, back } = await createPieceWithTwoPhotos();
 
   await setPiecePhotos(context, [pieceId], [back]);
 

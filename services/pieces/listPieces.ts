@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { countRows, selectValues } from '../../database/statements';
 import { createPage, PAGE_SIZE, type Page } from '../page';
-import { COVER_FILE_NAME } from './pieceColumns';
+import { COVER_FILE_NAME, IS_UNSOLD } from './pieceColumns';
 import { matchPieceFilter, matchPieceFilterForPage, type PieceFilter } from './pieceFilter';
 
 export interface PieceSummary {
@@ -64,6 +64,6 @@ export function listUnsoldPieceIds(
   return listPieceIdsWhere(
     executor,
     sql`id IN ${selectValues(pieceIds)}
-      AND NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)`,
+      AND ${IS_UNSOLD}`,
   );
 }

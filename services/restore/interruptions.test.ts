@@ -42,13 +42,13 @@ async function createChangedStudio() {
   return { context, copy, savedStudio, currentStudio, restoredStudio };
 }
 
-async function relaunch(platform) {
+async function relaunchStudio(platform) {
   const context = await createTestContext(restartPlatform(platform));
   await runMaintenance(context);
   return context;
 }
 
-async function expectNoLeftoverFiles({ database, device }) {
+async function expectNoUnreferencedFiles({ database, device }) {
   expect(listStagingFiles(device)).toEqual([]);
   expect(device.files.listDirectory('/documents/media/photos').sort()).toEqual(
     (await listPhotoFileNames(database)).sort(),
@@ -81,11 +81,11 @@ describe.each([
         device: context.device,
         prepareTask: prepareWithContext(target => restoreConfirmed(target, { kind, copy })),
         async verifyRun(platform, outcome) {
-          const relaunched = await relaunch(platform);
+          const relaunched = await relaunchStudio(platform);
           expect(listAllowedStudios(outcome, currentStudio, restoredStudio)).toContainEqual(
             await readStudio(relaunched),
           );
-          await expectNoLeftoverFiles(relaunched);
+          await expectNoUnreferencedFiles(relaunched);
           // Both studios' photos survive, in use or retained for a recovery copy.
           const photoPaths = platform.device.files.listFiles().filter(path => /\.jpg$/.test(path));
           expect(photoPaths).toHaveLength(3);
@@ -110,7 +110,7 @@ describe.each([
       },
       async verifyRun(platform, outcome) {
         const { files } = platform.device;
-        const relaunched = await relaunch(platform).catch(() => null);
+        const relaunched = await relaunchStudio(platform).catch(() => null);
         expect(listAllowedStudios(outcome, null, savedStudio)).toContainEqual(
           relaunched && (await readStudio(relaunched)),
         );
@@ -134,9 +134,9 @@ describe.each([
       prepareTask: prepareWithContext(createBackup),
       async verifyRun(platform, outcome) {
         const { files, backupDirectory } = platform.device;
-        const relaunched = await relaunch(platform);
+        const relaunched = await relaunchStudio(platform);
         expect(await readStudio(relaunched)).toEqual(currentStudio);
-        await expectNoLeftoverFiles(relaunched);
+        await expectNoUnreferencedFiles(relaunched);
 
         const deliveredArchives = backupDirectory.copiedFiles.map(file => file.bytes);
         const { lastBackupAt } = await getBackupStatus(relaunched);
@@ -164,9 +164,9 @@ describe.each([
       device: context.device,
       prepareTask: prepareWithContext(createDailyRecoveryCopy),
       async verifyRun(platform) {
-        const relaunched = await relaunch(platform);
+        const relaunched = await relaunchStudio(platform);
         expect(await readStudio(relaunched)).toEqual(currentStudio);
-        await expectNoLeftoverFiles(relaunched);
+        await expectNoUnreferencedFiles(relaunched);
 
         for (const copy of await listRecoveryCopies(platform.device.fileStore)) {
           await restoreConfirmed(relaunched, { kind: 'recoveryCopy', copy });

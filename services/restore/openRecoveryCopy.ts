@@ -51,7 +51,10 @@ export async function openRecoveryCopy(
 async function prepareStagedCopy(platform: Platform, staged: Database): Promise<RecordCounts> {
   const schemaVersion = (await isDatabaseIntact(staged)) ? await getSchemaVersion(staged) : 0;
   if (schemaVersion === 0) {
-    throw new ServiceError('RECOVERY_COPY_DAMAGED', 'recovery copy is corrupt, empty or missing');
+    throw new ServiceError(
+      'RECOVERY_COPY_DAMAGED',
+      'recovery copy fails its integrity check or has schemaVersion 0',
+    );
   }
   assertSupportedVersion(schemaVersion);
   await upgradeSchema(platform, staged);

@@ -59,7 +59,10 @@ export function recordSale(
     if (await isBasketRecorded(transaction, basketId)) return null;
     const event = eventId === null ? undefined : await requireUnclosedEvent(transaction, eventId);
     const { exponent } = await getMoneyFormat(transaction, platform.locale);
-    const { items, adjustedTotal, method, localDate } = parseInput(createSchema(exponent), input);
+    const { items, adjustedTotal, method, localDate } = parseInput(
+      createSaleDetailsSchema(exponent),
+      input,
+    );
 
     const pieces = await getPieceMarketStates(transaction, listPieceIds(items));
     pieces.forEach(assertUnsold);
@@ -109,7 +112,7 @@ export function recordSale(
 
 type SaleDetails = Omit<SaleInput, 'basketId' | 'eventId'>;
 
-function createSchema(exponent: number): z.ZodType<SaleDetails, SaleDetails> {
+function createSaleDetailsSchema(exponent: number): z.ZodType<SaleDetails, SaleDetails> {
   const amountSchema = z
     .int('NUMBER_MALFORMED')
     .min(0, 'NUMBER_NEGATIVE')

@@ -74,10 +74,10 @@ export function reorderStage(
 }
 
 function assertNameAvailable(stages: readonly StageRow[], name: string): void {
-  const namesake = stages.find(stage => normalizeName(stage.name) === normalizeName(name));
-  if (namesake) {
-    throw new ServiceError('NAME_TAKEN', `stageId ${namesake.id} has the same name`, {
-      name: namesake.name,
+  const duplicate = stages.find(stage => normalizeName(stage.name) === normalizeName(name));
+  if (duplicate) {
+    throw new ServiceError('NAME_TAKEN', `stageId ${duplicate.id} has the same name`, {
+      name: duplicate.name,
     });
   }
 }

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
 import { selectValues } from '../../database/statements';
+import { IS_UNSOLD } from '../pieces/pieceColumns';
 import type { ServiceContext } from '../serviceContext';
 import type { StageMove } from './stageMoves';
 
@@ -20,7 +21,7 @@ export async function revertStageMove(transaction: SqlExecutor, move: StageMove)
       stageChangedAt = moved.value ->> 'previousStageChangedAt'
     FROM json_each(${JSON.stringify(move.movedPieces)}) AS moved
     WHERE pieces.id = moved.value ->> 'pieceId' AND +pieces.stageId = ${move.stageId}
-      AND NOT EXISTS (SELECT 1 FROM sales WHERE pieceId = pieces.id)
+      AND ${IS_UNSOLD}
       AND moved.value ->> 'previousStageId' IN (SELECT id FROM stages)
     RETURNING id`);
   const revertedIds = new Set(revertedRows.map(row => row.id));

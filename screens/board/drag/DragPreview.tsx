@@ -40,13 +40,13 @@ export function DragPreview({ drag, group, width }: DragPreviewProps): ReactNode
   const followStyle = useAnimatedStyle(() => {
     const current = state.get();
     if (!current) return { opacity: 0 };
-    const { point, grabOffset } = current;
-    const clearance = clearanceProgress.get() * (grabOffset.y + CHIP_CLEARANCE);
+    const { point, touchOffset } = current;
+    const clearance = clearanceProgress.get() * (touchOffset.y + CHIP_CLEARANCE);
     return {
       opacity: 1,
       transform: [
-        { translateX: point.x - grabOffset.x },
-        { translateY: point.y - grabOffset.y + clearance },
+        { translateX: point.x - touchOffset.x },
+        { translateY: point.y - touchOffset.y + clearance },
         { rotate: `${liftProgress.get() * TILT_DEGREES}deg` },
         { scale: 1 + liftProgress.get() * LIFT_SCALE },
       ],

@@ -14,7 +14,7 @@ export interface DragState {
   gestureId: string;
   startPoint: Point;
   /** Where in the card the finger is. */
-  grabOffset: Point;
+  touchOffset: Point;
   point: Point;
 }
 

@@ -40,7 +40,7 @@ export function useCardGesture(drag: BoardDrag, group: PieceGroup): PanGesture {
       .onStart(event => {
         if (state.get()) return;
         const point = toPoint(event);
-        state.set({ gestureId, startPoint: point, point, grabOffset: { x: event.x, y: event.y } });
+        state.set({ gestureId, startPoint: point, point, touchOffset: { x: event.x, y: event.y } });
         scheduleOnRN(liftCard);
       })
       .onUpdate(event => {

@@ -7,7 +7,7 @@ import { FormBody } from '../../../components/layout/FormBody';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { createTypedRecipeSchema, type RecipeValues } from '../../../domain/recipeSchemas';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
-import { useSaveRecipeMutation, type RecipeTarget } from '../../../hooks/glazes/useRecipeMutations';
+import { useSaveGlazeMutation, type RecipeTarget } from '../../../hooks/glazes/useRecipeMutations';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { VersionReference } from '../../../services/glazes/saveRecipe';
 import { FormulaFields } from './FormulaFields';
@@ -32,7 +32,7 @@ export function RecipeForm({
 }: RecipeFormProps): ReactNode {
   const { decimalSeparator } = usePlatform().locale;
   const { formatNumber } = useRecipeFormatter();
-  const saveRecipe = useSaveRecipeMutation(target);
+  const saveRecipe = useSaveGlazeMutation(target);
   const [activeRow, setActiveRow] = useState<RowPath | null>(null);
   const { kind, ingredients, additions } = initialValues;
   const form = useForm({
@@ -52,7 +52,7 @@ export function RecipeForm({
     onSaved(saved);
   }
 
-  const submit = handleSubmit(
+  const submitForm = handleSubmit(
     values => saveRecipe.mutate(values, { onSuccess: closeAfterSave }),
     clearActiveRow,
   );
@@ -64,7 +64,7 @@ export function RecipeForm({
         submitButton={{
           label: submitLabel,
           isBusy: saveRecipe.isPending || saveRecipe.isSuccess,
-          onPress: () => void submit(),
+          onPress: () => void submitForm(),
         }}
         footer={
           kind === 'mixed' &&

@@ -23,7 +23,7 @@ export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): R
   const weight = useRecipeFormatter().formatWeight(batchGrams);
   const isCustom = PRESET_SIZES.every(({ grams }) => grams !== batchGrams);
 
-  function enterSize(): void {
+  function pickBatchSize(): void {
     pickValue<number>(
       close => <BatchSizeSheet initialGrams={batchGrams} onDone={close} />,
       onChange,
@@ -50,7 +50,7 @@ export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): R
           accessibilityLabel={isCustom ? `Other batch size, ${weight}` : 'Other batch size'}
           leadingIcon={isCustom ? Pencil : undefined}
           isSelected={isCustom}
-          onPress={enterSize}
+          onPress={pickBatchSize}
         />
       </View>
     </View>

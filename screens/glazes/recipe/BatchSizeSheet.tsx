@@ -21,13 +21,13 @@ export function BatchSizeSheet({ initialGrams, onDone }: BatchSizeSheetProps): R
     resolver: zodResolver(z.object({ grams: createGramsSchema(decimalSeparator) })),
     defaultValues: { grams: formatNumber(initialGrams) },
   });
-  const submit = handleSubmit(({ grams }) => onDone(grams));
+  const submitForm = handleSubmit(({ grams }) => onDone(grams));
 
   return (
     <FormSheet
       title="Batch size"
       isDirty={formState.isDirty}
-      submitButton={{ label: 'Show weights', onPress: () => void submit() }}
+      submitButton={{ label: 'Show weights', onPress: () => void submitForm() }}
     >
       <FormTextField
         control={control}
@@ -38,7 +38,7 @@ export function BatchSizeSheet({ initialGrams, onDone }: BatchSizeSheetProps): R
         autoFocus
         selectTextOnFocus
         trailing={<AppText color="textMuted">g</AppText>}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
     </FormSheet>
   );

@@ -44,7 +44,7 @@ export function TileForm({ tileId, initialValues }: TileFormProps): ReactNode {
     showToast({ message: 'Test tile saved' });
   }
 
-  const submit = handleSubmit(values => saveTile.mutate(values, { onSuccess: closeAfterSave }));
+  const submitForm = handleSubmit(values => saveTile.mutate(values, { onSuccess: closeAfterSave }));
 
   return (
     <FormBody
@@ -53,7 +53,7 @@ export function TileForm({ tileId, initialValues }: TileFormProps): ReactNode {
         label: 'Save tile',
         isBusy: saveTile.isPending || saveTile.isSuccess,
         isDisabled: isImportingPhotos,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <Controller

@@ -34,7 +34,7 @@ export function EventForm({ eventId, initialValues, onSaved }: EventFormProps): 
     setValue('endDate', lastDay && lastDay > firstDay ? lastDay : null, { shouldDirty: true });
   }
 
-  const submit = handleSubmit(() =>
+  const submitForm = handleSubmit(() =>
     saveEvent.mutate(getValues(), {
       onSuccess: savedEventId => {
         disableGuard();
@@ -49,7 +49,7 @@ export function EventForm({ eventId, initialValues, onSaved }: EventFormProps): 
       submitButton={{
         label: 'Save event',
         isBusy: saveEvent.isPending || saveEvent.isSuccess,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />

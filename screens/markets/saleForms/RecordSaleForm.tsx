@@ -82,7 +82,7 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
     );
   }
 
-  const submit = handleSubmit(({ prices, adjustedTotal }) =>
+  const submitForm = handleSubmit(({ prices, adjustedTotal }) =>
     recordSale.mutate(
       { basketId, eventId, items: createItems(prices), adjustedTotal, method, localDate },
       {
@@ -106,7 +106,7 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
       submitButton={{
         label: 'Record sale',
         isBusy: recordSale.isPending || recordSale.isSuccess,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       {lines.map(({ firstPiece, pieceIds }, index) => (

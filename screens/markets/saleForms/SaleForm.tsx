@@ -50,7 +50,7 @@ export function SaleForm({ sale, onDone }: SaleFormProps): ReactNode {
     deleteSale.mutate({ shouldRestoreStage }, { onSuccess: leaveForm });
   }
 
-  const submit = handleSubmit(() => updateSale.mutate(getValues(), { onSuccess: leaveForm }));
+  const submitForm = handleSubmit(() => updateSale.mutate(getValues(), { onSuccess: leaveForm }));
 
   return (
     <FormBody
@@ -58,7 +58,7 @@ export function SaleForm({ sale, onDone }: SaleFormProps): ReactNode {
       submitButton={{
         label: 'Save sale',
         isBusy: updateSale.isPending || updateSale.isSuccess,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <SoldPieceCard sale={sale} />

@@ -17,7 +17,7 @@ export function CustomItemSheet({ onAdd }: { onAdd: (item: BasketItem) => void }
     resolver: zodResolver(z.object({ price: priceSchema, description: optionalNameSchema })),
     defaultValues: { price: '', description: '' },
   });
-  const submit = handleSubmit(({ price, description }) =>
+  const submitForm = handleSubmit(({ price, description }) =>
     onAdd({ pieceId: null, price, description: description || DEFAULT_DESCRIPTION }),
   );
 
@@ -26,7 +26,7 @@ export function CustomItemSheet({ onAdd }: { onAdd: (item: BasketItem) => void }
       title="Custom item"
       subtitle="For anything that isn’t in your records"
       isDirty={formState.isDirty}
-      submitButton={{ label: 'Add to basket', onPress: () => void submit() }}
+      submitButton={{ label: 'Add to basket', onPress: () => void submitForm() }}
     >
       <FormAmountField control={control} name="price" label="Price" autoFocus />
       <FormTextField

@@ -3,9 +3,10 @@ import { listEventSales } from '../../../services/sales/saleQueries';
 import { insertEvent, insertStock, sellPieces } from '../../../test/builders/markets';
 import { getStageName, insertPiece } from '../../../test/builders/pieces';
 import { advanceTime, pressDialogButton } from '../../../test/interactions';
-import { fillField, openEvent, pressButton, renderEvent } from '../../../test/marketInteractions';
 import { relaunchApp } from '../../../test/renderApp';
 import { createTestContext } from '../../../test/testContext';
+import { fillField, pressButton } from '../../../test/ui/controls';
+import { openEvent, renderEvent } from '../../../test/ui/markets';
 
 let context, eventId, mugIds;
 

@@ -45,7 +45,7 @@ export function useStockActions(eventId: string): StockActions {
     void showSheet(() => <StockPriceSheet eventId={eventId} group={group} />);
   }
 
-  async function packSome(group: PieceGroup): Promise<void> {
+  async function packPartOfGroup(group: PieceGroup): Promise<void> {
     const pieceIds = await pickFromGroup(group, 'Packed');
     if (!pieceIds) return;
     setPacked(pieceIds, true);
@@ -77,7 +77,7 @@ export function useStockActions(eventId: string): StockActions {
           group.pieceIds.length > 1 && {
             label: 'Tick some as packed',
             icon: PackageCheck,
-            onPress: () => void packSome(group),
+            onPress: () => void packPartOfGroup(group),
           },
           {
             label: 'View piece',

@@ -47,7 +47,7 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
           <IconButton
             icon={Trash}
             label={source ? 'Discard changes' : 'Discard draft'}
-            onPress={() => void editor.discard()}
+            onPress={() => void editor.confirmDiscard()}
           />
         )}
       </ScreenHeader>
@@ -57,7 +57,7 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
           label: source ? 'Save changes' : createLabel,
           isBusy: editor.isSaving,
           isDisabled: isImportingPhotos,
-          onPress: editor.submit,
+          onPress: editor.submitForm,
         }}
       >
         <Controller

@@ -22,7 +22,7 @@ export function StageField({ control, isLocked }: StageFieldProps): ReactNode {
   const { value, onChange } = useController({ control, name: 'stageId' }).field;
   const chipRow = useRef<ScrollView>(null);
 
-  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET);
     chipRow.current?.scrollTo({ x, animated: false });
   }
@@ -38,7 +38,7 @@ export function StageField({ control, isLocked }: StageFieldProps): ReactNode {
     <FieldFrame label="Stage">
       <ChipRow ref={chipRow}>
         {stages.map(stage => (
-          <View key={stage.id} onLayout={event => stage.id === value && revealChip(event)}>
+          <View key={stage.id} onLayout={event => stage.id === value && scrollToChip(event)}>
             <Chip
               label={stage.name}
               dotColor={stage.color}

@@ -23,8 +23,8 @@ interface PieceEditor {
   isSaving: boolean;
   saveError: Error | null;
   flushDraft: () => Promise<DraftStatus>;
-  submit: () => void;
-  discard: () => Promise<void>;
+  submitForm: () => void;
+  confirmDiscard: () => Promise<void>;
 }
 
 /** The form's state, and the three ways out of it: save, discard, and leave with a draft. */
@@ -54,10 +54,11 @@ export function usePieceEditor(state: EditorState): PieceEditor {
 
   usePreventRemove(isTouched, ({ data: { action } }) => {
     if (isClosing.current) navigation.dispatch(action);
-    else void keepDraft().then(canLeave => canLeave && close(() => navigation.dispatch(action)));
+    else
+      void keepDraft().then(canLeave => canLeave && closeEditor(() => navigation.dispatch(action)));
   });
 
-  function close(navigate = () => navigation.goBack()): void {
+  function closeEditor(navigate = () => navigation.goBack()): void {
     if (isClosing.current) return;
     isClosing.current = true;
     navigate();
@@ -77,7 +78,7 @@ export function usePieceEditor(state: EditorState): PieceEditor {
     });
   }
 
-  async function save(values: PieceValues): Promise<void> {
+  async function saveValues(values: PieceValues): Promise<void> {
     // A saved piece moves to a sold stage after the save, through the question about its sale.
     const isMovingToSold =
       source !== null &&
@@ -89,13 +90,13 @@ export function usePieceEditor(state: EditorState): PieceEditor {
       .catch(() => null);
     if (pieceIds === null) return;
 
-    close();
+    closeEditor();
     const subject = pieceIds.length > 1 ? `${pieceIds.length} pieces` : values.name.trim();
     if (isMovingToSold) await moveToStage(pieceIds, values.stageId);
     else showToast({ message: `${subject} saved` });
   }
 
-  async function discard(): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
       title: source ? 'Discard your changes?' : 'Discard this draft?',
       message: source
@@ -105,7 +106,7 @@ export function usePieceEditor(state: EditorState): PieceEditor {
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed) discardDraft.mutate(undefined, { onSuccess: () => close() });
+    if (isConfirmed) discardDraft.mutate(undefined, { onSuccess: () => closeEditor() });
   }
 
   return {
@@ -115,7 +116,7 @@ export function usePieceEditor(state: EditorState): PieceEditor {
     isSaving: savePieces.isPending,
     saveError: savePieces.error,
     flushDraft,
-    submit: () => void handleSubmit(save)(),
-    discard,
+    submitForm: () => void handleSubmit(saveValues)(),
+    confirmDiscard,
   };
 }

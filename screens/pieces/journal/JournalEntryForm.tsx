@@ -42,7 +42,7 @@ export function JournalEntryForm(props: JournalEntryFormProps): ReactNode {
   const pickerProps = useFormSnapshot(`journal.${entryId ?? pieceId}`, { getValues, reset });
   const disableGuard = useUnsavedChangesGuard(formState.isDirty);
 
-  function close(): void {
+  function closeForm(): void {
     disableGuard();
     navigation.goBack();
   }
@@ -54,10 +54,10 @@ export function JournalEntryForm(props: JournalEntryFormProps): ReactNode {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deleteEntry.mutate(id, { onSuccess: close });
+    if (isConfirmed) deleteEntry.mutate(id, { onSuccess: closeForm });
   }
 
-  const submit = handleSubmit(values => saveEntry.mutate(values, { onSuccess: close }));
+  const submitForm = handleSubmit(values => saveEntry.mutate(values, { onSuccess: closeForm }));
 
   return (
     <FormBody
@@ -66,7 +66,7 @@ export function JournalEntryForm(props: JournalEntryFormProps): ReactNode {
         label: 'Save entry',
         isBusy: formState.isSubmitting || saveEntry.isPending || saveEntry.isSuccess,
         isDisabled: isImportingPhotos,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <Controller
