@@ -1,7 +1,8 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../platform/sqlDriver';
 import type { SqlExecutor } from './database';
-import { ROW_SCHEMAS, type TableName, type TableRow } from './schema';
+import { listColumnNames } from './recordTables';
+import type { TableName, TableRow } from './schema';
 
 /** The right side of `IN`, as one parameter however long the list: `id IN ${selectValues(ids)}`. */
 export function selectValues(values: readonly SqlValue[]): Sql {
@@ -20,7 +21,7 @@ export async function insertRows<Table extends TableName>(
   tableName: Table,
   rows: readonly TableRow<Table>[],
 ): Promise<void> {
-  const columnNames = Object.keys(ROW_SCHEMAS[tableName].shape);
+  const columnNames = listColumnNames(tableName);
   const selections = columnNames.map(columnName => `value ->> '${columnName}'`);
   await executor.execute(sql`
     INSERT INTO ${raw(tableName)} (${raw(columnNames.join(', '))})

@@ -58,3 +58,16 @@ export function getEventTiming(event: EventDates, today: LocalDate): EventTiming
 export function getDefaultSaleDate(event: EventDates | undefined, today: LocalDate): LocalDate {
   return event && getEventTiming(event, today) === 'past' ? getLastDay(event) : today;
 }
+
+/** The event that is on `today` with all of `pieces` in its pending stock, if there is one. */
+export function findDefaultSaleEvent<Event extends EventDates & { id: string }>(
+  events: readonly Event[],
+  pieces: readonly { pendingEventId: string | null }[],
+  today: LocalDate,
+): Event | undefined {
+  return events.find(
+    event =>
+      getEventTiming(event, today) === 'current' &&
+      pieces.every(piece => piece.pendingEventId === event.id),
+  );
+}

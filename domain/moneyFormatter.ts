@@ -30,7 +30,7 @@ export function createMoneyFormatter(
   const wholeFormat = createNumberFormat(0);
 
   // The division is for display only. Intl rounds it back to the exact minor units.
-  function formatWith(numberFormat: Intl.NumberFormat, minorUnits: number): string {
+  function formatSignedAmount(numberFormat: Intl.NumberFormat, minorUnits: number): string {
     const sign = minorUnits < 0 ? '−' : '';
     return sign + numberFormat.format(Math.abs(minorUnits) / minorUnitsPerMajorUnit);
   }
@@ -41,8 +41,11 @@ export function createMoneyFormatter(
     decimalSeparator: locale.decimalSeparator,
     // Hermes on iOS has no formatToParts.
     currencySymbol: wholeFormat.format(0).replace(/[\p{Nd}\s]/gu, ''),
-    formatAmount: minorUnits => formatWith(fullFormat, minorUnits),
+    formatAmount: minorUnits => formatSignedAmount(fullFormat, minorUnits),
     formatShortAmount: minorUnits =>
-      formatWith(minorUnits % minorUnitsPerMajorUnit === 0 ? wholeFormat : fullFormat, minorUnits),
+      formatSignedAmount(
+        minorUnits % minorUnitsPerMajorUnit === 0 ? wholeFormat : fullFormat,
+        minorUnits,
+      ),
   };
 }

@@ -10,7 +10,8 @@ export type RecipeInputErrorCode =
   | 'RECIPE_TOO_MANY_ROWS'
   | 'RECIPE_TOTAL_OUT_OF_RANGE';
 
-export type RecipeKind = 'mixed' | 'commercial';
+export const RECIPE_KINDS = ['mixed', 'commercial'] as const;
+export type RecipeKind = (typeof RECIPE_KINDS)[number];
 
 /** The values that belong to a recipe as a whole. They stay editable while it is in use. */
 export type RecipeDetails = z.infer<typeof recipeDetailsSchema>;
@@ -46,7 +47,7 @@ const rowsSchema = z
   .max(MAX_RECIPE_ROWS, 'RECIPE_TOO_MANY_ROWS');
 
 const recipeFieldsSchema = recipeDetailsSchema.extend({
-  kind: z.enum(['mixed', 'commercial']),
+  kind: z.enum(RECIPE_KINDS),
   notes: notesSchema,
 });
 

@@ -14,7 +14,7 @@ export interface DateFormatter {
   formatRelativeDay: (value: DateValue) => string;
   formatTime: (instant: number) => string;
   /** Formats with the device's language and any other `options`. */
-  formatWith: (value: DateValue, options: Intl.DateTimeFormatOptions) => string;
+  formatDateParts: (value: DateValue, options: Intl.DateTimeFormatOptions) => string;
 }
 
 const MILLISECONDS_PER_MINUTE = 60_000;
@@ -33,7 +33,7 @@ export function createDateFormatter(
   const formatsByOptions = new Map<string, Intl.DateTimeFormat>();
 
   // A format keeps the time zone that it was created in, so each one formats wall-clock time as UTC.
-  function formatWith(value: DateValue, options: Intl.DateTimeFormatOptions): string {
+  function formatDateParts(value: DateValue, options: Intl.DateTimeFormatOptions): string {
     const key = JSON.stringify(options);
     const format =
       formatsByOptions.get(key) ??
@@ -45,7 +45,7 @@ export function createDateFormatter(
 
   function formatDay(value: DateValue, options?: Intl.DateTimeFormatOptions): string {
     const year = toDate(value).getFullYear() === currentYear ? undefined : 'numeric';
-    return formatWith(value, { day: 'numeric', month: 'long', year, ...options });
+    return formatDateParts(value, { day: 'numeric', month: 'long', year, ...options });
   }
 
   function formatRelativeDay(value: DateValue): string {
@@ -53,7 +53,7 @@ export function createDateFormatter(
     const isWithinNextWeek = daysSince < 0 && daysSince > -7;
     return (
       RELATIVE_DAY_NAMES[daysSince] ??
-      (isWithinNextWeek ? formatWith(value, { weekday: 'long' }) : formatDay(value))
+      (isWithinNextWeek ? formatDateParts(value, { weekday: 'long' }) : formatDay(value))
     );
   }
 
@@ -63,11 +63,11 @@ export function createDateFormatter(
     formatLongDate: value => formatDay(value, { weekday: 'long' }),
     formatRelativeDay,
     formatTime: instant =>
-      formatWith(instant, {
+      formatDateParts(instant, {
         hour: 'numeric',
         minute: '2-digit',
         hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
       }),
-    formatWith,
+    formatDateParts,
   };
 }

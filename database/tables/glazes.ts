@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { RECIPE_KINDS } from '../../domain/recipeSchemas';
 import { flagColumn, idColumn, instantColumn } from './columns';
 
 export const glazeRecipeRowSchema = z.strictObject({
   id: idColumn,
   name: z.string(),
-  kind: z.enum(['mixed', 'commercial']),
+  kind: z.enum(RECIPE_KINDS),
   brand: z.string().nullable(),
   coneRange: z.string().nullable(),
   isArchived: flagColumn,

@@ -9,7 +9,7 @@ export function isMaterialRow(tokens: readonly Token[]): boolean {
   return listRowReadings(tokens).some(reading => mentionsMaterial(reading.name));
 }
 
-function countRows(segments: readonly Token[][]): number {
+function countReadableRows(segments: readonly Token[][]): number {
   return segments.filter(segment => listRowReadings(segment).length > 0).length;
 }
 
@@ -32,7 +32,7 @@ export function splitRowList(tokens: readonly Token[]): Token[][] {
   const candidates = [byPunctuation, byCell];
   if (byAmount.filter(isMaterialRow).length > 1) candidates.push(byAmount);
 
-  const rowCounts = candidates.map(countRows);
+  const rowCounts = candidates.map(countReadableRows);
   const maxRowCount = Math.max(...rowCounts);
   const bestCandidate = candidates[rowCounts.indexOf(maxRowCount)];
   return bestCandidate && maxRowCount > 1 ? bestCandidate : [trimConjunctions(tokens)];

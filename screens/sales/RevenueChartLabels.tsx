@@ -33,11 +33,11 @@ interface PeriodLabelProps {
 /** Stands for the whole column in a screen reader. */
 export function PeriodLabel({ total, format }: PeriodLabelProps): ReactNode {
   const { formatAmount } = useMoneyFormatter();
-  const { formatWith } = useDateFormatter();
+  const { formatDateParts } = useDateFormatter();
   const { startDate, saleCount, revenue } = total;
-  const year = formatWith(startDate, { year: 'numeric' });
+  const year = formatDateParts(startDate, { year: 'numeric' });
   const fullName =
-    format === 'year' ? year : formatWith(startDate, { month: 'long', year: 'numeric' });
+    format === 'year' ? year : formatDateParts(startDate, { month: 'long', year: 'numeric' });
   const valueText = saleCount === 0 ? 'no sales' : formatAmount(revenue);
 
   return (
@@ -53,7 +53,7 @@ export function PeriodLabel({ total, format }: PeriodLabelProps): ReactNode {
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {format === 'year' ? year : formatWith(startDate, { month: 'short' })}
+        {format === 'year' ? year : formatDateParts(startDate, { month: 'short' })}
       </AppText>
       {format === 'monthAndYear' && (
         <Text

@@ -65,11 +65,11 @@ export function SalesList({ filter, months, children }: SalesListProps): ReactNo
 
 function MonthHeading({ total }: { total: PeriodTotal }): ReactNode {
   const { formatAmount } = useMoneyFormatter();
-  const { formatWith } = useDateFormatter();
+  const { formatDateParts } = useDateFormatter();
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pb-2.5 pt-[26px]">
       <AppText variant="heading" role="heading">
-        {formatWith(total.startDate, { month: 'long', year: 'numeric' })}
+        {formatDateParts(total.startDate, { month: 'long', year: 'numeric' })}
       </AppText>
       <AppText variant="captionStrong" color="textMuted" isNumeric>
         {formatAmount(total.revenue)}

@@ -45,7 +45,7 @@ const SHORT_DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 export function useSalesFilter(): SalesFilterControls {
   const showSheet = useShowSheet();
   const today = useToday();
-  const { formatWith } = useDateFormatter();
+  const { formatDateParts } = useDateFormatter();
   const [period, setPeriod] = useState<SalesPeriod>('allTime');
   const [event, setEvent] = useState(ALL_EVENTS);
   const dateRange = getDateRange(period, today);
@@ -82,7 +82,7 @@ export function useSalesFilter(): SalesFilterControls {
     periodLabel:
       typeof period === 'string'
         ? PERIOD_LABELS[period]
-        : `${formatWith(period.startDate, SHORT_DATE)} – ${formatWith(period.endDate, SHORT_DATE)}`,
+        : `${formatDateParts(period.startDate, SHORT_DATE)} – ${formatDateParts(period.endDate, SHORT_DATE)}`,
     eventLabel: event.label,
     choosePeriod: () => void choosePeriod(),
     chooseEvent: () => void chooseEvent(),

@@ -35,7 +35,9 @@ function renderTitle(content: PackingListContent): Html {
   const { event, pieces, moneyFormatter, dateFormatter } = content;
   const dateText = [event.date, event.endDate]
     .filter(date => date !== null)
-    .map(date => dateFormatter.formatWith(date, { day: 'numeric', month: 'long', year: 'numeric' }))
+    .map(date =>
+      dateFormatter.formatDateParts(date, { day: 'numeric', month: 'long', year: 'numeric' }),
+    )
     .join(' – ');
   const unpricedCount = pieces.filter(piece => piece.price === null).length;
   return html` <header>

@@ -29,7 +29,7 @@ interface ParsedPieceValues extends Omit<PieceValues, 'price' | 'quantity'> {
   quantity: number;
 }
 
-export const quantitySchema = z
+export const batchSizeSchema = z
   .string()
   .normalize('NFKC')
   .trim()
@@ -47,7 +47,7 @@ export function createPieceSchema(format: MoneyFormat): z.ZodType<ParsedPieceVal
     glazeLayers: z.array(glazeLayerSchema),
     photos: photoListSchema,
     price: createOptionalAmountSchema(format),
-    quantity: quantitySchema,
+    quantity: batchSizeSchema,
     notes: notesSchema,
   });
 }

@@ -1,4 +1,3 @@
-import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
@@ -9,16 +8,12 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { selectVersion, type Recipe } from '../../../services/glazes/getRecipe';
 import { joinDetails } from '../../../utils/text';
 import { CommercialGlazeContent } from './CommercialGlazeContent';
+import { describeUsage } from './describeUsage';
 import { MixedRecipeContent } from './MixedRecipeContent';
 import { RecipeActions } from './RecipeActions';
 
 function summarizeRecipe({ coneRange, usage, isArchived }: Recipe): string {
-  return joinDetails([
-    isArchived === 1 && 'Archived',
-    formatCone(coneRange),
-    usage.pieceCount > 0 && pluralize('piece', usage.pieceCount, true),
-    usage.tileCount > 0 && pluralize('tile', usage.tileCount, true),
-  ]);
+  return joinDetails([isArchived === 1 && 'Archived', formatCone(coneRange), describeUsage(usage)]);
 }
 
 export function RecipeDetailScreen({

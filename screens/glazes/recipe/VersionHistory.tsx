@@ -1,4 +1,3 @@
-import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckMark } from '../../../components/display/CheckMark';
@@ -7,6 +6,7 @@ import { RowGroup } from '../../../components/display/RowGroup';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import { joinDetails } from '../../../utils/text';
+import { describeUsage } from './describeUsage';
 import type { VersionSelectionProps } from './VersionChips';
 
 export function VersionHistory({
@@ -25,11 +25,7 @@ export function VersionHistory({
             role="radio"
             isChecked={id === version.id}
             title={`Version ${versionNumber}`}
-            subtitle={joinDetails([
-              formatDate(createdAt),
-              usage.pieceCount > 0 && pluralize('piece', usage.pieceCount, true),
-              usage.tileCount > 0 && pluralize('tile', usage.tileCount, true),
-            ])}
+            subtitle={joinDetails([formatDate(createdAt), describeUsage(usage)])}
             trailing={id === version.id ? <CheckMark isChecked /> : undefined}
             onPress={() => onSelectVersion(id)}
           />

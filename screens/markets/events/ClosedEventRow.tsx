@@ -16,14 +16,14 @@ interface ClosedEventRowProps {
 
 export function ClosedEventRow({ event, onPress }: ClosedEventRowProps): ReactNode {
   const totalText = useMoneyFormatter().formatShortAmount(event.salesTotal);
-  const { formatDate, formatWith } = useDateFormatter();
+  const { formatDate, formatDateParts } = useDateFormatter();
   const isCurrentYear = getYearStart(event.date) === getYearStart(useToday());
   const countText = pluralize('sale', event.saleCount, true);
   return (
     <ListRow
       title={event.name}
       subtitle={joinDetails([
-        !isCurrentYear && formatWith(event.date, { year: 'numeric' }),
+        !isCurrentYear && formatDateParts(event.date, { year: 'numeric' }),
         countText,
       ])}
       accessibilityLabel={`${event.name}, ${formatDate(event.date)}, ${countText}, ${totalText}`}

@@ -8,7 +8,7 @@ import { parseLocalDate, type LocalDate } from '../../../utils/localDate';
 
 /** A calendar leaf. It is decorative: the text beside it states the date. */
 export function DateTile({ date, tone }: { date: LocalDate; tone: Tone }): ReactNode {
-  const { formatWith } = useDateFormatter();
+  const { formatDateParts } = useDateFormatter();
   const { fillClass, color } = TONE_STYLES[tone];
   return (
     <View
@@ -16,7 +16,7 @@ export function DateTile({ date, tone }: { date: LocalDate; tone: Tone }): React
       className={clsx('min-h-12 min-w-12 items-center justify-center rounded-xl p-1', fillClass)}
     >
       <AppText variant="overline" color={color} maxFontSizeMultiplier={1.2}>
-        {formatWith(date, { month: 'short' })}
+        {formatDateParts(date, { month: 'short' })}
       </AppText>
       <AppText variant="heading" color={color} maxFontSizeMultiplier={1.2}>
         {parseLocalDate(date).getDate()}

@@ -17,7 +17,7 @@ import { useToday } from '../../../contexts/TodayContext';
 import type { MarketEventRow } from '../../../database/tables/markets';
 import { calculateSubtotal, type BasketItem } from '../../../domain/basket';
 import { createAmountSchema, createOptionalAmountSchema } from '../../../domain/inputSchemas';
-import { getDefaultSaleDate, getEventTiming } from '../../../domain/marketEvents';
+import { findDefaultSaleEvent, getDefaultSaleDate } from '../../../domain/marketEvents';
 import { formatFieldAmount, formatPlainAmount } from '../../../domain/money';
 import type { PaymentMethod } from '../../../domain/sales';
 import { formatSerialNumber } from '../../../domain/serialNumbers';
@@ -48,11 +48,7 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
   const announceSale = useAnnounceSale();
   const recordSale = useRecordSaleMutation('inline');
   const lines = groupIntoSaleLines(pieces);
-  const currentEvent = events.find(
-    event =>
-      getEventTiming(event, today) === 'current' &&
-      pieces.every(piece => piece.pendingEventId === event.id),
-  );
+  const currentEvent = findDefaultSaleEvent(events, pieces, today);
 
   const [basketId] = useState(() => platform.createId());
   const [method, setMethod] = useState<PaymentMethod>('cash');

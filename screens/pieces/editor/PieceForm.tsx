@@ -11,7 +11,7 @@ import { formatSerialNumber } from '../../../domain/serialNumbers';
 import type { DraftStatus } from '../../../hooks/drafts/useDraftAutosave';
 import { useIsImportingPhotos } from '../../../hooks/photos/useImportPhotosMutation';
 import type { EditorState } from '../../../services/drafts/editorState';
-import { quantitySchema } from '../../../services/pieces/pieceValues';
+import { batchSizeSchema } from '../../../services/pieces/pieceValues';
 import { joinDetails } from '../../../utils/text';
 import { PieceChoiceRows } from './PieceChoiceRows';
 import { PriceAndQuantityFields } from './PriceAndQuantityFields';
@@ -30,7 +30,7 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
   const { source } = state;
   const { control, ...editor } = usePieceEditor(state);
   const isImportingPhotos = useIsImportingPhotos();
-  const quantity = quantitySchema.safeParse(useWatch({ control, name: 'quantity' })).data ?? 1;
+  const quantity = batchSizeSchema.safeParse(useWatch({ control, name: 'quantity' })).data ?? 1;
   const createLabel = quantity > 1 ? `Save ${quantity} pieces` : 'Save piece';
 
   return (
