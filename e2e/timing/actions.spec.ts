@@ -21,6 +21,7 @@ async function timeTabSwitches(page: Page, timer: MainThreadTimer, label: string
 async function timeSearchAndDetail(page: Page, timer: MainThreadTimer): Promise<void> {
   const searchField = page.getByLabel('Search name, notes or tags');
   await searchField.fill('');
+  await timer.waitUntilIdle();
   await timer.timeAction('Search', () => page.keyboard.insertText('teapot'));
   await timer.timeTap('Open a piece', page.getByRole('button', { name: /teapot, No/ }).first());
   await expect(page.getByRole('button', { name: 'Edit piece' })).toBeVisible();

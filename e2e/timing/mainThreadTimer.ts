@@ -22,7 +22,7 @@ export class MainThreadTimer {
 
   /** From `action` until the page is idle. `action` uses no locator, since one runs in the page. */
   async timeAction(name: string, action: () => Promise<void>): Promise<void> {
-    const startMs = await this.waitUntilIdle();
+    const startMs = await this.readBusyMs();
     await action();
     const durationMs = (await this.waitUntilIdle()) - startMs;
     this.durationsByName.set(name, [...(this.durationsByName.get(name) ?? []), durationMs]);
@@ -31,6 +31,7 @@ export class MainThreadTimer {
   async timeTap(name: string, target: Locator): Promise<void> {
     await target.tap({ trial: true });
     const { x, y } = await getCenter(target);
+    await this.waitUntilIdle();
     await this.timeAction(name, () => this.page.touchscreen.tap(x, y));
   }
 
@@ -42,7 +43,7 @@ export class MainThreadTimer {
   }
 
   /** Resolves to the thread's total busy time. */
-  private async waitUntilIdle(): Promise<number> {
+  async waitUntilIdle(): Promise<number> {
     let busyMs = await this.readBusyMs();
     for (;;) {
       await this.page.waitForTimeout(IDLE_INTERVAL_MS);

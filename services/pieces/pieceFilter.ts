@@ -69,11 +69,10 @@ function matchSearchWord(word: string): Sql {
   // One letter is in most tags and most names, so checking the few other pieces reads less.
   const hasTag =
     word.length === 1
-      ? sql`EXISTS ${tagIds}
-        AND EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND +tagId IN ${tagIds})`
+      ? sql`EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND +tagId IN ${tagIds})`
       : sql`pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId IN ${tagIds})`;
   return sql`
     instr(pieces.searchText, ${word}) > 0
     OR pieces.serialNumber = ${parseSerialNumber(word)}
-    OR (${hasTag})`;
+    OR (EXISTS ${tagIds} AND ${hasTag})`;
 }
