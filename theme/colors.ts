@@ -2,6 +2,8 @@ export const LIGHT_COLORS = {
   background: '#FAF6F0',
   surface: '#FFFFFF',
   surfaceMuted: '#F2EBE1',
+  /** Stands out from `surfaceMuted`, as the chosen segment of a control does. */
+  surfaceRaised: '#FFFFFF',
   border: '#E6DED2',
   borderStrong: '#94877C',
   text: '#211915',
@@ -26,6 +28,7 @@ export const DARK_COLORS: ThemeColors = {
   background: '#171210',
   surface: '#241D19',
   surfaceMuted: '#2F2621',
+  surfaceRaised: '#52443B',
   border: '#3B312B',
   borderStrong: '#807268',
   text: '#F5EEE6',

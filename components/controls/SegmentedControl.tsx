@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={clsx(
                 'min-h-[38px] items-center justify-center rounded-full px-2',
-                isSelected && 'bg-surface',
+                isSelected && 'bg-surfaceRaised',
               )}
               style={isSelected ? CARD_SHADOW : undefined}
             >

@@ -37,7 +37,7 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top;
   const bottomMargin = useBottomMargin();
-  const backgroundColor = useThemeColors().background;
+  const { background: backgroundColor, border: borderColor } = useThemeColors();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -71,7 +71,12 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
         style={[styles.anchor, { paddingTop: topInset + 12 }]}
       >
         <Animated.View
-          style={[styles.panel, isFullHeight && styles.fullHeight, { backgroundColor }, slideStyle]}
+          style={[
+            styles.panel,
+            isFullHeight && styles.fullHeight,
+            { backgroundColor, borderColor },
+            slideStyle,
+          ]}
         >
           <View
             role="dialog"
@@ -98,6 +103,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
+    // In the dark theme, the scrim alone does not show where the panel starts.
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
   },
