@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, type TextColor } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 export interface Stat {
   label: string;
@@ -18,11 +19,17 @@ interface StatRowProps {
 
 /** Headline figures side by side. They wrap instead of shrinking. */
 export function StatRow({ stats, linkedLabel }: StatRowProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {stats.map(({ label, value, color }) => (
         <View key={label} accessible className="max-w-full grow">
-          <AppText variant="title" color={color} isNumeric maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant={isCompact ? 'heading' : 'title'}
+            color={color}
+            isNumeric
+            maxFontSizeMultiplier={1.5}
+          >
             {value}
           </AppText>
           <View className="flex-row items-center gap-1">

@@ -65,9 +65,13 @@ export function EventDetailScreen({
         title={event?.name ?? 'Event'}
         subtitle={event && describeEvent(event, dateFormatter)}
       >
-        {event && <EventStatusBadge status={event.status} />}
-        {event && event.status !== 'closed' && (
-          <IconButton icon={Ellipsis} label="Event options" onPress={() => showMenu(event)} />
+        {event && (
+          <View className="-ml-2 flex-row items-center gap-1.5">
+            <EventStatusBadge status={event.status} />
+            {event.status !== 'closed' && (
+              <IconButton icon={Ellipsis} label="Event options" onPress={() => showMenu(event)} />
+            )}
+          </View>
         )}
       </ScreenHeader>
       <QueryView query={eventQuery}>{loadedEvent => <EventTabs event={loadedEvent} />}</QueryView>

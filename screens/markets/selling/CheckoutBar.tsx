@@ -26,7 +26,7 @@ export function CheckoutBar({ checkout, onReconcile }: CheckoutBarProps): ReactN
   const isEmpty = checkout.basket.items.length === 0;
   return (
     <View
-      className="gap-2.5 rounded-t-sheet bg-surface px-5 pt-3.5"
+      className="gap-2.5 rounded-t-sheet border border-b-0 border-border bg-surface px-5 pt-3.5"
       style={[FLOATING_SHADOW, { paddingBottom }]}
     >
       {isEmpty ? (

@@ -36,8 +36,8 @@ export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProp
         className="active:opacity-70"
       >
         <PiecePhoto piece={group} className="mb-1.5 aspect-[10/9] w-full rounded-2xl">
-          <View className="absolute bottom-1.5 left-1.5 rounded-full bg-surface px-1.5 py-0.5">
-            <AppText variant="overline" maxFontSizeMultiplier={1.5}>
+          <View className="absolute bottom-0 right-0 rounded-tl-xl bg-background pb-1 pl-2 pr-2.5 pt-0.5">
+            <AppText variant="overline" color="textMuted" maxFontSizeMultiplier={1.5}>
               {isBatch ? `${group.pieceIds.length - basketCount} left` : describePieceGroup(group)}
             </AppText>
           </View>
