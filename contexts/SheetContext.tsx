@@ -1,5 +1,6 @@
 import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useShowToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export const SHEET_ANIMATION_MS = 240;
@@ -35,6 +36,7 @@ const CurrentSheetContext = createContext<SheetEntry | null>(null);
  * another is closing, and a dialog, a picker or a second sheet often follows a sheet.
  */
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+  const showToast = useShowToast();
   const [sheets, setSheets] = useState<SheetEntry[]>([]);
   const nextSheetId = useRef(0);
   const openSheetDismissers = useRef(new Set<() => void>());
@@ -65,6 +67,8 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
           const element = render(close);
           openSheetDismissers.current.add(dismiss);
           Keyboard.dismiss();
+          // An earlier toast would cover the sheet's rows, with its Undo under the finger.
+          showToast(null);
           setSheets(all => [...all, { id, element, isClosing: false, dismiss, setIsDirty }]);
         }),
       dismissAllSheets: () => {
@@ -73,7 +77,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
         return true;
       },
     }),
-    [],
+    [showToast],
   );
 
   const topSheet = sheets.filter(sheet => !sheet.isClosing).at(-1);

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Toast, type ToastContent } from '../components/display/Toast';
 import { useRequiredContext } from './useRequiredContext';
 
-type ShowToast = (toast: ToastContent) => void;
+type ShowToast = (toast: ToastContent | null) => void;
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -29,7 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Returns a function that shows a toast in place of the current one. */
+/** Returns a function that shows a toast in place of the current one. Null hides it. */
 export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }

@@ -50,6 +50,18 @@ test('one photo becomes the cover of the whole selection', async () => {
   expect(await getPieceRow(context, mugIds[2])).toMatchObject({ coverPhotoId: expect.any(String) });
 });
 
+test('the Undo of one edit does not cover the menu for the next', async () => {
+  await selectAllInGrid();
+  await pressButton(app, 'Edit selection');
+  await pressButton(app, 'Price');
+  await pressButton(app, 'Remove the price');
+  await screen.findByText('Price changed on 3 pieces');
+
+  await pressButton(app, 'Edit selection');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 test('Select all takes every match, including pages that have not loaded', async () => {
   await insertBatch(context, 90, { name: 'Bowl' });
   await startSelecting('Pieces');
