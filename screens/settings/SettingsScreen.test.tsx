@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCatalogItem } from '../../services/catalog/catalogItems';
 import { insertPiece } from '../../test/builders/pieces';
-import { findDialog } from '../../test/interactions';
+import { findDialog, pressDialogButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { createTestContext } from '../../test/testContext';
 
@@ -20,6 +20,20 @@ test('a new stage appears in the list', async () => {
   await user.press(screen.getByRole('button', { name: 'Save stage' }));
 
   expect(await screen.findByRole('button', { name: 'Edit Trimmed' })).toBeOnTheScreen();
+});
+
+test('a stage that is in use leads to its column on the Board', async () => {
+  const context = await createTestContext();
+  await insertPiece(context, { stageName: 'Idea' });
+  await insertPiece(context, { stageName: 'Wet' });
+  const { user } = await openSettingsRow(context, /^Stages/);
+  await user.press(screen.getByRole('button', { name: 'Edit Wet' }));
+  await user.press(screen.getByRole('button', { name: 'Delete stage' }));
+  await pressDialogButton('Delete');
+
+  await user.press(await screen.findByRole('button', { name: 'Show them on the Board' }));
+
+  expect(await screen.findByRole('radio', { name: 'Wet 1', checked: true })).toBeOnTheScreen();
 });
 
 test('a failed save keeps the typed name and shows an error', async () => {

@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -17,6 +19,7 @@ import {
   useSaveStageMutation,
 } from '../../hooks/settings/useSettingsMutations';
 import { getCodeMessage } from '../../messages/getErrorMessage';
+import { hasErrorCode } from '../../services/errors/serviceError';
 import { stageValuesSchema, type StageValues } from '../../services/stages/editStages';
 import { StageColorField } from './StageColorField';
 import { STAGE_KIND_LABELS } from './stageKindLabels';
@@ -30,6 +33,7 @@ interface StageEditorSheetProps {
 }
 
 export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): ReactNode {
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const saveStage = useSaveStageMutation(stage?.id);
   const deleteStage = useDeleteStageMutation();
@@ -39,6 +43,8 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
   });
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: color } = useController({ control, name: 'color' });
+  const error = deleteStage.error ?? saveStage.error;
+  const isInUse = hasErrorCode(error, 'STAGE_IN_USE');
 
   const submit = handleSubmit(values => {
     deleteStage.reset();
@@ -55,11 +61,16 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
     if (isConfirmed) deleteStage.mutate(id, { onSuccess: () => onDone() });
   }
 
+  function showOnBoard({ id }: StageRow): void {
+    onDone();
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Board', params: { stageId: id } }));
+  }
+
   return (
     <FormSheet
       title={stage ? 'Edit stage' : 'New stage'}
       isDirty={formState.isDirty}
-      error={deleteStage.error ?? saveStage.error}
+      error={error}
       submitButton={{
         label: 'Save stage',
         isBusy: saveStage.isPending,
@@ -84,7 +95,15 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
           </View>
         </FieldFrame>
       )}
-      {stage?.firingRole === null && (
+      {stage && isInUse && (
+        <Button
+          label="Show them on the Board"
+          variant="secondary"
+          icon={SquareKanban}
+          onPress={() => showOnBoard(stage)}
+        />
+      )}
+      {stage?.firingRole === null && !isInUse && (
         <Button
           label="Delete stage"
           variant="danger"
