@@ -47,8 +47,8 @@ export function usePieceActions(piece: PieceDetail): PieceActions {
             title: 'Move the whole batch?',
             message: `${batchCount} pieces of this batch are at the same stage.`,
             choices: [
-              { value: [pieceId], label: 'Just this one' },
               { value: piece.batchIdsInStage, label: `Move all ${batchCount}` },
+              { value: [pieceId], label: 'Just this one' },
             ],
           })
         : [pieceId];
