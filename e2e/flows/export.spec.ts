@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import Papa from 'papaparse';
-import { getButton, openEvent } from '../support/markets';
+import { getLabelledButton } from '../support/controls';
+import { openEvent } from '../support/markets';
 import { test } from '../support/test';
 
 async function downloadCsv(page: Page, buttonName: string): Promise<Record<string, string>[]> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
+    getLabelledButton(page, buttonName).click(),
   ]);
   const text = readFileSync(await download.path(), 'utf8');
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
@@ -15,7 +16,7 @@ async function downloadCsv(page: Page, buttonName: string): Promise<Record<strin
 
 test('Settings exports the inventory', async ({ app, page }) => {
   await app.open({ sample: true });
-  await getButton(page, 'Settings').click();
+  await getLabelledButton(page, 'Settings').click();
 
   const rows = await downloadCsv(page, 'Export inventory');
 
@@ -25,10 +26,10 @@ test('Settings exports the inventory', async ({ app, page }) => {
 test('Sales History exports the sales of the chosen event', async ({ app, page }) => {
   await app.open({ sample: true });
   await page.getByRole('tab', { name: 'Market' }).click();
-  await getButton(page, 'Sales History').click();
-  await getButton(page, 'Event').click();
+  await getLabelledButton(page, 'Sales History').click();
+  await getLabelledButton(page, 'Event').click();
   await page.getByRole('radio', { name: 'Harvest Fair' }).click();
-  await expect(getButton(page, 'Event, Harvest Fair')).toBeVisible();
+  await expect(getLabelledButton(page, 'Event, Harvest Fair')).toBeVisible();
 
   const rows = await downloadCsv(page, 'Export these sales');
 
@@ -42,7 +43,7 @@ for (const title of ['packing list', 'price cards']) {
     await page.getByRole('tab', { name: 'Documents' }).click();
     const [popup] = await Promise.all([
       page.waitForEvent('popup'),
-      getButton(page, `Share ${title}`).click(),
+      getLabelledButton(page, `Share ${title}`).click(),
     ]);
     await expect(popup.getByText(/^Page 1 of/)).toBeVisible();
 

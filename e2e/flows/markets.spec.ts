@@ -1,20 +1,21 @@
 import { expect } from '@playwright/test';
-import { addToBasket, getButton, openEvent, pressDialogButton } from '../support/markets';
+import { getLabelledButton, pressDialogButton } from '../support/controls';
+import { addToBasket, openEvent } from '../support/markets';
 import { test } from '../support/test';
 
 test.beforeEach(({ app }) => app.open({ sample: true }));
 
 test('prices and packs the stock for an event', async ({ page }) => {
   await openEvent(page, 'Ceramics in the City');
-  await getButton(page, 'Add pieces').click();
+  await getLabelledButton(page, 'Add pieces').click();
   await page.getByRole('checkbox', { name: /^Planter/ }).click();
-  await getButton(page, 'Add 2 pieces').click();
+  await getLabelledButton(page, 'Add 2 pieces').click();
 
-  await getButton(page, 'Options for Planter').click();
-  await getButton(page, 'Set price').click();
+  await getLabelledButton(page, 'Options for Planter').click();
+  await getLabelledButton(page, 'Set price').click();
   await page.getByLabel('Price each').fill('26,50');
-  await getButton(page, 'Save price').click();
-  await getButton(page, 'Tick all as packed').click();
+  await getLabelledButton(page, 'Save price').click();
+  await getLabelledButton(page, 'Tick all as packed').click();
 
   await expect(
     page.getByRole('checkbox', { name: 'Packed: Planter, 2 pieces · $26.50 each' }),
@@ -28,7 +29,7 @@ test('sells a discounted basket that was filled before a restart', async ({ app,
   await app.relaunch();
   await openEvent(page, 'Spring Makers Fair');
 
-  await getButton(page, 'Basket, 2 items').click();
+  await getLabelledButton(page, 'Basket, 2 items').click();
   await page.getByLabel('Total', { exact: true }).fill('60');
   await pressDialogButton(page, 'Card');
   await page.getByRole('button', { name: /^Sales \$/ }).click();
@@ -39,14 +40,14 @@ test('sells a discounted basket that was filled before a restart', async ({ app,
 
 test('finds a forgotten sale while reconciling, then closes the event', async ({ page }) => {
   await openEvent(page, 'Spring Makers Fair');
-  await getButton(page, 'Reconcile').click();
+  await getLabelledButton(page, 'Reconcile').click();
 
   await page.getByLabel('Counted cash').fill('168');
-  await getButton(page, 'Record it as a cash sale').click();
+  await getLabelledButton(page, 'Record it as a cash sale').click();
   await expect(page.getByText('Difference $0.00')).toBeVisible();
-  await getButton(page, 'Close event').click();
+  await getLabelledButton(page, 'Close event').click();
   await pressDialogButton(page, 'Close event');
 
   await expect(page.getByText('Event closed')).toBeVisible();
-  await expect(getButton(page, 'Back up now')).toBeVisible();
+  await expect(getLabelledButton(page, 'Back up now')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { insertBatch } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
 import { getCard, getCenter, getChip, getColumn, TouchDrag } from '../support/boardDrag';
+import { getButton } from '../support/controls';
 import { test } from '../support/test';
 
 test('empty and failed', async ({ app, page, captureScreen }) => {
@@ -22,8 +23,6 @@ test('empty and failed', async ({ app, page, captureScreen }) => {
 });
 
 test('grid and selection', async ({ app, page, captureScreen }) => {
-  const press = (name: string): Promise<void> =>
-    page.getByRole('button', { name, exact: true }).click();
   const searchField = page.getByLabel('Search name, notes or tags');
   await app.open({ sample: true });
   await page.getByRole('tab', { name: 'Pieces' }).click();
@@ -34,42 +33,40 @@ test('grid and selection', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('No pieces match')).toBeVisible();
   await captureScreen('grid-no-matches');
 
-  await press('Show all pieces');
-  await press('Filter by stage');
+  await getButton(page, 'Show all pieces').click();
+  await getButton(page, 'Filter by stage').click();
   await captureScreen('grid-stage-filter');
   await page.getByRole('radio', { name: 'Finished' }).click();
-  await press('Select pieces');
+  await getButton(page, 'Select pieces').click();
   await page.getByRole('checkbox').first().click();
   await captureScreen('grid-selection');
 
-  await press('Select all');
-  await press('Edit selection');
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Edit selection').click();
   await captureScreen('grid-selection-edit');
-  await press('Price');
+  await getButton(page, 'Price').click();
   await page.getByLabel('Price of each').fill('12.3.4');
-  await press('Set price');
+  await getButton(page, 'Set price').click();
   await captureScreen('grid-selection-price');
   await page.getByLabel('Price of each').fill('99999999');
-  await press('Set price');
+  await getButton(page, 'Set price').click();
   await expect(page.getByText(/Price changed on/)).toBeVisible();
   await captureScreen('grid-large-prices');
 
-  await press('Edit selection');
-  await press('Cover photo');
+  await getButton(page, 'Edit selection').click();
+  await getButton(page, 'Cover photo').click();
   await expect(page.getByRole('button', { name: 'Set cover' })).toBeVisible();
   await captureScreen('grid-selection-cover');
   await page.getByRole('dialog', { name: 'Cover photo' }).getByLabel('Close').click();
 
-  await press('Glaze selection');
+  await getButton(page, 'Glaze selection').click();
   await captureScreen('grid-selection-glaze');
-  await press('Close');
-  await press('Delete selection');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Delete selection').click();
   await captureScreen('grid-selection-delete');
 });
 
 test('board', async ({ app, page, captureScreen }) => {
-  const press = (name: string | RegExp): Promise<void> =>
-    page.getByRole('button', { name, exact: true }).click();
   await app.open({ sample: true });
   await page.getByRole('tab', { name: 'Board' }).click();
   await getChip(page, 'Leather hard').click();
@@ -78,15 +75,15 @@ test('board', async ({ app, page, captureScreen }) => {
 
   await getCard(page, 'Leather hard', 'Soup mug').click();
   await captureScreen('board-batch-pieces');
-  await press('Close');
-  await press(/^Actions for Soup mug/);
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Actions for Soup mug/).click();
   await captureScreen('board-menu');
-  await press('Move to Dry');
+  await getButton(page, 'Move to Dry').click();
   await captureScreen('board-batch-count');
-  await press('Move 2');
+  await getButton(page, 'Move 2').click();
   await expect(page.getByText('2 pieces moved to Dry')).toBeVisible();
   await captureScreen('board-undo');
-  await press('Undo');
+  await getButton(page, 'Undo').click();
 
   const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
   await drag.moveTo(await getCenter(getChip(page, 'Leather hard')));
@@ -96,10 +93,10 @@ test('board', async ({ app, page, captureScreen }) => {
   await drag.moveTo({ x: 120, y: 10 });
   await drag.release();
 
-  await press('Select pieces');
+  await getButton(page, 'Select pieces').click();
   await page.getByRole('checkbox', { name: /^Soup mug/ }).click();
   await captureScreen('board-selection');
-  await press('Move selection');
+  await getButton(page, 'Move selection').click();
   await page.getByRole('radio', { name: 'Sold', exact: true }).click();
   await captureScreen('board-record-sale');
 });

@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { insertEvent, insertStock } from '../../test/builders/markets';
 import { createTestContext } from '../../test/testContext';
 import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
-import { addToBasket, getButton, openEvent, pressDialogButton } from '../support/markets';
+import { getLabelledButton, pressDialogButton } from '../support/controls';
+import { addToBasket, openEvent } from '../support/markets';
 import { test } from '../support/test';
 
 const LONG_NAME = 'The Twenty-Seventh Annual North Coast Wood-Fired Ceramics Festival';
@@ -18,36 +19,36 @@ test('a first event', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('No markets planned')).toBeVisible();
   await captureScreen('markets-empty');
 
-  await getButton(page, 'Plan an event').click();
+  await getLabelledButton(page, 'Plan an event').click();
   await page.getByLabel('Stall fee').fill('12.345,6');
   await page.getByLabel('Opening float').fill('-5');
-  await getButton(page, 'Save event').click();
+  await getLabelledButton(page, 'Save event').click();
   await captureScreen('markets-editor-errors');
 
   await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
   await page.getByLabel('Opening float').fill('50');
   await app.setFault('failWrites');
-  await getButton(page, 'Save event').click();
+  await getLabelledButton(page, 'Save event').click();
   await captureScreen('markets-editor-failed');
   await app.setFault('failWrites', false);
-  await getButton(page, 'Save event').click();
+  await getLabelledButton(page, 'Save event').click();
   await expect(page.getByText('Nothing to pack yet')).toBeVisible();
   await captureScreen('markets-stock-empty');
 
-  await getButton(page, 'Add pieces').click();
+  await getLabelledButton(page, 'Add pieces').click();
   await captureScreen('markets-add-stock-empty');
-  await getButton(page, 'Close').click();
+  await getLabelledButton(page, 'Close').click();
   await page.getByRole('tab', { name: 'Sales' }).click();
   await captureScreen('markets-selling-empty');
 
-  await getButton(page, 'Custom').click();
+  await getLabelledButton(page, 'Custom').click();
   await page.getByLabel('Price', { exact: true }).fill('99999999');
   await captureScreen('markets-custom-item');
-  await getButton(page, 'Add to basket').click();
+  await getLabelledButton(page, 'Add to basket').click();
   await captureScreen('markets-selling-large-basket');
-  await getButton(page, 'Cash').click();
+  await getLabelledButton(page, 'Cash').click();
   await captureScreen('markets-selling-large-sale');
-  await getButton(page, 'Reconcile').click();
+  await getLabelledButton(page, 'Reconcile').click();
   await page.getByLabel('Counted cash').fill('12');
   await page.getByLabel('Card total').fill('1e3');
   await captureScreen('markets-reconcile-large');
@@ -69,20 +70,20 @@ test('stock', async ({ app, page, captureScreen }) => {
     .first()
     .click();
   await captureScreen('markets-stock-menu');
-  await getButton(page, 'Set price').click();
+  await getLabelledButton(page, 'Set price').click();
   await captureScreen('markets-stock-price');
   await pressDialogButton(page, 'Close');
 
-  await getButton(page, 'Add pieces').click();
+  await getLabelledButton(page, 'Add pieces').click();
   await page.getByLabel('Search name, notes or tags').last().fill('gravy boat');
   await captureScreen('markets-add-stock-no-matches');
-  await getButton(page, 'Clear filters').click();
-  await getButton(page, 'Select all').click();
+  await getLabelledButton(page, 'Clear filters').click();
+  await getLabelledButton(page, 'Select all').click();
   await captureScreen('markets-add-stock');
   await page.getByRole('button', { name: /^Add \d+ pieces$/ }).click();
-  await getButton(page, 'Event options').click();
+  await getLabelledButton(page, 'Event options').click();
   await captureScreen('markets-event-menu');
-  await getButton(page, 'Delete event').click();
+  await getLabelledButton(page, 'Delete event').click();
   await captureScreen('markets-event-delete');
   await pressDialogButton(page, 'Cancel');
 
@@ -107,7 +108,7 @@ test('500 pieces in yen, some unpriced', async ({ app, page, captureScreen }) =>
   await captureScreen('markets-list-to-reconcile');
   await openEvent(page, 'Spring Fair');
   await captureScreen('markets-selling-unpriced');
-  await getButton(page, 'Test bowl').click();
+  await getLabelledButton(page, 'Test bowl').click();
   await captureScreen('markets-selling-ask-price');
   await pressDialogButton(page, 'Close');
   await page.getByLabel('Name or number').fill('teapot');
@@ -115,20 +116,20 @@ test('500 pieces in yen, some unpriced', async ({ app, page, captureScreen }) =>
   await page.getByRole('tab', { name: 'Stock' }).click();
   await captureScreen('markets-stock-unpriced');
 
-  await getButton(page, 'Event options').click();
-  await getButton(page, 'Reconcile and close').click();
+  await getLabelledButton(page, 'Event options').click();
+  await getLabelledButton(page, 'Reconcile and close').click();
   await page.getByLabel('Card total').fill('3800');
-  await getButton(page, 'Choose the one that sold').click();
+  await getLabelledButton(page, 'Choose the one that sold').click();
   await captureScreen('markets-forgotten-sale-picker');
   await pressDialogButton(page, 'Close');
-  await getButton(page, 'Close event').click();
+  await getLabelledButton(page, 'Close event').click();
   await pressDialogButton(page, 'Close event');
-  await getButton(page, 'Done').click();
+  await getLabelledButton(page, 'Done').click();
   await page.getByRole('tab', { name: 'Sales' }).click();
   await captureScreen('markets-closed-no-sales');
   await page.getByRole('tab', { name: 'Documents' }).click();
   await captureScreen('markets-closed-documents');
-  await getButton(page, 'Reopen').click();
+  await getLabelledButton(page, 'Reopen').click();
   await captureScreen('markets-reopen');
 });
 
@@ -140,10 +141,10 @@ test('selling', async ({ app, page, captureScreen }) => {
   await addToBasket(page, 'Celadon mug');
   await page.getByLabel('Name or number').fill('bowl');
   await captureScreen('markets-selling-search');
-  await getButton(page, 'Clear search').click();
+  await getLabelledButton(page, 'Clear search').click();
   await captureScreen('markets-selling-basket');
 
-  await getButton(page, 'Basket').click();
+  await getLabelledButton(page, 'Basket').click();
   await page.getByLabel('Total', { exact: true }).fill('75');
   await page.getByLabel('Cash given').fill('100');
   await captureScreen('markets-basket-sheet');
@@ -154,45 +155,45 @@ test('selling', async ({ app, page, captureScreen }) => {
   await captureScreen('markets-sale-lines');
   await page.getByRole('button', { name: /^Tenmoku mug, .*Cash/ }).click();
   await captureScreen('markets-sale-editor');
-  await getButton(page, 'Delete sale').click();
+  await getLabelledButton(page, 'Delete sale').click();
   await captureScreen('markets-sale-delete');
 });
 
 test('reconciling', async ({ app, page, captureScreen }) => {
   await app.open({ sample: true });
   await openEvent(page, 'Spring Makers Fair');
-  await getButton(page, 'Reconcile').click();
+  await getLabelledButton(page, 'Reconcile').click();
   await page.getByLabel('Counted cash').fill('168');
   await page.getByLabel('Card total').fill('90');
   await captureScreen('markets-reconcile');
   await scrollBy(page, 700);
   await captureScreen('markets-reconcile-unsold');
-  await getButton(page, 'Moon jar').click();
+  await getLabelledButton(page, 'Moon jar').click();
   await captureScreen('markets-unsold-menu');
-  await getButton(page, 'Move to…').click();
+  await getLabelledButton(page, 'Move to…').click();
   await captureScreen('markets-unsold-locations');
   await pressDialogButton(page, 'Close');
-  await getButton(page, 'Celadon mug').click();
-  await getButton(page, 'Record a forgotten sale').click();
+  await getLabelledButton(page, 'Celadon mug').click();
+  await getLabelledButton(page, 'Record a forgotten sale').click();
   await captureScreen('markets-unsold-count');
-  await getButton(page, 'Sold 2').click();
+  await getLabelledButton(page, 'Sold 2').click();
   await captureScreen('markets-record-sale');
-  await getButton(page, 'Event').click();
+  await getLabelledButton(page, 'Event').click();
   await captureScreen('markets-record-sale-event');
   await page.getByRole('radio', { name: 'No event' }).click();
   await captureScreen('markets-record-sale-no-event');
-  await getButton(page, 'Close').click();
+  await getLabelledButton(page, 'Close').click();
 
-  await getButton(page, 'Close event').click();
+  await getLabelledButton(page, 'Close event').click();
   await captureScreen('markets-close-dialog');
   await pressDialogButton(page, 'Close event');
   await expect(page.getByText('Event closed')).toBeVisible();
   await captureScreen('markets-summary');
-  await getButton(page, 'Done').click();
+  await getLabelledButton(page, 'Done').click();
   await captureScreen('markets-closed-sales');
-  await getButton(page, 'Spoon rest').click();
+  await getLabelledButton(page, 'Spoon rest').click();
   await captureScreen('markets-sale-locked');
-  await getButton(page, 'Close').click();
+  await getLabelledButton(page, 'Close').click();
   await page.getByRole('tab', { name: 'Stock' }).click();
   await captureScreen('markets-closed-stock');
 });

@@ -1,16 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { insertEvent, insertStock } from '../../test/builders/markets';
-import { insertSales } from '../../test/builders/reports';
+import { insertSales } from '../../test/builders/sales';
 import { createTestContext } from '../../test/testContext';
 import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
-import { getButton, openEvent } from '../support/markets';
+import { getLabelledButton } from '../support/controls';
+import { openEvent } from '../support/markets';
 import { test } from '../support/test';
 
 const LONG_NAME = 'The Twenty-Seventh Annual North Coast Wood-Fired Ceramics Festival';
 
 async function openSalesHistory(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Market' }).click();
-  await getButton(page, 'Sales History').click();
+  await getLabelledButton(page, 'Sales History').click();
 }
 
 async function openDocuments(page: Page, eventName: string): Promise<void> {
@@ -32,21 +33,21 @@ test('sales history and its filters', async ({ app, page, captureScreen }) => {
   await scrollToTop(page.getByRole('heading', { name: 'March 2026' }));
   await captureScreen('reports-history-list');
 
-  await getButton(page, 'Event').click();
+  await getLabelledButton(page, 'Event').click();
   await captureScreen('reports-history-events');
   await page.getByRole('radio', { name: 'Harvest Fair' }).click();
   await captureScreen('reports-history-one-event');
-  await getButton(page, 'Dates').click();
+  await getLabelledButton(page, 'Dates').click();
   await captureScreen('reports-history-dates');
   await page.getByRole('radio', { name: 'Choose dates…' }).click();
   await captureScreen('reports-history-custom-dates');
-  await getButton(page, 'Show sales').click();
+  await getLabelledButton(page, 'Show sales').click();
   await expect(page.getByText('No sales match')).toBeVisible();
   await captureScreen('reports-history-no-matches');
 
   await app.setFault('failReads');
-  await getButton(page, 'Show all sales').click();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await getLabelledButton(page, 'Show all sales').click();
+  await expect(getLabelledButton(page, 'Retry')).toBeVisible();
   await captureScreen('reports-history-failed');
 });
 
@@ -89,11 +90,11 @@ test('the largest amounts', async ({ app, page, captureScreen }) => {
 test('documents', async ({ app, page, captureScreen }) => {
   await app.open({ sample: true });
   await openDocuments(page, 'Spring Makers Fair');
-  await expect(getButton(page, 'Share packing list')).toBeVisible();
+  await expect(getLabelledButton(page, 'Share packing list')).toBeVisible();
   await captureScreen('reports-documents');
   await app.setFault('failReads');
-  await getButton(page, 'Share packing list').click();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await getLabelledButton(page, 'Share packing list').click();
+  await expect(getLabelledButton(page, 'Retry')).toBeVisible();
   await captureScreen('reports-documents-failed');
 });
 
@@ -107,13 +108,13 @@ test('a studio with no sales', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('No sales yet')).toBeVisible();
   await captureScreen('reports-history-empty');
 
-  await getButton(page, 'Back').click();
+  await getLabelledButton(page, 'Back').click();
   await openDocuments(page, 'Spring Fair');
   await expect(page.getByText('Nothing to print yet')).toBeVisible();
   await captureScreen('reports-documents-empty');
 
-  await getButton(page, 'Back').click();
+  await getLabelledButton(page, 'Back').click();
   await openDocuments(page, LONG_NAME);
-  await expect(getButton(page, 'Share packing list')).toBeVisible();
+  await expect(getLabelledButton(page, 'Share packing list')).toBeVisible();
   await captureScreen('reports-documents-unpriced');
 });

@@ -3,7 +3,8 @@ import { buildStudio } from '../../bench/studio/buildStudio';
 import { STUDIO_SHAPES } from '../../bench/studio/shapes';
 import { LARGE_PIECE_COUNT, SMALL_PIECE_COUNT } from '../../bench/targets';
 import { getCenter, getChip, getColumn, TouchDrag } from '../support/boardDrag';
-import { getButton, openEvent } from '../support/markets';
+import { getLabelledButton } from '../support/controls';
+import { openEvent } from '../support/markets';
 import { test } from '../support/test';
 import { MainThreadTimer } from './mainThreadTimer';
 
@@ -38,8 +39,8 @@ async function timeBoardDrop(page: Page, timer: MainThreadTimer): Promise<void> 
 
 async function timeSale(page: Page, timer: MainThreadTimer): Promise<void> {
   await page.getByRole('button', { name: PIECE_NAME }).first().tap();
-  await timer.timeTap('Sale', getButton(page, 'Cash'));
-  await expect(getButton(page, 'Undo sale')).toBeVisible();
+  await timer.timeTap('Sale', getLabelledButton(page, 'Cash'));
+  await expect(getLabelledButton(page, 'Undo sale')).toBeVisible();
 }
 
 for (const pieceCount of [SMALL_PIECE_COUNT, LARGE_PIECE_COUNT]) {

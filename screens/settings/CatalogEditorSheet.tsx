@@ -52,7 +52,7 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
     ),
   );
 
-  async function confirmDelete(item: CatalogEntry): Promise<void> {
+  async function confirmDeletion(item: CatalogEntry): Promise<void> {
     const usage = describeCatalogUsage(item);
     const isConfirmed = await confirm({
       title: `Delete “${item.name}”?`,
@@ -101,7 +101,7 @@ export function CatalogEditorSheet({ kind, entry, onDone }: CatalogEditorSheetPr
           label={`Delete ${noun}`}
           variant="danger"
           icon={Trash}
-          onPress={() => void confirmDelete(entry)}
+          onPress={() => void confirmDeletion(entry)}
         />
       )}
     </FormSheet>

@@ -46,12 +46,12 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
   const error = deleteStage.error ?? saveStage.error;
   const isInUse = hasErrorCode(error, 'STAGE_IN_USE');
 
-  const submit = handleSubmit(values => {
+  const submitForm = handleSubmit(values => {
     deleteStage.reset();
     saveStage.mutate(values, { onSuccess: () => onDone() });
   });
 
-  async function confirmDelete({ id, name }: StageRow): Promise<void> {
+  async function confirmDeletion({ id, name }: StageRow): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete “${name}”?`,
       message: 'Journal entries that mention it stay as they are.',
@@ -74,7 +74,7 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
       submitButton={{
         label: 'Save stage',
         isBusy: saveStage.isPending,
-        onPress: () => void submit(),
+        onPress: () => void submitForm(),
       }}
     >
       <FormTextField control={control} name="name" label="Name" placeholder="Trimmed" />
@@ -108,7 +108,7 @@ export function StageEditorSheet({ stage, onDone }: StageEditorSheetProps): Reac
           label="Delete stage"
           variant="danger"
           icon={Trash}
-          onPress={() => void confirmDelete(stage)}
+          onPress={() => void confirmDeletion(stage)}
         />
       )}
     </FormSheet>

@@ -31,7 +31,7 @@ export function RecipeActions({ recipe, version }: RecipeActionsProps): ReactNod
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showSheet = useShowSheet();
-  const { toggleArchived, confirmDelete } = useRecipeRemoval(recipe);
+  const { toggleArchived, confirmDeletion } = useRecipeRemoval(recipe);
   const recipeId = recipe.id;
   const isMixed = recipe.kind === 'mixed';
   const editRefusal = findEditRefusal(recipe, version);
@@ -77,7 +77,7 @@ export function RecipeActions({ recipe, version }: RecipeActionsProps): ReactNod
             label: 'Delete',
             icon: Trash,
             isDestructive: true,
-            onPress: () => void confirmDelete(),
+            onPress: () => void confirmDeletion(),
           },
         ]}
       />

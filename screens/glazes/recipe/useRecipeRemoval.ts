@@ -11,7 +11,7 @@ import { findDeleteRefusal, type Recipe } from '../../../services/glazes/getReci
 interface RecipeRemoval {
   toggleArchived: () => void;
   /** Deletes the recipe and leaves its screen, or offers to archive a recipe that is in use. */
-  confirmDelete: () => Promise<void>;
+  confirmDeletion: () => Promise<void>;
 }
 
 export function useRecipeRemoval(recipe: Recipe): RecipeRemoval {
@@ -41,7 +41,7 @@ export function useRecipeRemoval(recipe: Recipe): RecipeRemoval {
     if (choice === 'archive') toggleArchived();
   }
 
-  async function confirmDelete(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const refusal = findDeleteRefusal(recipe);
     if (refusal) return offerArchive(refusal);
 
@@ -55,5 +55,5 @@ export function useRecipeRemoval(recipe: Recipe): RecipeRemoval {
     if (isConfirmed) deleteRecipe.mutate(recipe.id, { onSuccess: () => navigation.goBack() });
   }
 
-  return { toggleArchived, confirmDelete };
+  return { toggleArchived, confirmDeletion };
 }

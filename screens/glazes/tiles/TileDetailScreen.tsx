@@ -30,7 +30,7 @@ export function TileDetailScreen({ route, navigation }: RootScreenProps<'TileDet
   const { formatDate } = useDateFormatter();
   const tile = query.error ? undefined : query.data;
 
-  async function confirmDelete({ tileCode }: Tile): Promise<void> {
+  async function confirmDeletion({ tileCode }: Tile): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete tile ${tileCode}?`,
       message: 'Its photos, rating and result go with it. This can’t be undone.',
@@ -47,7 +47,7 @@ export function TileDetailScreen({ route, navigation }: RootScreenProps<'TileDet
         subtitle={tile && `Added ${formatDate(tile.createdAt)}`}
       >
         {tile && (
-          <IconButton icon={Trash} label="Delete tile" onPress={() => void confirmDelete(tile)} />
+          <IconButton icon={Trash} label="Delete tile" onPress={() => void confirmDeletion(tile)} />
         )}
       </ScreenHeader>
       <QueryView query={query}>{data => <TileContent tile={data} />}</QueryView>

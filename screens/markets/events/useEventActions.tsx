@@ -35,7 +35,7 @@ export function useEventActions(): EventActions {
     if (isConfirmed) reopenEvent.mutate(event.id);
   }
 
-  async function confirmDelete({ id, name, saleCount }: EventOverview): Promise<void> {
+  async function confirmDeletion({ id, name, saleCount }: EventOverview): Promise<void> {
     const salesNote = `Its ${pluralize('sale', saleCount, true)} will stay in Sales History, without the event. `;
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
@@ -56,7 +56,7 @@ export function useEventActions(): EventActions {
         label: 'Delete event',
         icon: Trash,
         isDestructive: true,
-        onPress: () => void confirmDelete(event),
+        onPress: () => void confirmDeletion(event),
       },
     ];
   }

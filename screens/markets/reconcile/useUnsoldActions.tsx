@@ -50,7 +50,7 @@ export function useUnsoldActions(eventId: string): UnsoldActions {
   }
 
   function showMenu(group: PieceGroup, isReturned: boolean): void {
-    const pickThen = (verb: string, onPicked: (pieceIds: string[]) => unknown) => () =>
+    const createPickHandler = (verb: string, onPicked: (pieceIds: string[]) => unknown) => () =>
       void pickFromGroup(group, verb).then(pieceIds => pieceIds && onPicked(pieceIds));
 
     void showSheet(() => (
@@ -61,13 +61,15 @@ export function useUnsoldActions(eventId: string): UnsoldActions {
           !isReturned && {
             label: 'Return to the studio',
             icon: Undo2,
-            onPress: pickThen('Return', pieceIds => returnStock.mutate({ eventId, pieceIds })),
+            onPress: createPickHandler('Return', pieceIds =>
+              returnStock.mutate({ eventId, pieceIds }),
+            ),
           },
-          { label: 'Move to…', icon: MapPin, onPress: pickThen('Move', relocatePieces) },
+          { label: 'Move to…', icon: MapPin, onPress: createPickHandler('Move', relocatePieces) },
           {
             label: 'Record a forgotten sale',
             icon: Banknote,
-            onPress: pickThen('Sold', pieceIds =>
+            onPress: createPickHandler('Sold', pieceIds =>
               navigation.navigate('RecordSale', { pieceIds, eventId }),
             ),
           },
@@ -75,7 +77,7 @@ export function useUnsoldActions(eventId: string): UnsoldActions {
             label: 'Mark as broken',
             icon: HeartCrack,
             isDestructive: true,
-            onPress: pickThen('Mark', markBrokenWithUndo),
+            onPress: createPickHandler('Mark', markBrokenWithUndo),
           },
         ]}
       />

@@ -44,7 +44,7 @@ export function SaleForm({ sale, onDone }: SaleFormProps): ReactNode {
     onDone();
   }
 
-  async function confirmDelete(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const shouldRestoreStage = await askToDelete();
     if (shouldRestoreStage === undefined) return;
     deleteSale.mutate({ shouldRestoreStage }, { onSuccess: leaveForm });
@@ -82,7 +82,7 @@ export function SaleForm({ sale, onDone }: SaleFormProps): ReactNode {
         variant="danger"
         icon={Trash}
         label="Delete sale"
-        onPress={() => void confirmDelete()}
+        onPress={() => void confirmDeletion()}
       />
     </FormBody>
   );

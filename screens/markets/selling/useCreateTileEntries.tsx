@@ -4,7 +4,7 @@ import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../../theme/layout';
 import { splitIntoChunks } from '../../../utils/chunks';
 import type { ListEntry } from '../EntryList';
-import { PieceTile } from './PieceTile';
+import { SellingTile } from './SellingTile';
 import type { Checkout } from './useCheckout';
 
 const MIN_TILE_WIDTH = 112;
@@ -26,7 +26,7 @@ export function useCreateTileEntries(checkout: Checkout): (groups: PieceGroup[])
         <View className="-mx-1 flex-row">
           {groups.map((group, index) => (
             <View key={index} className="px-1 pb-3" style={{ width: `${100 / columnCount}%` }}>
-              <PieceTile
+              <SellingTile
                 group={group}
                 basketCount={listItemsOfPieces(checkout.basket, group.pieceIds).length}
                 onAdd={() => void checkout.addPiece(group)}

@@ -10,7 +10,7 @@ import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PieceGroup } from '../../../services/pieces/pieceGroups';
 
-interface PieceTileProps {
+interface SellingTileProps {
   group: PieceGroup;
   /** How many of the group's pieces are in the basket. */
   basketCount: number;
@@ -19,7 +19,7 @@ interface PieceTileProps {
 }
 
 /** A press toggles a single piece, and adds one more of a batch. */
-export function PieceTile({ group, basketCount, onAdd, onRemove }: PieceTileProps): ReactNode {
+export function SellingTile({ group, basketCount, onAdd, onRemove }: SellingTileProps): ReactNode {
   const { formatShortAmount } = useMoneyFormatter();
   const isLargeText = useIsLargeText();
   const priceText = group.price === null ? 'No price' : formatShortAmount(group.price);
