@@ -112,20 +112,32 @@ test('Today prompts for an overdue backup, and opens the Backup screen', async (
   expect(await findButton('Back up now')).toBeOnTheScreen();
 });
 
-test('the daily copy follows the first screen, and the next day’s first foreground', async () => {
-  const context = await createTestContext();
-  await insertPiece(context);
+describe('the daily copy', () => {
+  let context;
   const countCopies = async () => (await listRecoveryCopies(context.device.fileStore)).length;
 
-  await renderApp(context.platform);
-  expect(await countCopies()).toBe(0);
+  beforeEach(async () => {
+    context = await createTestContext();
+    await insertPiece(context);
+    await renderApp(context.platform);
+  });
 
-  await advanceTime(1000);
-  expect(await countCopies()).toBe(1);
+  test('follows the first screen', async () => {
+    expect(await countCopies()).toBe(0);
 
-  jest.setSystemTime(Date.now() + DAY_MS);
-  await setAppVisibility(context.device, 'foreground');
-  expect(await countCopies()).toBe(2);
+    await advanceTime(1000);
+
+    expect(await countCopies()).toBe(1);
+  });
+
+  test('is made again on the next day’s first foreground', async () => {
+    await advanceTime(1000);
+    jest.setSystemTime(Date.now() + DAY_MS);
+
+    await setAppVisibility(context.device, 'foreground');
+
+    expect(await countCopies()).toBe(2);
+  });
 });
 
 test('a recovery copy can be made and deleted', async () => {

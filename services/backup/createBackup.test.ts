@@ -61,7 +61,7 @@ test('the backup holds none of this device’s settings', async () => {
   });
 });
 
-test('a backup reaches the backup directory after a relaunch, and no local copy stays', async () => {
+test('a backup reaches the backup directory after a relaunch', async () => {
   const firstRun = await createTestContext();
   await chooseBackupDirectory(firstRun);
   const context = await relaunchContext(firstRun);
@@ -71,6 +71,14 @@ test('a backup reaches the backup directory after a relaunch, and no local copy 
   expect(context.device.backupDirectory.copiedFiles).toMatchObject([
     { name: 'wareboard-backup-2026-03-10-100000.zip' },
   ]);
+});
+
+test('a delivered backup leaves no local copy', async () => {
+  const context = await createTestContext();
+  await chooseBackupDirectory(context);
+
+  await createBackup(context);
+
   expect(await listLocalBackups(context.platform.fileStore)).toEqual([]);
 });
 

@@ -55,17 +55,26 @@ test('a glaze links to its recipe', async () => {
   expect(await screen.findByText('Potash feldspar')).toBeOnTheScreen();
 });
 
-test('the viewer opens on the tapped photo and steps through the others', async () => {
-  const context = await createTestContext();
-  const photos = [await importTestPhoto(context), await importTestPhoto(context)];
-  await createPieces(context, { name: 'Mug', photos });
-  const { user } = await openFirstPiece(context.platform);
+describe('the photo viewer', () => {
+  let user;
 
-  await user.press(await findButton('View photo 2 of 2'));
-  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
-  await user.press(await findButton('Previous photo'));
+  beforeEach(async () => {
+    const context = await createTestContext();
+    const photos = [await importTestPhoto(context), await importTestPhoto(context)];
+    await createPieces(context, { name: 'Mug', photos });
+    ({ user } = await openFirstPiece(context.platform));
+    await user.press(await findButton('View photo 2 of 2'));
+  });
 
-  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  test('opens on the tapped photo', () => {
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  test('steps to the previous photo', async () => {
+    await user.press(await findButton('Previous photo'));
+
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  });
 });
 
 test('"Add a check" opens a check for this piece', async () => {
