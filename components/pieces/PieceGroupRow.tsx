@@ -7,7 +7,7 @@ import { describePieceGroup } from './describePieceGroup';
 import { PiecePhoto } from './PiecePhoto';
 
 interface PieceGroupRowProps {
-  group: PieceGroup;
+  group: Pick<PieceGroup, 'name' | 'serialNumbers' | 'stageId' | 'coverFileName'>;
   /** Sets the photo's size and corner radius. */
   photoClassName?: string;
   onPress: () => void;
