@@ -1,6 +1,7 @@
 // The browser preview's entry. The page is a phone frame, whose iframe loads `?app`.
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
+import { enableMouseSwipes } from './enableMouseSwipes';
 import { loadFonts } from './loadFonts';
 import { openPreviewFiles } from './openPreviewFiles';
 import { PreviewFrame } from './PreviewFrame';
@@ -19,6 +20,7 @@ async function startPreview(): Promise<void> {
     registerRootComponent(() => <PreviewFrame startsWithSample={parameters.has('sample')} />);
     return;
   }
+  enableMouseSwipes();
   const fontScale = Number(parameters.get('fontScale') ?? 1);
   if (fontScale !== 1) simulateFontScale(fontScale);
   const platform = createPreviewPlatform(await openPreviewFiles(parameters));

@@ -21,6 +21,15 @@ body {
   display: flex;
 }
 
+/* React replaces this, so it shows while Metro bundles and while the sample studio is built. */
+.loading-message {
+  margin: auto;
+  padding: 40px;
+  color: var(--textMuted, gray);
+  font: 15px/22px system-ui;
+  text-align: center;
+}
+
 /* A phone shows no scroll bar at rest, and no focus ring around a text field. */
 * {
   scrollbar-width: none;

@@ -51,7 +51,10 @@ export function createPreviewPlatform(files: MemoryFileSystem): Platform {
     haptics: { playEffect: () => undefined },
     createId: () => crypto.randomUUID(),
     async openSystemSettings() {
-      showBanner('System settings', 'A phone opens its settings for Wareboard here.');
+      showBanner(
+        'System settings',
+        'A phone opens its settings for Wareboard here. Click to close.',
+      );
     },
     async hideSplashScreen() {
       document.body.dataset.launched = 'true';
