@@ -9,9 +9,9 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google
 const SCREENSHOT_VARIANTS = {
   light: { shouldCheckAccessibility: true },
   dark: { shouldCheckAccessibility: true, colorScheme: 'dark' },
-  narrow: { viewport: { width: 320, height: 568 } },
+  narrow: { viewport: { width: 320, height: 568 }, deviceScaleFactor: 1 },
   tablet: { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 },
-  'large-text': { fontScale: 2 },
+  'large-text': { fontScale: 2, deviceScaleFactor: 1 },
 } as const;
 
 function findChromium(): string | undefined {

@@ -26,7 +26,7 @@ export function LoadingView({ shape = 'rows' }: { shape?: SkeletonShape }): Reac
         <View className="flex-row flex-wrap justify-between gap-y-3">
           {PLACEHOLDER_KEYS.map(key =>
             shape === 'grid' ? (
-              <View key={key} className="w-[48%] gap-2">
+              <View key={key} className="w-[48%] max-w-[186px] gap-2">
                 <View className="aspect-[9/10] rounded-card bg-surfaceMuted" />
                 <View className="h-3.5 w-2/3 rounded-full bg-surfaceMuted" />
               </View>

@@ -3,6 +3,7 @@ import { insertPiece } from '../../test/builders/pieces';
 import { createTestContext } from '../../test/testContext';
 import { createTestPlatform, TEST_LOCALE } from '../../test/testPlatform';
 import { getButton } from '../support/controls';
+import { TEST_START_TIME } from '../../test/time';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Wood-fired tea bowl with a shino glaze and finger marks, second of the pair';
@@ -135,8 +136,9 @@ test('piece detail variations', async ({ app, page, captureScreen }) => {
 test('yen, in a studio with no clay bodies', async ({ app, page, captureScreen }) => {
   const locale = { ...TEST_LOCALE, currencyCode: 'JPY' };
   const context = await createTestContext(createTestPlatform({ locale }));
-  await insertPiece(context, { name: 'Yunomi', price: 4800, stageName: 'Finished' });
-  await insertPiece(context, { name: 'Chawan', price: 1_250_000, stageName: 'Finished' });
+  const finishedToday = { stageName: 'Finished', createdAt: TEST_START_TIME };
+  await insertPiece(context, { ...finishedToday, name: 'Yunomi', price: 4800 });
+  await insertPiece(context, { ...finishedToday, name: 'Chawan', price: 1_250_000 });
   await app.openFiles(context.device.files);
   await page.getByRole('tab', { name: 'Pieces' }).click();
   await expect(page.getByText('¥1,250,000')).toBeVisible();
