@@ -105,6 +105,18 @@ export async function replacePieceLists(
   }
 }
 
+/** Sets `updatedAt` on the saved pieces among `pieceIds`, and returns their ids. */
+export async function markPiecesUpdated(
+  transaction: SqlExecutor,
+  pieceIds: readonly string[],
+  updatedAt: number,
+): Promise<string[]> {
+  const rows = await transaction.queryAll<{ id: string }>(sql`
+    UPDATE pieces SET updatedAt = ${updatedAt}
+    WHERE id IN ${selectValues(pieceIds)} AND isDraft = 0 RETURNING id`);
+  return rows.map(row => row.id);
+}
+
 export function deleteDraftRow(executor: SqlExecutor, draftId: string): Promise<void> {
   return executor.execute(sql`DELETE FROM pieces WHERE id = ${draftId} AND isDraft = 1`);
 }
