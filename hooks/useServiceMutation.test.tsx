@@ -68,6 +68,15 @@ test('a double tap on Record sale still offers Undo', async () => {
   expect(await findButton('Undo')).toBeOnTheScreen();
 });
 
+test('a double tap on a move still offers Undo', async () => {
+  await insertPiece(context, { stageName: 'Wet' });
+  await openFirstPiece(context.platform);
+
+  await pressTwice('Move to Leather hard');
+
+  expect(await findButton('Undo')).toBeOnTheScreen();
+});
+
 test('a failed save can be repeated with the same input', async () => {
   const app = await renderApp(context.platform);
   await pressButton(app, 'Add a check');

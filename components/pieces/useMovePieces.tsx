@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import pluralize from 'pluralize';
+import { useRef } from 'react';
 import { useAskChoice } from '../../contexts/ConfirmationContext';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useStages } from '../../contexts/StudioSetupContext';
@@ -30,9 +31,15 @@ export function useMovePieces(): PieceMover {
   const move = useMovePiecesMutation();
   const undoMove = useUndoStageMoveMutation();
   const listUnsoldIds = useListUnsoldPieceIdsMutation();
+  const isMoving = useRef(false);
 
   async function moveWithUndo(pieceIds: readonly string[], stage: StageRow): Promise<boolean> {
-    const stageMove = await move.mutateAsync({ pieceIds, stageId: stage.id });
+    // The second tap of a double tap would move nothing, and its toast would replace the Undo.
+    if (isMoving.current) return false;
+    isMoving.current = true;
+    const stageMove = await move.mutateAsync({ pieceIds, stageId: stage.id }).finally(() => {
+      isMoving.current = false;
+    });
     const undoAction = { label: 'Undo', onPress: () => undoMove.mutate(stageMove) };
     showToast({
       message: describeMove(stageMove, stage.name),
