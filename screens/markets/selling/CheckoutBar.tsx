@@ -7,6 +7,7 @@ import { PAYMENT_METHOD_DISPLAY } from '../../../components/sales/paymentMethods
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { calculateBasketTotal, calculateSubtotal } from '../../../domain/basket';
 import { useBottomMargin } from '../../../hooks/useBottomInset';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { FLOATING_SHADOW } from '../../../theme/shadows';
 import { joinDetails } from '../../../utils/text';
 import { PaymentButtons } from './PaymentButtons';
@@ -46,6 +47,7 @@ export function CheckoutBar({ checkout, onReconcile }: CheckoutBarProps): ReactN
 
 function BasketTotal({ checkout: { basket, showBasket } }: { checkout: Checkout }): ReactNode {
   const { formatAmount, formatShortAmount } = useMoneyFormatter();
+  const isCompact = useIsCompact();
   const totalText = formatAmount(calculateBasketTotal(basket));
   const countText = pluralize('item', basket.items.length, true);
   const subtotalText = formatShortAmount(calculateSubtotal(basket.items));
@@ -62,7 +64,7 @@ function BasketTotal({ checkout: { basket, showBasket } }: { checkout: Checkout 
           {joinDetails([countText, basket.adjustedTotal !== null && `was ${subtotalText}`])}
         </AppText>
         <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
-          Adjust price · Change due
+          {isCompact ? 'Adjust price' : 'Adjust price · Change due'}
         </AppText>
       </View>
       <AppText variant="display" isNumeric maxFontSizeMultiplier={1.3} className="max-w-full">
