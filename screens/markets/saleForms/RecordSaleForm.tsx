@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import pluralize from 'pluralize';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, Watch } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner } from '../../../components/display/Banner';
 import { Card } from '../../../components/display/Card';
@@ -91,8 +91,11 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
     ),
   );
 
-  const priceTexts = useWatch({ control, name: 'prices' });
-  const typedItems = createItems(priceTexts.map(text => parseLiveAmount(text, money).amount));
+  function formatSubtotal(priceTexts: string[]): string {
+    const items = createItems(priceTexts.map(text => parseLiveAmount(text, money).amount));
+    return formatPlainAmount(calculateSubtotal(items), money);
+  }
+
   const selectedEvent = events.find(event => event.id === eventId);
   const stockEventName = pieces.find(piece => piece.pendingEventId !== null)?.pendingEventName;
 
@@ -124,12 +127,18 @@ export function RecordSaleForm(props: RecordSaleFormProps): ReactNode {
         </Card>
       ))}
       {pieces.length > 1 && (
-        <FormAmountField
+        <Watch
           control={control}
-          name="adjustedTotal"
-          label="Total"
-          placeholder={formatPlainAmount(calculateSubtotal(typedItems), money)}
-          hint="A different total is shared between the pieces by price."
+          name="prices"
+          render={priceTexts => (
+            <FormAmountField
+              control={control}
+              name="adjustedTotal"
+              label="Total"
+              placeholder={formatSubtotal(priceTexts)}
+              hint="A different total is shared between the pieces by price."
+            />
+          )}
         />
       )}
       <PaymentMethodField value={method} onChange={setMethod} />
