@@ -16,7 +16,10 @@ interface DropRowViewProps extends Pick<
 /** The scroll view of a `DropRow`. It must be a direct child of `Screen`, from which `top` counts. */
 export function DropRowView({ row, gap, style, ...props }: DropRowViewProps): ReactNode {
   const { scrollRef, scrollOffset, top } = row;
-  const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.x));
+  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // The last event of a scroll can arrive once the screen is hidden, with width and offset 0.
+    if (layoutMeasurement.width > 0) scrollOffset.set(contentOffset.x);
+  });
 
   return (
     <View style={style} onLayout={event => top.set(event.nativeEvent.layout.y)}>
