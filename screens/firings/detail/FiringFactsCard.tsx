@@ -20,7 +20,7 @@ export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNod
       <View className="flex-row flex-wrap items-center gap-3 py-4">
         <FiringTypeTile type={firing.type} />
         <View className="min-w-[45%] flex-1">
-          <AppText variant={coneRange ? 'title' : 'heading'}>
+          <AppText variant={coneRange ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
             {formatCone(firing.cone) || 'No cone noted'}
           </AppText>
           {coneRange && (
