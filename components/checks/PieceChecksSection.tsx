@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePieceChecksQuery } from '../../hooks/checks/useCheckQueries';
 import { Banner } from '../display/Banner';
 import { RowGroup } from '../display/RowGroup';
-import { SectionHeader } from '../layout/SectionHeader';
+import { SectionHeading } from '../layout/SectionHeading';
 import { CheckListRow } from './CheckListRow';
 
 /** A piece's open checks. Renders nothing if it has none. */
@@ -25,7 +25,7 @@ export function PieceChecksSection({ pieceId }: { pieceId: string }): ReactNode 
 
   return (
     <View>
-      <SectionHeader
+      <SectionHeading
         title="Checks"
         action={{
           label: 'Add another',

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemeColors } from '../../theme/useThemeColors';
-import { AppText, type TextColor } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { ThemedText, type TextColor } from '../display/ThemedText';
 
 const VARIANT_STYLES = {
   primary: { containerClass: 'bg-primary', color: 'onPrimary' },
@@ -51,9 +51,9 @@ export function Button(props: ButtonProps): ReactNode {
       ) : (
         icon && !isLargeText && <Icon icon={icon} color={color} size={18} />
       )}
-      <AppText variant="bodyStrong" color={color} className="shrink text-center">
+      <ThemedText variant="bodyStrong" color={color} className="shrink text-center">
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

@@ -3,9 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '../../theme/layout';
-import { AppText } from '../display/AppText';
 import { ColorDot } from '../display/ColorDot';
 import { Icon } from '../display/Icon';
+import { ThemedText } from '../display/ThemedText';
 
 interface ChipProps {
   label: string;
@@ -41,9 +41,9 @@ export function Chip(props: ChipProps): ReactNode {
       >
         {dotColor !== undefined && <ColorDot color={dotColor} />}
         {props.leadingIcon && <Icon icon={props.leadingIcon} color={color} size={15} />}
-        <AppText variant="captionStrong" color={color} numberOfLines={1} className="shrink">
+        <ThemedText variant="captionStrong" color={color} numberOfLines={1} className="shrink">
           {label}
-        </AppText>
+        </ThemedText>
         {props.trailingIcon && <Icon icon={props.trailingIcon} color={color} size={15} />}
       </View>
     </Pressable>

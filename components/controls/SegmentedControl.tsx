@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { CARD_SHADOW } from '../../theme/shadows';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -41,14 +41,14 @@ export function SegmentedControl<Value extends string>({
               )}
               style={isSelected ? CARD_SHADOW : undefined}
             >
-              <AppText
+              <ThemedText
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textMuted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.5}
               >
                 {option.label}
-              </AppText>
+              </ThemedText>
             </View>
           </Pressable>
         );

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { AppText, type TextColor } from '../display/AppText';
+import { ThemedText, type TextColor } from '../display/ThemedText';
 
 export interface TextButtonProps {
   label: string;
@@ -22,9 +22,13 @@ export function TextButton(props: TextButtonProps): ReactNode {
       onPress={() => onPress()}
       className="min-h-11 min-w-11 max-w-full items-center justify-center py-1.5 active:opacity-60"
     >
-      <AppText variant="captionStrong" color={color} className={clsx(isUnderlined && 'underline')}>
+      <ThemedText
+        variant="captionStrong"
+        color={color}
+        className={clsx(isUnderlined && 'underline')}
+      >
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { TONE_STYLES, type Tone } from './tones';
 
 interface BadgeProps {
@@ -13,9 +13,9 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
   const { fillClass, color } = TONE_STYLES[tone];
   return (
     <View className={clsx('max-w-full rounded-full px-2.5 py-1', fillClass)}>
-      <AppText variant="captionStrong" color={color} isNumeric maxFontSizeMultiplier={1.5}>
+      <ThemedText variant="captionStrong" color={color} isNumeric maxFontSizeMultiplier={1.5}>
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

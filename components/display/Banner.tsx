@@ -5,8 +5,8 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { TextButton } from '../controls/TextButton';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
 import { TONE_STYLES, type Tone } from './tones';
 
 interface BannerProps {
@@ -30,13 +30,13 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
       <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} color={color} />
       <View className="flex-1 items-start gap-0.5">
         {title !== undefined && (
-          <AppText variant="bodyStrong" color={color}>
+          <ThemedText variant="bodyStrong" color={color}>
             {title}
-          </AppText>
+          </ThemedText>
         )}
-        <AppText variant="caption" color={color} role={isAlert ? 'alert' : undefined}>
+        <ThemedText variant="caption" color={color} role={isAlert ? 'alert' : undefined}>
           {message}
-        </AppText>
+        </ThemedText>
         {action && <TextButton {...action} color={color} isUnderlined />}
       </View>
     </View>

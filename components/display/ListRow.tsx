@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText, type TextColor } from './AppText';
 import { Icon } from './Icon';
+import { ThemedText, type TextColor } from './ThemedText';
 
 export interface ListRowProps {
   title: string;
@@ -29,13 +29,17 @@ export function ListRow(props: ListRowProps): ReactNode {
     <View className="min-h-[52px] flex-row items-center gap-3 py-3">
       {leading}
       <View className="flex-1">
-        <AppText variant="bodyStrong" color={props.titleColor} numberOfLines={2}>
+        <ThemedText variant="bodyStrong" color={props.titleColor} numberOfLines={2}>
           {title}
-        </AppText>
+        </ThemedText>
         {!!subtitle && (
-          <AppText variant="caption" color={props.subtitleColor ?? 'textMuted'} numberOfLines={3}>
+          <ThemedText
+            variant="caption"
+            color={props.subtitleColor ?? 'textMuted'}
+            numberOfLines={3}
+          >
             {subtitle}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       {trailing === undefined ? chevron : trailing}

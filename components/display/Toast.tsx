@@ -7,8 +7,8 @@ import { useBottomMargin } from '../../hooks/useBottomInset';
 import { GUTTER, TAB_BAR_HEIGHT } from '../../theme/layout';
 import { FLOATING_SHADOW } from '../../theme/shadows';
 import { TextButton } from '../controls/TextButton';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
 
 export interface ToastContent {
   message: string;
@@ -31,9 +31,14 @@ export function Toast({ message, isError, action, onClose }: ToastProps): ReactN
           style={FLOATING_SHADOW}
         >
           {isError && <Icon icon={CircleAlert} color="background" />}
-          <AppText variant="captionStrong" color="background" className="flex-1 py-2" role="alert">
+          <ThemedText
+            variant="captionStrong"
+            color="background"
+            className="flex-1 py-2"
+            role="alert"
+          >
             {message}
-          </AppText>
+          </ThemedText>
           {action && (
             <TextButton
               label={action.label}

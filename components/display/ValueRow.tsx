@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
 
 interface ValueRowProps {
   label: string;
@@ -27,17 +27,17 @@ export function ValueRow({
   const content = (
     <View className="min-h-[52px] flex-row items-center gap-1.5 py-3">
       <View className={clsx('flex-1', !isStacked && 'flex-row items-center gap-4')}>
-        <AppText color="textMuted" className={clsx(!isStacked && 'max-w-[60%]')}>
+        <ThemedText color="textMuted" className={clsx(!isStacked && 'max-w-[60%]')}>
           {label}
-        </AppText>
-        <AppText
+        </ThemedText>
+        <ThemedText
           variant={hasValue ? 'bodyStrong' : 'body'}
           color={hasValue ? 'text' : 'textMuted'}
           className={clsx(!isStacked && 'flex-1 text-right')}
           numberOfLines={3}
         >
           {valueText}
-        </AppText>
+        </ThemedText>
       </View>
       {onPress && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </View>

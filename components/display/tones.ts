@@ -1,4 +1,4 @@
-import type { TextColor } from './AppText';
+import type { TextColor } from './ThemedText';
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger' | 'info';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDraftsQuery } from '../../hooks/drafts/useDraftsQuery';
 import { Banner } from '../display/Banner';
 import { RowGroup } from '../display/RowGroup';
-import { SectionHeader } from '../layout/SectionHeader';
+import { SectionHeading } from '../layout/SectionHeading';
 import { DraftRow } from './DraftRow';
 
 const COLLAPSED_DRAFT_COUNT = 10;
@@ -23,7 +23,7 @@ export function DraftsSection(): ReactNode {
   const expandAction = { label: `Show all ${drafts.length}`, onPress: () => setIsExpanded(true) };
   return (
     <View>
-      <SectionHeader
+      <SectionHeading
         title="Drafts"
         action={shownDrafts.length < drafts.length ? expandAction : undefined}
       />

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 
 export interface FieldFrameProps {
   label: string;
@@ -21,19 +21,19 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): Re
   return (
     <View className={clsx('gap-1.5', className)}>
       {!isLabelHidden && (
-        <AppText variant="captionStrong" color="textMuted">
+        <ThemedText variant="captionStrong" color="textMuted">
           {label}
-        </AppText>
+        </ThemedText>
       )}
       {children}
       {note !== undefined && (
-        <AppText
+        <ThemedText
           variant="caption"
           color={error === undefined ? 'textMuted' : 'danger'}
           role={error === undefined ? undefined : 'alert'}
         >
           {note}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 import type { TextFieldProps } from './TextField';
 
 /** The keypad and the currency symbol of a money field. */
@@ -10,7 +10,7 @@ export function useAmountFieldProps(): Pick<
   const { currencySymbol, exponent } = useMoneyFormatter();
   return {
     inputMode: exponent === 0 ? 'numeric' : 'decimal',
-    leading: <AppText color="textMuted">{currencySymbol}</AppText>,
+    leading: <ThemedText color="textMuted">{currencySymbol}</ThemedText>,
     selectTextOnFocus: true,
   };
 }

@@ -4,7 +4,7 @@ import { Button } from '../controls/Button';
 import { CheckMark } from '../display/CheckMark';
 import { GroupedList } from '../display/GroupedList';
 import { Sheet } from '../sheets/Sheet';
-import { EmptyState } from '../states/EmptyState';
+import { EmptyView } from '../states/EmptyView';
 import { QueryView } from '../states/QueryView';
 import { FiringListRow } from './FiringListRow';
 
@@ -35,7 +35,7 @@ export function FiringSheet({
             items={firings}
             onEndReached={query.loadNextPage}
             emptyState={
-              <EmptyState
+              <EmptyView
                 illustration="kiln"
                 title="No firings yet"
                 message="Firings you record are listed here."

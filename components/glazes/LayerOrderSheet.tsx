@@ -13,8 +13,8 @@ import { glazeLayerSchema, type GlazeLayer } from '../../services/glazes/pieceGl
 import { Button } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { IconButton } from '../controls/IconButton';
-import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
+import { ThemedText } from '../display/ThemedText';
 import { FormTextField } from '../fields/FormTextField';
 import { FormSheet } from '../sheets/FormSheet';
 import { VersionSheet } from './VersionSheet';
@@ -64,9 +64,9 @@ export function LayerOrderSheet({ initialLayers, onDone }: LayerOrderSheetProps)
         return (
           <Card key={field.id} className="gap-1 px-4 pb-4 pt-2">
             <View className="-mr-2 flex-row items-center">
-              <AppText variant="heading" color="primary" className="mr-3" isNumeric>
+              <ThemedText variant="heading" color="primary" className="mr-3" isNumeric>
                 {layerNumber}
-              </AppText>
+              </ThemedText>
               <View className="flex-1 flex-row">
                 <View className="shrink">
                   <Chip

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { TileSummary } from '../../services/glazes/tileQueries';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 import { describeRating } from './RatingBadge';
 import { TilePhoto } from './TilePhoto';
 
@@ -22,12 +22,12 @@ export function TileCard({ tile }: { tile: TileSummary }): ReactNode {
         tileCode={tile.tileCode}
         className="mb-1.5 aspect-square w-full rounded-card"
       />
-      <AppText variant="captionStrong" numberOfLines={2}>
+      <ThemedText variant="captionStrong" numberOfLines={2}>
         {tile.versionLabel}
-      </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      </ThemedText>
+      <ThemedText variant="caption" color="textMuted" numberOfLines={1}>
         {tile.clayBodyName ?? 'Clay not noted'}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

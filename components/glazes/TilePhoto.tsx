@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../display/AppText';
 import { Photo } from '../display/Photo';
+import { ThemedText } from '../display/ThemedText';
 import { RatingBadge } from './RatingBadge';
 
 interface TilePhotoProps {
@@ -17,9 +17,9 @@ export function TilePhoto({ rating, tileCode, ...props }: TilePhotoProps): React
     <Photo {...props} silhouette="tile">
       {tileCode !== undefined && (
         <View className="absolute right-2 top-2 max-w-[80%] rounded-full bg-surface px-2 py-1">
-          <AppText variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <ThemedText variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {tileCode}
-          </AppText>
+          </ThemedText>
         </View>
       )}
       {rating !== null && (

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useTilesQuery } from '../../hooks/glazes/useTileQueries';
 import { GUTTER } from '../../theme/layout';
-import { AppText } from '../display/AppText';
-import { SectionHeader } from '../layout/SectionHeader';
+import { ThemedText } from '../display/ThemedText';
+import { SectionHeading } from '../layout/SectionHeading';
 import { QueryView } from '../states/QueryView';
 import { TileCard } from './TileCard';
 
@@ -24,14 +24,14 @@ export function TilesSection({ owner, emptyMessage }: TilesSectionProps): ReactN
 
   return (
     <View>
-      <SectionHeader
+      <SectionHeading
         title="Test tiles"
         action={{ label: 'Add tile', onPress: () => navigation.navigate('TileEditor', owner) }}
       />
       <QueryView query={query}>
         {tiles =>
           tiles.length === 0 ? (
-            <AppText color="textMuted">{emptyMessage}</AppText>
+            <ThemedText color="textMuted">{emptyMessage}</ThemedText>
           ) : (
             <FlatList
               horizontal

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 
 export interface HeaderBarProps {
   title: string;
@@ -11,24 +11,24 @@ export interface HeaderBarProps {
   children?: ReactNode;
 }
 
-/** The layout of `ScreenHeader`, for a screen outside the navigator. */
+/** The layout of `StackHeader`, for a screen outside the navigator. */
 export function HeaderBar({ title, subtitle, exitButton, children }: HeaderBarProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
       {exitButton}
       <View className="flex-1">
-        <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <ThemedText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {title}
-        </AppText>
+        </ThemedText>
         {!!subtitle && (
-          <AppText
+          <ThemedText
             variant="caption"
             color="textMuted"
             numberOfLines={2}
             maxFontSizeMultiplier={1.5}
           >
             {subtitle}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <View className="flex-row items-center gap-2">{children}</View>

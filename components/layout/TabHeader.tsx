@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 
 const COMPACT_WIDTH = 390;
 
@@ -17,7 +17,7 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactNo
   return (
     <View className="flex-row items-end gap-1 px-5 pb-3 pt-2">
       <View className="flex-1">
-        <AppText
+        <ThemedText
           variant="caption"
           color="textMuted"
           numberOfLines={2}
@@ -25,14 +25,14 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactNo
           className="min-h-[18px]"
         >
           {eyebrow}
-        </AppText>
-        <AppText
+        </ThemedText>
+        <ThemedText
           variant={isCompact ? 'title' : 'display'}
           role="heading"
           maxFontSizeMultiplier={1.3}
         >
           {title}
-        </AppText>
+        </ThemedText>
       </View>
       <View className={isCompact ? 'flex-row gap-1.5' : 'flex-row gap-2'}>{children}</View>
     </View>

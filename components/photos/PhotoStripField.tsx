@@ -6,7 +6,7 @@ import { useImportPhotosMutation } from '../../hooks/photos/useImportPhotosMutat
 import type { PhotoSource } from '../../platform/photos';
 import type { PhotoFile } from '../../services/photos/photoRows';
 import { GUTTER } from '../../theme/layout';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 import { PhotoImportNotice } from './PhotoImportNotice';
 import { AddPhotoTile, PhotoTile, TILE_SIZE } from './PhotoTiles';
 import { usePhotoMenu } from './usePhotoMenu';
@@ -94,9 +94,9 @@ export function PhotoStripField(props: PhotoStripFieldProps): ReactNode {
           ))}
       </ScrollView>
       {remainingCount <= 0 && maxCount > 1 && (
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted">
           {maxCount} photos is the limit. Remove one to add another.
-        </AppText>
+        </ThemedText>
       )}
       <PhotoImportNotice photoImport={photoImport} />
     </View>

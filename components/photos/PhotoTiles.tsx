@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useThemeColors } from '../../theme/useThemeColors';
-import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Photo } from '../display/Photo';
+import { ThemedText } from '../display/ThemedText';
 
 export const TILE_SIZE = 104;
 
@@ -28,9 +28,9 @@ export function PhotoTile(props: TileProps & { fileName: string; isCover: boolea
       <Photo fileName={fileName} className="flex-1 rounded-2xl">
         {isCover && (
           <View className="absolute bottom-1.5 left-1.5 rounded-full bg-surface px-2.5 py-0.5">
-            <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+            <ThemedText variant="captionStrong" maxFontSizeMultiplier={1.4}>
               Cover
-            </AppText>
+            </ThemedText>
           </View>
         )}
       </Photo>
@@ -56,9 +56,9 @@ export function AddPhotoTile(props: TileProps & { icon: LucideIcon; isBusy: bool
       ) : (
         <Icon icon={icon} color="primary" size={22} />
       )}
-      <AppText variant="captionStrong" color="primary">
+      <ThemedText variant="captionStrong" color="primary">
         {label}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

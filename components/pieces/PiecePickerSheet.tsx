@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { usePieceGroupsQuery } from '../../hooks/board/usePieceListQueries';
 import { SearchField } from '../fields/SearchField';
 import { Sheet } from '../sheets/Sheet';
-import { EmptyState } from '../states/EmptyState';
+import { EmptyView } from '../states/EmptyView';
 import { QueryView } from '../states/QueryView';
 import { PieceListRows } from './PieceListRows';
 
@@ -32,7 +32,7 @@ export function PiecePickerSheet({ title, onSelect, footer }: PiecePickerSheetPr
       <QueryView query={groupsQuery}>
         {groups =>
           groups.length === 0 ? (
-            <EmptyState {...emptyText} />
+            <EmptyView {...emptyText} />
           ) : (
             <PieceListRows
               groups={groups}

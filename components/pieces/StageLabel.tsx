@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStage } from '../../contexts/StudioSetupContext';
 import { joinDetails } from '../../utils/text';
-import { AppText } from '../display/AppText';
 import { ColorDot } from '../display/ColorDot';
+import { ThemedText } from '../display/ThemedText';
 
 interface StageLabelProps {
   stageId: string;
@@ -17,9 +17,9 @@ export function StageLabel({ stageId, detail }: StageLabelProps): ReactNode {
   return (
     <View className="flex-row items-center gap-1.5">
       <ColorDot color={stage.color} />
-      <AppText variant="caption" color="textMuted" numberOfLines={1} className="shrink">
+      <ThemedText variant="caption" color="textMuted" numberOfLines={1} className="shrink">
         {joinDetails([stage.name, detail])}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { usePieceSaleStateQuery } from '../../hooks/markets/useSaleQueries';
 import { IconTile } from '../display/IconTile';
 import { ListRow } from '../display/ListRow';
 import { RowGroup } from '../display/RowGroup';
-import { SectionHeader } from '../layout/SectionHeader';
+import { SectionHeading } from '../layout/SectionHeading';
 import { describeEvent } from './describeEvent';
 import { SaleRow } from './SaleRow';
 import { useEditSale } from './useEditSale';
@@ -22,7 +22,7 @@ export function PieceSaleSection({ pieceId }: { pieceId: string }): ReactNode {
 
   return (
     <View className="gap-1">
-      <SectionHeader title={sale ? 'Sale' : 'In stock for'} />
+      <SectionHeading title={sale ? 'Sale' : 'In stock for'} />
       <RowGroup>
         {sale && <SaleRow sale={sale} showsEvent onPress={() => editSale(sale.id)} />}
         {pendingEvent && (

@@ -7,10 +7,10 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SaleSummary } from '../../services/sales/saleQueries';
 import { toLocalDate } from '../../utils/localDate';
 import { joinDetails } from '../../utils/text';
-import { AppText } from '../display/AppText';
 import { IconTile } from '../display/IconTile';
 import { ListRow } from '../display/ListRow';
 import { Photo } from '../display/Photo';
+import { ThemedText } from '../display/ThemedText';
 import { PAYMENT_METHOD_DISPLAY } from './paymentMethods';
 
 interface SaleRowProps {
@@ -50,12 +50,12 @@ export function SaleRow({ sale, showsEvent = false, onPress }: SaleRowProps): Re
       leading={!isLargeText && thumbnail}
       trailing={
         <View className="max-w-[45%] items-end">
-          <AppText variant="bodyStrong" isNumeric maxFontSizeMultiplier={1.5}>
+          <ThemedText variant="bodyStrong" isNumeric maxFontSizeMultiplier={1.5}>
             {priceText}
-          </AppText>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+          </ThemedText>
+          <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
             {method.label}
-          </AppText>
+          </ThemedText>
         </View>
       }
       onPress={onPress}

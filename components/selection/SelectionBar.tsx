@@ -9,8 +9,8 @@ import { Pressable, View } from 'react-native';
 import { useBottomMargin } from '../../hooks/useBottomInset';
 import { TAB_BAR_HEIGHT } from '../../theme/layout';
 import { FLOATING_SHADOW } from '../../theme/shadows';
-import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { ThemedText } from '../display/ThemedText';
 import type { PieceSelection } from './usePieceSelection';
 import { useSelectionActions } from './useSelectionActions';
 
@@ -52,14 +52,14 @@ export function SelectionBar({ selection }: { selection: PieceSelection }): Reac
           )}
         >
           <Icon icon={icon} color={color} />
-          <AppText
+          <ThemedText
             variant="captionStrong"
             color={color}
             maxFontSizeMultiplier={1.4}
             numberOfLines={1}
           >
             {label}
-          </AppText>
+          </ThemedText>
         </Pressable>
       ))}
     </View>

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QueryState } from '../../hooks/useServiceQuery';
 import { matchesSearch, normalizeName } from '../../utils/text';
-import { AppText } from '../display/AppText';
 import { CheckMark } from '../display/CheckMark';
 import { GroupedList } from '../display/GroupedList';
 import { Icon } from '../display/Icon';
 import { ListRow } from '../display/ListRow';
 import { RowGroup } from '../display/RowGroup';
+import { ThemedText } from '../display/ThemedText';
 import { SearchField } from '../fields/SearchField';
 import { QueryView } from '../states/QueryView';
 import { Sheet } from './Sheet';
@@ -99,9 +99,9 @@ export function OptionListSheet<Value>(props: OptionListSheetProps<Value>): Reac
           </View>
         ) : (
           matches.length === 0 && (
-            <AppText color="textMuted" className="px-8 py-8 text-center">
+            <ThemedText color="textMuted" className="px-8 py-8 text-center">
               {newName === '' ? props.emptyMessage : `Nothing matches “${newName}”.`}
-            </AppText>
+            </ThemedText>
           )
         )}
         <GroupedList

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useCurrentSheet } from '../../contexts/SheetContext';
 import { useConfirmDiscard } from '../../hooks/useUnsavedChangesGuard';
 import { IconButton } from '../controls/IconButton';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 import { SheetFrame } from './SheetFrame';
 import { SheetScrollView } from './SheetScrollView';
 
@@ -41,13 +41,18 @@ export function Sheet(props: SheetProps): ReactNode {
       <View className="ml-[-10px] h-1 w-9 self-center rounded-full bg-border" />
       <View className="flex-row items-center gap-3 pt-2">
         <View className="flex-1">
-          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <ThemedText
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
-          </AppText>
+          </ThemedText>
           {!!subtitle && (
-            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+            <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
               {subtitle}
-            </AppText>
+            </ThemedText>
           )}
         </View>
         <IconButton icon={X} label="Close" variant="plain" onPress={requestClose} />

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { Component, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Screen } from '../layout/Screen';
-import { EmptyState } from './EmptyState';
+import { EmptyView } from './EmptyView';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -21,7 +21,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     return (
       <Screen>
         <ScrollView contentContainerClassName="grow justify-center px-5">
-          <EmptyState
+          <EmptyView
             illustration="pots"
             title="Something went wrong"
             message="Everything you saved is still here."

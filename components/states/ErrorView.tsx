@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../messages/getErrorMessage';
 import { hasErrorCode } from '../../services/errors/serviceError';
 import { IconTile } from '../display/IconTile';
-import { EmptyState } from './EmptyState';
+import { EmptyView } from './EmptyView';
 
 interface ErrorViewProps {
   error: unknown;
@@ -20,7 +20,7 @@ export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
       <View className="-mb-4">
         <IconTile icon={CircleAlert} tone={isDeleted ? 'neutral' : 'danger'} />
       </View>
-      <EmptyState
+      <EmptyView
         title={isDeleted ? 'No longer here' : 'This couldn’t be loaded'}
         message={getErrorMessage(error, 'Nothing has been changed.')}
         action={

@@ -9,8 +9,8 @@ import { RowGroup } from '../../components/display/RowGroup';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { StackHeader } from '../../components/layout/StackHeader';
 import { QueryView } from '../../components/states/QueryView';
 import { useConfirm } from '../../contexts/ConfirmationContext';
 import { useBackupRun } from '../../hooks/backup/useBackupMutations';
@@ -59,7 +59,7 @@ export function BackupScreen({ navigation, route }: RootScreenProps<'Backup'>): 
 
   return (
     <Screen>
-      <ScreenHeader title="Backup" subtitle="Every record and photo in one file" />
+      <StackHeader title="Backup" subtitle="Every record and photo in one file" />
       <QueryView query={query}>
         {({ status, localBackups }) => (
           // A new key scrolls back to the top, where the outcome appears.
@@ -90,7 +90,7 @@ export function BackupScreen({ navigation, route }: RootScreenProps<'Backup'>): 
             </RowGroup>
             {localBackups.length > 0 && !isRunning && (
               <View>
-                <SectionHeader title="On this phone" />
+                <SectionHeading title="On this phone" />
                 <RowGroup>
                   {localBackups.map(backup => (
                     <LocalBackupRow

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackupFormatter } from '../../components/backup/useBackupFormatter';
-import { AppText } from '../../components/display/AppText';
 import { Badge } from '../../components/display/Badge';
 import { Card } from '../../components/display/Card';
+import { ThemedText } from '../../components/display/ThemedText';
 import { Illustration } from '../../components/states/Illustration';
 import { useDateFormatter } from '../../contexts/TodayContext';
 import type { BackupStatus } from '../../services/backup/backupStatus';
@@ -23,14 +23,19 @@ export function BackupStatusCard({ status, hasLocalBackup }: BackupStatusCardPro
     <Card className="items-center gap-3 px-5 pb-5 pt-4">
       <Illustration subject="crate" />
       <View className="gap-1">
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5} className="text-center">
+        <ThemedText
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          className="text-center"
+        >
           {lastBackupAt === null ? noBackupTitle : `Backed up ${formatAge(lastBackupAt)}`}
-        </AppText>
-        <AppText color="textMuted" className="text-center">
+        </ThemedText>
+        <ThemedText color="textMuted" className="text-center">
           {lastBackupAt === null
             ? 'Keep a copy of every record and photo somewhere other than this phone.'
             : `${formatLongDate(lastBackupAt)}, ${formatTime(lastBackupAt)}`}
-        </AppText>
+        </ThemedText>
       </View>
       {lastBackupAt !== null &&
         (hasChanges ? (

@@ -10,9 +10,9 @@ import { RowGroup } from '../../components/display/RowGroup';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { StackHeader } from '../../components/layout/StackHeader';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useConfirm } from '../../contexts/ConfirmationContext';
 import { useStartRestore } from '../../contexts/RestoreContext';
@@ -69,12 +69,12 @@ export function RecoveryCopiesScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Recovery copies" subtitle="Earlier states of your studio" />
+      <StackHeader title="Recovery copies" subtitle="Earlier states of your studio" />
       <QueryView query={query}>
         {copies => (
           <ScreenBody>
             {copies.length === 0 ? (
-              <EmptyState
+              <EmptyView
                 illustration="crate"
                 title="No recovery copies yet"
                 message="Once you’ve added some work, a copy is made each day that you open Wareboard."

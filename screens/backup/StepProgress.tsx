@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { AppText } from '../../components/display/AppText';
+import { ThemedText } from '../../components/display/ThemedText';
 import { useThemeColors } from '../../theme/useThemeColors';
 
 interface StepProgressProps<Step extends string> {
@@ -30,12 +30,12 @@ export function StepProgress<Step extends string>({
     >
       <View className="flex-row items-center gap-2.5">
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <AppText variant="bodyStrong" className="flex-1">
+        <ThemedText variant="bodyStrong" className="flex-1">
           {stepLabels[step]}
-        </AppText>
-        <AppText variant="caption" color="textMuted" isNumeric>
+        </ThemedText>
+        <ThemedText variant="caption" color="textMuted" isNumeric>
           {percent}%
-        </AppText>
+        </ThemedText>
       </View>
       <View className="h-2 overflow-hidden rounded-full bg-border">
         <View className="h-2 min-w-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />

@@ -3,8 +3,8 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { TextButton } from '../../components/controls/TextButton';
-import { AppText } from '../../components/display/AppText';
 import { ColorDot } from '../../components/display/ColorDot';
+import { ThemedText } from '../../components/display/ThemedText';
 import { QueryView } from '../../components/states/QueryView';
 import type { StageRow } from '../../database/tables/catalog';
 import { useStageCardsQuery } from '../../hooks/board/useBoardQueries';
@@ -37,7 +37,7 @@ export function BoardColumn(props: BoardColumnProps): ReactNode {
       <TargetHighlight index={index} />
       <View className="min-h-11 flex-row items-center gap-2 px-4">
         <ColorDot color={stage.color} />
-        <AppText
+        <ThemedText
           variant="bodyStrong"
           role="heading"
           numberOfLines={1}
@@ -45,7 +45,7 @@ export function BoardColumn(props: BoardColumnProps): ReactNode {
           className="flex-1"
         >
           {stage.name}
-        </AppText>
+        </ThemedText>
         {selection.isActive && pieceCount > 0 ? (
           <TextButton
             label={`Select ${pieceCount}`}
@@ -53,15 +53,15 @@ export function BoardColumn(props: BoardColumnProps): ReactNode {
             onPress={() => selection.selectMatching({ stageId: stage.id })}
           />
         ) : (
-          <AppText variant="caption" color="textMuted" isNumeric>
+          <ThemedText variant="caption" color="textMuted" isNumeric>
             {pieceCount}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       {pieceCount === 0 ? (
-        <AppText variant="caption" color="textMuted" className="px-6 py-6 text-center">
+        <ThemedText variant="caption" color="textMuted" className="px-6 py-6 text-center">
           Nothing here yet. Hold a card and drag it in.
-        </AppText>
+        </ThemedText>
       ) : (
         hasCards && <CardList stageId={stage.id} />
       )}

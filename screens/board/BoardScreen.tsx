@@ -11,7 +11,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { SelectionHeader } from '../../components/selection/SelectionHeader';
 import { usePieceSelection } from '../../components/selection/usePieceSelection';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useStages } from '../../contexts/StudioSetupContext';
 import { useStagePieceCountsQuery } from '../../hooks/board/useBoardQueries';
@@ -48,7 +48,7 @@ export function BoardScreen(): ReactNode {
             <Board pieceCounts={pieceCounts} selection={selection} />
           ) : (
             <ScreenBody>
-              <EmptyState
+              <EmptyView
                 illustration="pots"
                 title="Nothing on the board"
                 message="Add a piece, then drag it from stage to stage as you work."

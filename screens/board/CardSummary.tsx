@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/display/AppText';
+import { ThemedText } from '../../components/display/ThemedText';
 import { describePieceGroup } from '../../components/pieces/describePieceGroup';
 import { PiecePhoto } from '../../components/pieces/PiecePhoto';
 import { useToday } from '../../contexts/TodayContext';
@@ -29,19 +29,19 @@ export function CardSummary({ group }: { group: PieceGroup }): ReactNode {
       <PiecePhoto piece={group} className="h-14 w-14 rounded-[10px]">
         {pieceCount > 1 && (
           <View className="absolute bottom-0 right-0 rounded-tl-lg bg-text px-1.5 py-0.5">
-            <AppText variant="overline" color="background" maxFontSizeMultiplier={1.3} isNumeric>
+            <ThemedText variant="overline" color="background" maxFontSizeMultiplier={1.3} isNumeric>
               ×{pieceCount}
-            </AppText>
+            </ThemedText>
           </View>
         )}
       </PiecePhoto>
       <View className="flex-1">
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <ThemedText variant="bodyStrong" numberOfLines={2}>
           {group.name}
-        </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={3}>
+        </ThemedText>
+        <ThemedText variant="caption" color="textMuted" numberOfLines={3}>
           {details}
-        </AppText>
+        </ThemedText>
       </View>
     </View>
   );

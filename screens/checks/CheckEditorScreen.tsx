@@ -6,7 +6,7 @@ import { Button } from '../../components/controls/Button';
 import { FormSuggestionField } from '../../components/fields/FormSuggestionField';
 import { FormBody } from '../../components/layout/FormBody';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { StackHeader } from '../../components/layout/StackHeader';
 import { QueryView } from '../../components/states/QueryView';
 import { checkInputSchema, type CheckInput } from '../../domain/checks';
 import { useDeleteCheckMutation, useSaveCheckMutation } from '../../hooks/checks/useCheckMutations';
@@ -28,10 +28,7 @@ export function CheckEditorScreen({
 
   return (
     <Screen>
-      <ScreenHeader
-        exit="close"
-        title={params.checkId === undefined ? 'New check' : 'Edit check'}
-      />
+      <StackHeader exit="close" title={params.checkId === undefined ? 'New check' : 'Edit check'} />
       <QueryView query={query} keepsDataOnError>
         {values => (
           <CheckForm

@@ -6,8 +6,8 @@ import { IconButton } from '../../components/controls/IconButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { GroupedList } from '../../components/display/GroupedList';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useChecksQuery } from '../../hooks/checks/useCheckQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -27,14 +27,14 @@ export function ChecksScreen({ navigation }: RootScreenProps<'Checks'>): ReactNo
 
   return (
     <Screen>
-      <ScreenHeader title="Checks">
+      <StackHeader title="Checks">
         <IconButton
           icon={Plus}
           label="New check"
           variant="primary"
           onPress={() => navigation.navigate('CheckEditor')}
         />
-      </ScreenHeader>
+      </StackHeader>
       <View className="px-5 pb-3">
         <SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       </View>
@@ -55,7 +55,7 @@ export function ChecksScreen({ navigation }: RootScreenProps<'Checks'>): ReactNo
               status === 'open' ? (
                 <NoChecksState />
               ) : (
-                <EmptyState
+                <EmptyView
                   illustration="pots"
                   title="Nothing done yet"
                   message="Checks you tick off are kept here."

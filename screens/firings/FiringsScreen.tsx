@@ -4,8 +4,8 @@ import { IconButton } from '../../components/controls/IconButton';
 import { GroupedList } from '../../components/display/GroupedList';
 import { FiringListRow } from '../../components/firings/FiringListRow';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useFiringsQuery } from '../../hooks/firings/useFiringQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -18,9 +18,9 @@ export function FiringsScreen({ navigation }: RootScreenProps<'Firings'>): React
 
   return (
     <Screen>
-      <ScreenHeader title="Firings">
+      <StackHeader title="Firings">
         <IconButton icon={Plus} label="New firing" variant="primary" onPress={openEditor} />
-      </ScreenHeader>
+      </StackHeader>
       <QueryView query={query}>
         {firings => (
           <GroupedList
@@ -34,7 +34,7 @@ export function FiringsScreen({ navigation }: RootScreenProps<'Firings'>): React
               />
             )}
             emptyState={
-              <EmptyState
+              <EmptyView
                 illustration="kiln"
                 title="No firings yet"
                 message="Record a firing, and every pot in it moves on when you unload."

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/display/AppText';
+import { ThemedText } from '../../components/display/ThemedText';
 import { TONE_STYLES } from '../../components/display/tones';
 import { FIRING_OUTCOMES, type FiringOutcome } from '../../domain/firings';
 import { OUTCOME_STYLES } from './outcomeStyles';
@@ -18,12 +18,12 @@ export function OutcomeTotals({ counts }: { counts: Record<FiringOutcome, number
             accessible
             className={clsx('flex-1 items-center rounded-card py-3', fillClass)}
           >
-            <AppText variant="title" color={color} isNumeric>
+            <ThemedText variant="title" color={color} isNumeric>
               {counts[outcome]}
-            </AppText>
-            <AppText variant="captionStrong" color={color}>
+            </ThemedText>
+            <ThemedText variant="captionStrong" color={color}>
               {label}
-            </AppText>
+            </ThemedText>
           </View>
         );
       })}

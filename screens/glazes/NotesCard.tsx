@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/display/AppText';
 import { Card } from '../../components/display/Card';
+import { ThemedText } from '../../components/display/ThemedText';
 
 /** Renders nothing if `text` is empty. */
 export function NotesCard({ title, text }: { title: string; text: string }): ReactNode {
   if (text === '') return null;
   return (
     <Card className="gap-1.5 p-4">
-      <AppText variant="overline" color="textMuted">
+      <ThemedText variant="overline" color="textMuted">
         {title}
-      </AppText>
-      <AppText selectable>{text}</AppText>
+      </ThemedText>
+      <ThemedText selectable>{text}</ThemedText>
     </Card>
   );
 }

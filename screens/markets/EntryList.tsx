@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import type { TextButtonProps } from '../../components/controls/TextButton';
 import { GroupedRow } from '../../components/display/GroupedRow';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { GUTTER } from '../../theme/layout';
 
@@ -59,7 +59,7 @@ export function createSection(
   if (entries.length === 0) return [];
   const render = (): ReactNode => (
     <View className="pb-1 pt-3">
-      <SectionHeader title={title} action={action} />
+      <SectionHeading title={title} action={action} />
     </View>
   );
   return [{ key: title, type: 'heading', render }, ...entries];

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useToday } from '../../contexts/TodayContext';
 import type { MarketEventRow } from '../../database/tables/markets';
@@ -61,7 +61,7 @@ export function MarketsScreen(): ReactNode {
                 ]}
                 onEndReached={closedQuery.loadNextPage}
                 ListEmptyComponent={
-                  <EmptyState
+                  <EmptyView
                     illustration="stall"
                     title="No markets planned"
                     message="Plan an event to pack for it, sell at it and count up afterwards."

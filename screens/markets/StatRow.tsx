@@ -1,8 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, type TextColor } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
+import { ThemedText, type TextColor } from '../../components/display/ThemedText';
 import { useIsCompact } from '../../hooks/useIsCompact';
 
 export interface Stat {
@@ -24,22 +24,22 @@ export function StatRow({ stats, linkedLabel }: StatRowProps): ReactNode {
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {stats.map(({ label, value, color }) => (
         <View key={label} accessible className="max-w-full grow">
-          <AppText
+          <ThemedText
             variant={isCompact ? 'heading' : 'title'}
             color={color}
             isNumeric
             maxFontSizeMultiplier={1.5}
           >
             {value}
-          </AppText>
+          </ThemedText>
           <View className="flex-row items-center gap-1">
-            <AppText
+            <ThemedText
               variant="caption"
               color={label === linkedLabel ? 'primary' : 'textMuted'}
               maxFontSizeMultiplier={1.5}
             >
               {label}
-            </AppText>
+            </ThemedText>
             {label === linkedLabel && <Icon icon={ArrowDown} color="primary" size={14} />}
           </View>
         </View>

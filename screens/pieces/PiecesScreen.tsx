@@ -13,7 +13,7 @@ import { PieceFilterBar } from '../../components/pieces/PieceFilterBar';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { SelectionHeader } from '../../components/selection/SelectionHeader';
 import { usePieceSelection } from '../../components/selection/usePieceSelection';
-import { EmptyState } from '../../components/states/EmptyState';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { usePieceCountQuery } from '../../hooks/board/usePieceListQueries';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
@@ -58,7 +58,7 @@ export function PiecesScreen(): ReactNode {
         {pieceCount =>
           pieceCount === 0 ? (
             <ScreenBody>
-              <EmptyState
+              <EmptyView
                 illustration="crate"
                 title="No pieces yet"
                 message="A photo and a name are enough to start."

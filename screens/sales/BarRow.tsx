@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { AppText } from '../../components/display/AppText';
+import { ThemedText } from '../../components/display/ThemedText';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { BARS_ONLY_PROPS, DECORATIVE_VIEW_PROPS, useChartWidth } from './chartProps';
@@ -30,14 +30,14 @@ export function BarRow({ name, detail, valueText, value, maxValue }: BarRowProps
     <View accessible role="img" aria-label={`${name}, ${valueText}, ${detail}`} className="gap-1.5">
       <View className="flex-row flex-wrap gap-x-3">
         <View className={isLargeText ? 'w-full' : 'grow basis-[45%]'}>
-          <AppText numberOfLines={2}>{name}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <ThemedText numberOfLines={2}>{name}</ThemedText>
+          <ThemedText variant="caption" color="textMuted">
             {detail}
-          </AppText>
+          </ThemedText>
         </View>
-        <AppText variant="bodyStrong" isNumeric>
+        <ThemedText variant="bodyStrong" isNumeric>
           {valueText}
-        </AppText>
+        </ThemedText>
       </View>
       <View {...DECORATIVE_VIEW_PROPS} className="h-2 overflow-hidden rounded-full bg-surfaceMuted">
         <BarChart

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { AppText } from '../../components/display/AppText';
 import { Card } from '../../components/display/Card';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ThemedText } from '../../components/display/ThemedText';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { QueryView } from '../../components/states/QueryView';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useBestSellersQuery } from '../../hooks/salesHistory/useSalesHistoryQueries';
@@ -28,7 +28,7 @@ export function BestSellersSection({ filter }: { filter: SalesFilter }): ReactNo
 
   return (
     <View>
-      <SectionHeader title="Best sellers" />
+      <SectionHeading title="Best sellers" />
       <Card className="gap-3.5 p-4">
         <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={setKind} />
         <QueryView query={query}>
@@ -46,9 +46,9 @@ export function BestSellersSection({ filter }: { filter: SalesFilter }): ReactNo
           }
         </QueryView>
         {query.data?.length === 0 && (
-          <AppText color="textMuted" className="px-4 py-2 text-center">
+          <ThemedText color="textMuted" className="px-4 py-2 text-center">
             {EMPTY_MESSAGES[kind]}
-          </AppText>
+          </ThemedText>
         )}
       </Card>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/display/Card';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useDateFormatter } from '../../contexts/TodayContext';
 import type { EventTotal } from '../../services/salesHistory/salesSummary';
@@ -22,7 +22,7 @@ export function EventChartSection({ totals, onShowAll }: EventChartSectionProps)
   const showAllAction = { label: `Show all ${totals.length}`, onPress: onShowAll };
   return (
     <View>
-      <SectionHeader
+      <SectionHeading
         title="By event"
         action={totals.length > MAX_BAR_COUNT ? showAllAction : undefined}
       />

@@ -2,8 +2,8 @@ import pluralize from 'pluralize';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { AppText } from '../../components/display/AppText';
 import { Card } from '../../components/display/Card';
+import { ThemedText } from '../../components/display/ThemedText';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getYearStart, sumByYear, type PeriodTotal } from '../../domain/salesPeriods';
@@ -29,10 +29,10 @@ export function RevenueCard({ summary }: { summary: SalesSummary }): ReactNode {
   return (
     <Card className="gap-3 p-4">
       <View accessible>
-        <AppText variant="overline" color="textMuted">
+        <ThemedText variant="overline" color="textMuted">
           Revenue
-        </AppText>
-        <AppText
+        </ThemedText>
+        <ThemedText
           variant={revenueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
           isNumeric
           adjustsFontSizeToFit
@@ -40,13 +40,13 @@ export function RevenueCard({ summary }: { summary: SalesSummary }): ReactNode {
           numberOfLines={1}
         >
           {revenueText}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
+        </ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {joinDetails([
             pluralize('sale', saleCount, true),
             stallFees > 0 && `${formatAmount(revenue - stallFees)} after stall fees`,
           ])}
-        </AppText>
+        </ThemedText>
       </View>
       <RevenueTrend months={months} />
     </Card>

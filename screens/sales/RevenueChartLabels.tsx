@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { AppText } from '../../components/display/AppText';
+import { ThemedText } from '../../components/display/ThemedText';
 import { useMoneyFormatter } from '../../contexts/StudioSetupContext';
 import { useDateFormatter } from '../../contexts/TodayContext';
 import type { PeriodTotal } from '../../domain/salesPeriods';
@@ -47,14 +47,14 @@ export function PeriodLabel({ total, format }: PeriodLabelProps): ReactNode {
       aria-label={`${fullName}, ${valueText}`}
       className="flex-1 items-center"
     >
-      <AppText
+      <ThemedText
         variant="caption"
         color="textMuted"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {format === 'year' ? year : formatDateParts(startDate, { month: 'short' })}
-      </AppText>
+      </ThemedText>
       {format === 'monthAndYear' && (
         <Text
           maxFontSizeMultiplier={MAX_FONT_SCALE}

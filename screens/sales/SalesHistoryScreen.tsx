@@ -9,8 +9,8 @@ import { ChipRow } from '../../components/controls/ChipRow';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
 import { useShareSalesCsvMutation } from '../../hooks/exports/useExportMutations';
 import { useSalesSummaryQuery } from '../../hooks/salesHistory/useSalesHistoryQueries';
@@ -31,7 +31,7 @@ export function SalesHistoryScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Sales History">
+      <StackHeader title="Sales History">
         {hasSales && (
           <IconButton
             icon={Share}
@@ -40,7 +40,7 @@ export function SalesHistoryScreen(): ReactNode {
             onPress={() => shareSales.mutate(filter)}
           />
         )}
-      </ScreenHeader>
+      </StackHeader>
       {(hasSales || isFiltered) && <FilterChips controls={controls} />}
       <QueryView query={summaryQuery}>
         {summary =>
@@ -91,7 +91,7 @@ function FilterChips({ controls }: { controls: SalesFilterControls }): ReactNode
 
 function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
   return (
-    <EmptyState
+    <EmptyView
       title="No sales match"
       message="Try other dates or another event."
       action={{ label: 'Show all sales', variant: 'secondary', onPress: onClear }}
@@ -102,7 +102,7 @@ function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
 function NoSales(): ReactNode {
   const navigation = useNavigation();
   return (
-    <EmptyState
+    <EmptyView
       illustration="stall"
       title="No sales yet"
       message="Sell a piece, at a market or from the studio, and your revenue will show here."

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/display/AppText';
 import { GroupedRow } from '../../components/display/GroupedRow';
+import { ThemedText } from '../../components/display/ThemedText';
 import { SaleRow } from '../../components/sales/SaleRow';
 import { useEditSale } from '../../components/sales/useEditSale';
 import { QueryView } from '../../components/states/QueryView';
@@ -68,12 +68,12 @@ function MonthHeading({ total }: { total: PeriodTotal }): ReactNode {
   const { formatDateParts } = useDateFormatter();
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pb-2.5 pt-[26px]">
-      <AppText variant="heading" role="heading">
+      <ThemedText variant="heading" role="heading">
         {formatDateParts(total.startDate, { month: 'long', year: 'numeric' })}
-      </AppText>
-      <AppText variant="captionStrong" color="textMuted" isNumeric>
+      </ThemedText>
+      <ThemedText variant="captionStrong" color="textMuted" isNumeric>
         {formatAmount(total.revenue)}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

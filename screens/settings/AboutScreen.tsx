@@ -9,9 +9,9 @@ import { ListRow } from '../../components/display/ListRow';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { SectionHeader } from '../../components/layout/SectionHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { EmptyView } from '../../components/states/EmptyView';
 import type { RootScreenProps } from '../../navigation/types';
 
 const CREDITS = [
@@ -26,10 +26,10 @@ const CREDITS = [
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode {
   return (
     <Screen>
-      <ScreenHeader title="About" />
+      <StackHeader title="About" />
       <ScreenBody>
         <View className="-my-5">
-          <EmptyState
+          <EmptyView
             illustration="pots"
             title="Wareboard"
             message={`Version ${appManifest.expo.version}`}
@@ -42,7 +42,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode
           message="Wareboard never uses the network, and its makers collect no data. There is no account. Your records are kept on this phone and in the backups you make."
         />
         <View>
-          <SectionHeader title="Credits" />
+          <SectionHeading title="Credits" />
           <RowGroup>
             {CREDITS.map(credit => (
               <ListRow key={credit.title} {...credit} />

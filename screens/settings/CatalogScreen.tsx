@@ -6,8 +6,8 @@ import { GroupedList } from '../../components/display/GroupedList';
 import { ListRow } from '../../components/display/ListRow';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { EmptyView } from '../../components/states/EmptyView';
 import type { IllustrationSubject } from '../../components/states/Illustration';
 import { QueryView } from '../../components/states/QueryView';
 import { useShowSheet } from '../../contexts/SheetContext';
@@ -44,13 +44,13 @@ export function CatalogScreen({ route }: RootScreenProps<'Catalog'>): ReactNode 
 
   return (
     <Screen>
-      <ScreenHeader title={plural} />
+      <StackHeader title={plural} />
       <QueryView query={entriesQuery}>
         {entries => (
           <GroupedList
             items={entries}
             emptyState={
-              <EmptyState title={`No ${plural.toLowerCase()} yet`} {...EMPTY_STATES[kind]} />
+              <EmptyView title={`No ${plural.toLowerCase()} yet`} {...EMPTY_STATES[kind]} />
             }
             renderRow={entry => (
               <ListRow

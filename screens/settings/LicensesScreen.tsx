@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import notices from '../../assets/licenses/notices.json';
-import { AppText } from '../../components/display/AppText';
 import { GroupedList } from '../../components/display/GroupedList';
 import { ListRow } from '../../components/display/ListRow';
+import { ThemedText } from '../../components/display/ThemedText';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { StackHeader } from '../../components/layout/StackHeader';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -18,16 +18,16 @@ export function LicensesScreen(): ReactNode {
   function showNotice({ name, text }: (typeof notices)[number]): void {
     void showSheet(() => (
       <Sheet title={name}>
-        <AppText variant="caption" color="textMuted" selectable>
+        <ThemedText variant="caption" color="textMuted" selectable>
           {text}
-        </AppText>
+        </ThemedText>
       </Sheet>
     ));
   }
 
   return (
     <Screen>
-      <ScreenHeader title="Licences" subtitle="Wareboard is built on this work" />
+      <StackHeader title="Licences" subtitle="Wareboard is built on this work" />
       <GroupedList
         items={NOTICES}
         paddingBottom={paddingBottom}

@@ -16,8 +16,8 @@ import { RowGroup } from '../../components/display/RowGroup';
 import { CsvExportRows } from '../../components/exports/CsvExportRows';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { StackHeader } from '../../components/layout/StackHeader';
 import { useStages } from '../../contexts/StudioSetupContext';
 import type { RootScreenProps } from '../../navigation/types';
 import type { CatalogKind } from '../../services/catalog/catalogItems';
@@ -33,14 +33,14 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const stageCount = useStages().length;
   return (
     <Screen>
-      <ScreenHeader title="Settings" />
+      <StackHeader title="Settings" />
       <ScreenBody>
         <View>
-          <SectionHeader title="Keep it safe" />
+          <SectionHeading title="Keep it safe" />
           <BackupSettingsRows />
         </View>
         <View>
-          <SectionHeader title="Studio" />
+          <SectionHeading title="Studio" />
           <RowGroup>
             <ListRow
               title="Stages"
@@ -62,7 +62,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           </RowGroup>
         </View>
         <View>
-          <SectionHeader title="Spreadsheets" />
+          <SectionHeading title="Spreadsheets" />
           <CsvExportRows />
         </View>
         <RowGroup>

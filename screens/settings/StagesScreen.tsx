@@ -11,7 +11,7 @@ import { RowGroup } from '../../components/display/RowGroup';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { StackHeader } from '../../components/layout/StackHeader';
 import { useShowSheet } from '../../contexts/SheetContext';
 import { useStages } from '../../contexts/StudioSetupContext';
 import type { StageRow } from '../../database/tables/catalog';
@@ -31,7 +31,7 @@ export function StagesScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Stages" subtitle="Tap to edit. New pieces start in the first." />
+      <StackHeader title="Stages" subtitle="Tap to edit. New pieces start in the first." />
       <ScreenBody>
         <RowGroup>
           {stages.map((stage, index) => (

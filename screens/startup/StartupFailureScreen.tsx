@@ -13,8 +13,8 @@ import { RowGroup } from '../../components/display/RowGroup';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenBody } from '../../components/layout/ScreenBody';
-import { SectionHeader } from '../../components/layout/SectionHeader';
-import { EmptyState } from '../../components/states/EmptyState';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { EmptyView } from '../../components/states/EmptyView';
 import { useStartRestore } from '../../contexts/RestoreContext';
 import { useLocalBackupsQuery, useRecoveryCopiesQuery } from '../../hooks/backup/useBackupQueries';
 import { getErrorMessage } from '../../messages/getErrorMessage';
@@ -34,7 +34,7 @@ export function StartupFailureScreen({ error, onRetry }: StartupFailureScreenPro
     <Screen>
       <ScreenBody>
         <View className="-mb-6">
-          <EmptyState
+          <EmptyView
             illustration="crate"
             title="Your studio couldn’t be opened"
             message={getErrorMessage(
@@ -66,7 +66,7 @@ export function StartupFailureScreen({ error, onRetry }: StartupFailureScreenPro
         </RowGroup>
         {copies.length > 0 && (
           <View>
-            <SectionHeader title="Recovery copies" />
+            <SectionHeading title="Recovery copies" />
             <RowGroup>
               {copies.map(copy => (
                 <RecoveryCopyRow

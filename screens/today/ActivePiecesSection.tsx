@@ -3,9 +3,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ThemedText } from '../../components/display/ThemedText';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { describePieceGroup } from '../../components/pieces/describePieceGroup';
 import { PiecePhoto } from '../../components/pieces/PiecePhoto';
 import { StageLabel } from '../../components/pieces/StageLabel';
@@ -26,7 +26,7 @@ export function ActivePiecesSection({ groups }: { groups: Excerpt<PieceGroup> })
 
   return (
     <View>
-      <SectionHeader title="In progress" action={{ label: 'Open board', onPress: openBoard }} />
+      <SectionHeading title="In progress" action={{ label: 'Open board', onPress: openBoard }} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -43,9 +43,9 @@ export function ActivePiecesSection({ groups }: { groups: Excerpt<PieceGroup> })
             className="min-h-[130px] w-[136px] items-center justify-center gap-2 rounded-card bg-primarySubtle p-3 active:opacity-70"
           >
             <Icon icon={ArrowRight} color="primary" />
-            <AppText variant="captionStrong" color="primary" className="text-center">
+            <ThemedText variant="captionStrong" color="primary" className="text-center">
               More on the board
-            </AppText>
+            </ThemedText>
           </Pressable>
         )}
       </ScrollView>
@@ -72,15 +72,15 @@ function ActivePieceCard({ group }: { group: PieceGroup }): ReactNode {
       <PiecePhoto piece={group} className="mb-2 h-[130px] rounded-card">
         {pieceCount > 1 && (
           <View className="absolute bottom-2 left-2 rounded-full bg-surface px-2.5 py-0.5">
-            <AppText variant="captionStrong" isNumeric>
+            <ThemedText variant="captionStrong" isNumeric>
               ×{pieceCount}
-            </AppText>
+            </ThemedText>
           </View>
         )}
       </PiecePhoto>
-      <AppText variant="bodyStrong" numberOfLines={1}>
+      <ThemedText variant="bodyStrong" numberOfLines={1}>
         {group.name}
-      </AppText>
+      </ThemedText>
       <StageLabel stageId={group.stageId} detail={dayCount === 0 ? 'today' : `${dayCount}d`} />
     </Pressable>
   );

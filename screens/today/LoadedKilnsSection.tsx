@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowGroup } from '../../components/display/RowGroup';
 import { FiringListRow } from '../../components/firings/FiringListRow';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import type { FiringSummary } from '../../services/firings/listFirings';
 
 /** The firings that are waiting to be unloaded. */
@@ -13,7 +13,7 @@ export function LoadedKilnsSection({ firings }: { firings: FiringSummary[] }): R
 
   return (
     <View>
-      <SectionHeader
+      <SectionHeading
         title="In the kiln"
         action={{ label: 'All firings', onPress: () => navigation.navigate('Firings') }}
       />

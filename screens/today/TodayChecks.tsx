@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckListRow } from '../../components/checks/CheckListRow';
-import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { IconTile } from '../../components/display/IconTile';
 import { ListRow } from '../../components/display/ListRow';
 import { RowGroup } from '../../components/display/RowGroup';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ThemedText } from '../../components/display/ThemedText';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { useDateFormatter } from '../../contexts/TodayContext';
 import type { CheckSummary } from '../../services/checks/listChecks';
 import type { Excerpt, TodayOverview } from '../../services/today/getTodayOverview';
@@ -32,7 +32,7 @@ export function TodayChecks({ overview }: { overview: TodayOverview }): ReactNod
       )}
       {hasChecks && (
         <View>
-          <SectionHeader title="Next 7 days" action={allChecksAction} />
+          <SectionHeading title="Next 7 days" action={allChecksAction} />
           {upcomingChecks.items.length > 0 ? (
             <CheckCard checks={upcomingChecks} />
           ) : (
@@ -89,8 +89,8 @@ function NothingDueCard({ overview }: { overview: TodayOverview }): ReactNode {
 function NothingUpcomingText({ laterCheck }: { laterCheck: CheckSummary | null }): ReactNode {
   const { formatDate } = useDateFormatter();
   return (
-    <AppText color="textMuted">
+    <ThemedText color="textMuted">
       {laterCheck ? `Nothing until ${formatDate(laterCheck.dueAt)}.` : 'Nothing planned.'}
-    </AppText>
+    </ThemedText>
   );
 }

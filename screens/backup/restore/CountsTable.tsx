@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackupFormatter } from '../../../components/backup/useBackupFormatter';
-import { AppText } from '../../../components/display/AppText';
 import { RowGroup } from '../../../components/display/RowGroup';
+import { ThemedText } from '../../../components/display/ThemedText';
 import type { RecordCounts } from '../../../services/backup/recordCounts';
 
 const COUNT_ROWS: { name: keyof RecordCounts; label: string; isHiddenAtZero?: boolean }[] = [
@@ -36,23 +36,23 @@ export function CountsTable({ heading, counts, currentCounts }: CountsTableProps
     <RowGroup>
       <View className="flex-row justify-end pb-2 pt-3.5" aria-hidden>
         {currentCounts && (
-          <AppText
+          <ThemedText
             variant="overline"
             maxFontSizeMultiplier={1.4}
             color="textMuted"
             className="text-right"
           >
             Now
-          </AppText>
+          </ThemedText>
         )}
-        <AppText
+        <ThemedText
           variant="overline"
           maxFontSizeMultiplier={1.4}
           color="textMuted"
           className="min-w-[28%] pl-2 text-right"
         >
           {heading}
-        </AppText>
+        </ThemedText>
       </View>
       {rows.map(({ name, label }) => {
         const count = counts[name];
@@ -66,20 +66,20 @@ export function CountsTable({ heading, counts, currentCounts }: CountsTableProps
             aria-label={`${label}: ${comparison}${heading.toLowerCase()} ${count}`}
             className="flex-row items-center py-2.5"
           >
-            <AppText className="flex-1">{label}</AppText>
+            <ThemedText className="flex-1">{label}</ThemedText>
             {currentCount !== undefined && (
-              <AppText color="textMuted" isNumeric className={COLUMN_CLASS}>
+              <ThemedText color="textMuted" isNumeric className={COLUMN_CLASS}>
                 {formatCount(currentCount)}
-              </AppText>
+              </ThemedText>
             )}
-            <AppText
+            <ThemedText
               variant="bodyStrong"
               color={count < (currentCount ?? 0) ? 'danger' : 'text'}
               isNumeric
               className={COLUMN_CLASS}
             >
               {formatCount(count)}
-            </AppText>
+            </ThemedText>
           </View>
         );
       })}

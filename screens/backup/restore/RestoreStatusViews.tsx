@@ -9,7 +9,7 @@ import { Banner } from '../../../components/display/Banner';
 import { Icon } from '../../../components/display/Icon';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { getErrorMessage } from '../../../messages/getErrorMessage';
 import { ServiceError } from '../../../services/errors/serviceError';
 import type { RestoreProgress } from '../../../services/restore/restoreSource';
@@ -30,7 +30,7 @@ export function RestoreOpeningView(): ReactNode {
   const colors = useThemeColors();
   return (
     <ScreenBody>
-      <EmptyState
+      <EmptyView
         illustration="crate"
         title="Looking inside"
         message="You’ll see what it holds before anything changes."
@@ -44,7 +44,7 @@ export function RestoreProgressView({ progress }: { progress: RestoreProgress })
   return (
     <>
       <ScreenBody>
-        <EmptyState
+        <EmptyView
           illustration="crate"
           title="Restoring your studio"
           message="Keep Wareboard open. With many photos this can take a few minutes."
@@ -75,7 +75,7 @@ export function RestoreResultView({ result, onDone }: RestoreResultViewProps): R
   return (
     <>
       <ScreenBody>
-        <EmptyState
+        <EmptyView
           illustration="pots"
           title="Your studio is restored"
           message={`It has ${pieces}, ${photos}, ${recipes} and ${sales}.`}
@@ -114,7 +114,7 @@ export function RestoreFailureView({ error, button }: RestoreFailureViewProps): 
           <View className="-mb-3 h-24 w-24 items-center justify-center rounded-full bg-dangerSubtle">
             <Icon icon={FileX} color="danger" size={40} />
           </View>
-          <EmptyState
+          <EmptyView
             title={isRefusal ? "This backup can't be read" : 'The restore didn’t finish'}
             message={getErrorMessage(
               error,

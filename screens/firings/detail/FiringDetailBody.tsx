@@ -5,11 +5,11 @@ import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { AppText } from '../../../components/display/AppText';
 import { GroupedList } from '../../../components/display/GroupedList';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { TilesSection } from '../../../components/glazes/TilesSection';
 import { BottomBar } from '../../../components/layout/BottomBar';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { countOutcomes, FIRING_OUTCOMES, splitGroupsByResult } from '../../../domain/firings';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { FiringDetail } from '../../../services/firings/firingDetail';
@@ -41,7 +41,7 @@ export function FiringDetailBody({ detail }: { detail: FiringDetail }): ReactNod
             <FiringFactsCard firing={firing} />
             <ConeWarningBanner warnings={warnings} />
             {isUnloaded && hasPieces && <OutcomeTotals counts={countOutcomes(groups)} />}
-            <SectionHeader
+            <SectionHeading
               title={hasPieces ? pluralize('piece', firing.pieceCount, true) : 'Pieces'}
             />
           </View>
@@ -54,7 +54,7 @@ export function FiringDetailBody({ detail }: { detail: FiringDetail }): ReactNod
             onPress={() => navigation.navigate('PieceDetail', { pieceId: group.id })}
           />
         )}
-        emptyState={<AppText color="textMuted">No pieces in this firing.</AppText>}
+        emptyState={<ThemedText color="textMuted">No pieces in this firing.</ThemedText>}
         footer={
           <View className="pt-4">
             <TilesSection owner={{ firingId }} emptyMessage="No test tiles in this firing." />

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { useDateFormatter } from '../../../contexts/TodayContext';
@@ -36,7 +36,7 @@ export function FiringDetailScreen({
 
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         title={firing ? FIRING_NAMES[firing.type] : 'Firing'}
         subtitle={firing && formatLongDate(firing.date)}
       >
@@ -50,7 +50,7 @@ export function FiringDetailScreen({
             <IconButton icon={Trash} label="Delete firing" onPress={() => void confirmDeletion()} />
           </>
         )}
-      </ScreenHeader>
+      </StackHeader>
       <QueryView query={query}>{detail => <FiringDetailBody detail={detail} />}</QueryView>
     </Screen>
   );

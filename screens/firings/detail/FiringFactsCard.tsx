@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
 import { RowGroup } from '../../../components/display/RowGroup';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { ValueRow } from '../../../components/display/ValueRow';
 import { FiringTypeTile } from '../../../components/firings/FiringTypeTile';
 import { useFiringStatus } from '../../../components/firings/useFiringStatus';
@@ -20,13 +20,13 @@ export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNod
       <View className="flex-row flex-wrap items-center gap-3 py-4">
         <FiringTypeTile type={firing.type} />
         <View className="min-w-[45%] flex-1">
-          <AppText variant={coneRange ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
+          <ThemedText variant={coneRange ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
             {formatCone(firing.cone) || 'No cone noted'}
-          </AppText>
+          </ThemedText>
           {coneRange && (
-            <AppText variant="caption" color="textMuted" isNumeric>
+            <ThemedText variant="caption" color="textMuted" isNumeric>
               {formatConeTemperature(coneRange)}
-            </AppText>
+            </ThemedText>
           )}
         </View>
         {status && <Badge label={status} tone="info" />}
@@ -36,9 +36,9 @@ export function FiringFactsCard({ firing }: { firing: FiringSummary }): ReactNod
         <ValueRow label="Unloaded" value={formatLongDate(firing.unloadedAt)} />
       )}
       {firing.notes !== '' && (
-        <AppText selectable className="py-3.5">
+        <ThemedText selectable className="py-3.5">
           {firing.notes}
-        </AppText>
+        </ThemedText>
       )}
     </RowGroup>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFiringEditorQuery } from '../../../hooks/firings/useFiringQueries';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -21,7 +21,7 @@ export function FiringEditorScreen({
 
   return (
     <Screen>
-      <ScreenHeader exit="close" title={isNew ? 'New firing' : 'Edit firing'} />
+      <StackHeader exit="close" title={isNew ? 'New firing' : 'Edit firing'} />
       <QueryView query={query} keepsDataOnError>
         {state => (
           <FiringForm {...state} firingId={params.firingId ?? null} onSaved={closeEditor} />

@@ -1,9 +1,9 @@
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { ListRow } from '../../../components/display/ListRow';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
 import { useLoadGroupsQuery } from '../../../hooks/firings/useFiringQueries';
@@ -62,22 +62,22 @@ export function LoadField({ savedPieceIds, ...props }: LoadFieldProps): ReactNod
                 <PiecePhoto key={group.id} piece={group} className="h-14 w-14 rounded-xl">
                   {group.pieceIds.length > 1 && (
                     <View className="absolute bottom-1 right-1 rounded-full bg-surface px-1.5">
-                      <AppText
+                      <ThemedText
                         variant="overline"
                         className="normal-case"
                         maxFontSizeMultiplier={1.3}
                       >
                         ×{group.pieceIds.length}
-                      </AppText>
+                      </ThemedText>
                     </View>
                   )}
                 </PiecePhoto>
               ))}
               {hiddenCount > 0 && (
                 <View className="h-14 min-w-14 items-center justify-center rounded-xl bg-surfaceMuted px-1">
-                  <AppText variant="captionStrong" color="textMuted">
+                  <ThemedText variant="captionStrong" color="textMuted">
                     +{hiddenCount}
-                  </AppText>
+                  </ThemedText>
                 </View>
               )}
             </View>

@@ -5,7 +5,7 @@ import { GroupedList } from '../../../components/display/GroupedList';
 import { SearchField } from '../../../components/fields/SearchField';
 import { PieceGroupSelectRow } from '../../../components/pieces/PieceGroupSelectRow';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useStages } from '../../../contexts/StudioSetupContext';
 import { useLoadableGroupsQuery } from '../../../hooks/firings/useFiringQueries';
@@ -66,13 +66,13 @@ export function LoadPickerSheet(props: LoadPickerSheetProps): ReactNode {
             )}
             emptyState={
               searchText.trim() === '' ? (
-                <EmptyState
+                <EmptyView
                   illustration="kiln"
                   title="Nothing ready to fire"
                   message="Pieces show here once they are dry, bisqued or glazed, unless they’re in another kiln."
                 />
               ) : (
-                <EmptyState title="No pieces match" message="Try a name, a tag or a number." />
+                <EmptyView title="No pieces match" message="Try a name, a tag or a number." />
               )
             }
           />

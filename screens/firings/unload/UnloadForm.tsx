@@ -2,9 +2,9 @@ import pluralize from 'pluralize';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { AppText } from '../../../components/display/AppText';
 import { ErrorBanner } from '../../../components/display/ErrorBanner';
 import { GroupedList } from '../../../components/display/GroupedList';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { useShowSheet } from '../../../contexts/SheetContext';
@@ -75,10 +75,10 @@ export function UnloadForm({ detail, onUnloaded }: UnloadFormProps): ReactNode {
         header={
           <View className="gap-3 pb-3 pt-1">
             <OutcomeTotals counts={counts} />
-            <AppText variant="caption" color="textMuted">
+            <ThemedText variant="caption" color="textMuted">
               Tap any that didn’t come out well.{' '}
               {passedStage ? `The rest move to ${passedStage.name}.` : 'The rest keep their stage.'}
-            </AppText>
+            </ThemedText>
           </View>
         }
         renderRow={group => (

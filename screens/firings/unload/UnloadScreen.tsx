@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { describeFiring } from '../../../domain/firings';
 import { useFiringDetailQuery } from '../../../hooks/firings/useFiringQueries';
@@ -11,7 +11,7 @@ export function UnloadScreen({ navigation, route }: RootScreenProps<'Unload'>): 
   const query = useFiringDetailQuery(route.params.firingId);
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         exit="close"
         title="Unload the kiln"
         subtitle={query.data && describeFiring(query.data.firing)}

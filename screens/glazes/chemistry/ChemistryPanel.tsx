@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { QueryView } from '../../../components/states/QueryView';
 import { useShowSheet } from '../../../contexts/SheetContext';
 import { calculateUnityFormula } from '../../../domain/glazeChemistry';
@@ -52,10 +52,10 @@ export function ChemistryPanel({ versions, selectedVersionId }: ChemistryPanelPr
           </>
         )}
         <MaterialAnalysesSection formula={version} matches={matches} onChoose={chooseAnalysis} />
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted">
           These figures come from typical analyses, and your own bags will differ a little. They
           can’t tell you whether a glaze is safe for food.
-        </AppText>
+        </ThemedText>
       </View>
     );
   }

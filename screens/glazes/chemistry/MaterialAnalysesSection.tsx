@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import {
   resolveMaterial,
   type MaterialMatches,
@@ -47,7 +47,7 @@ export function MaterialAnalysesSection(props: MaterialAnalysesSectionProps): Re
 
   return (
     <View>
-      <SectionHeader title="Analyses used" />
+      <SectionHeading title="Analyses used" />
       <RowGroup>{[...materials].map(renderRow)}</RowGroup>
     </View>
   );

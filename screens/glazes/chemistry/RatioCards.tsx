@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { calculateRatios } from '../../../domain/glazeChemistry';
 import type { OxideAmounts } from '../../../domain/materials/oxides';
 import { useIsCompact } from '../../../hooks/useIsCompact';
@@ -43,15 +43,15 @@ function RatioCard({ formula, value, name }: RatioCardProps): ReactNode {
       aria-label={`${name}, ${value}`}
       className={clsx('grow gap-0.5', isCompact ? 'p-3' : 'p-4')}
     >
-      <AppText variant="captionStrong" color="primary">
+      <ThemedText variant="captionStrong" color="primary">
         {formula}
-      </AppText>
-      <AppText variant={isCompact ? 'heading' : 'title'} isNumeric>
+      </ThemedText>
+      <ThemedText variant={isCompact ? 'heading' : 'title'} isNumeric>
         {value}
-      </AppText>
-      <AppText variant="caption" color="textMuted">
+      </ThemedText>
+      <ThemedText variant="caption" color="textMuted">
         {name}
-      </AppText>
+      </ThemedText>
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { ThemedText } from '../../../components/display/ThemedText';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { joinDetails } from '../../../utils/text';
 import { describeStullPoint } from './chemistryLabels';
 import { StullChart, type PlottedVersion } from './StullChart';
@@ -15,14 +15,14 @@ export function StullSection({ versions }: { versions: readonly PlottedVersion[]
   const formatFixed = useFormatFixed();
   return (
     <View>
-      <SectionHeader title="Stull chart" />
+      <SectionHeading title="Stull chart" />
       <RowGroup>
         <View className="gap-2 py-3.5">
           <StullChart versions={versions} />
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             The hatched area tends to craze. Stull mapped glazes fired to cone 11 with 0.3 K₂O and
             0.7 CaO. At other cones and with other fluxes it’s only a guide, so fire a tile.
-          </AppText>
+          </ThemedText>
         </View>
         {[...versions].reverse().map(({ versionNumber, point, isSelected }) => (
           <ListRow

@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { ThemedText } from '../../../components/display/ThemedText';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { FLUXES, OXIDES, type Oxide, type OxideAmounts } from '../../../domain/materials/oxides';
 import { formatOxide, OXIDE_NAMES } from './chemistryLabels';
 import { useFormatFixed } from './useFormatFixed';
@@ -34,13 +34,13 @@ export function UnityFormulaSection({ molesByOxide }: { molesByOxide: OxideAmoun
 
   return (
     <View>
-      <SectionHeader title="Unity formula" />
+      <SectionHeading title="Unity formula" />
       <RowGroup>
         {groups.map(({ title, barClass, rows }) => (
           <View key={title} className="gap-2 py-3.5">
-            <AppText variant="overline" color="textMuted">
+            <ThemedText variant="overline" color="textMuted">
               {title}
-            </AppText>
+            </ThemedText>
             {rows.map(row => (
               <OxideRow
                 key={row.oxide}
@@ -73,12 +73,12 @@ function OxideRow({ oxide, moles, fullBarMoles, barClass }: OxideRowProps): Reac
       className="flex-row items-center gap-3"
     >
       <View className="w-[48%] flex-row flex-wrap items-baseline gap-x-2">
-        <AppText variant="bodyStrong" className="min-w-11">
+        <ThemedText variant="bodyStrong" className="min-w-11">
           {formatOxide(oxide)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
+        </ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {OXIDE_NAMES[oxide]}
-        </AppText>
+        </ThemedText>
       </View>
       <View className="h-1.5 flex-1 rounded-full bg-surfaceMuted">
         <View
@@ -86,9 +86,9 @@ function OxideRow({ oxide, moles, fullBarMoles, barClass }: OxideRowProps): Reac
           style={{ width: `${(moles / fullBarMoles) * 100}%` }}
         />
       </View>
-      <AppText variant="bodyStrong" isNumeric>
+      <ThemedText variant="bodyStrong" isNumeric>
         {molesText}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

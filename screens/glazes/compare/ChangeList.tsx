@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/display/Badge';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import type { RowChange } from '../../../domain/recipeComparison';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
 
@@ -11,7 +11,7 @@ export function ChangeList({ title, changes }: { title: string; changes: RowChan
   if (changes.length === 0) return null;
   return (
     <View>
-      <SectionHeader title={title} />
+      <SectionHeading title={title} />
       <RowGroup>
         {changes.map(change => (
           <ChangeRow key={change.material} change={change} />

@@ -5,7 +5,7 @@ import { Banner } from '../../../components/display/Banner';
 import { Icon } from '../../../components/display/Icon';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { compareRows } from '../../../domain/recipeComparison';
 import { useRecipeQuery } from '../../../hooks/glazes/useRecipeQueries';
@@ -20,7 +20,7 @@ export function CompareVersionsScreen({ route }: RootScreenProps<'CompareVersion
   const query = useRecipeQuery(recipeId);
   return (
     <Screen>
-      <ScreenHeader title="Compare versions" subtitle={query.data?.name} />
+      <StackHeader title="Compare versions" subtitle={query.data?.name} />
       <QueryView query={query}>
         {recipe => <Comparison recipe={recipe} versionId={versionId} />}
       </QueryView>

@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { Icon } from '../../../components/display/Icon';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { TilePhoto } from '../../../components/glazes/TilePhoto';
 import { PickerSheet } from '../../../components/sheets/PickerSheet';
 import { useDateFormatter } from '../../../contexts/TodayContext';
@@ -59,7 +59,7 @@ export function ComparedVersionCard(props: ComparedVersionCardProps): ReactNode 
           className="aspect-[6/5] w-full rounded-input"
         />
         <View className="flex-row items-center justify-between px-2 pb-1 pt-2">
-          <AppText variant="heading">v{version.versionNumber}</AppText>
+          <ThemedText variant="heading">v{version.versionNumber}</ThemedText>
           <Icon icon={ChevronDown} color="textMuted" size={18} />
         </View>
       </Card>

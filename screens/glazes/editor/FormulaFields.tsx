@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/display/Banner';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { ThemedText } from '../../../components/display/ThemedText';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { useShowSheet } from '../../../contexts/SheetContext';
 import { isBlankRow } from '../../../domain/recipeSchemas';
@@ -56,7 +56,7 @@ export function FormulaFields({ onActiveRowChange }: FormulaFieldsProps): ReactN
   return (
     <>
       <View className="gap-2">
-        <SectionHeader
+        <SectionHeading
           title="Ingredients"
           action={{ label: 'Paste a recipe', onPress: () => void pasteRecipe() }}
         />
@@ -71,10 +71,10 @@ export function FormulaFields({ onActiveRowChange }: FormulaFieldsProps): ReactN
       </View>
       <View className="gap-2">
         <View>
-          <SectionHeader title="Additions" />
-          <AppText variant="caption" color="textMuted">
+          <SectionHeading title="Additions" />
+          <ThemedText variant="caption" color="textMuted">
             Colourants and opacifiers, on top of the 100.
-          </AppText>
+          </ThemedText>
         </View>
         <RowListField section="additions" onActiveRowChange={onActiveRowChange} />
       </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import type { RecipeTarget } from '../../../hooks/glazes/useRecipeMutations';
 import { useRecipeQuery } from '../../../hooks/glazes/useRecipeQueries';
@@ -24,7 +24,7 @@ export function RecipeEditorScreen({
   const isMixed = target.kind === 'mixed';
   return (
     <Screen>
-      <ScreenHeader exit="close" title={isMixed ? 'New recipe' : 'New commercial glaze'} />
+      <StackHeader exit="close" title={isMixed ? 'New recipe' : 'New commercial glaze'} />
       <RecipeForm
         target={target}
         initialValues={{ ...EMPTY_RECIPE, kind: target.kind }}
@@ -47,7 +47,7 @@ function VersionEditor({ target, onSaved }: VersionEditorProps): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         exit="close"
         title={isNewVersion ? 'New version' : 'Edit glaze'}
         subtitle={

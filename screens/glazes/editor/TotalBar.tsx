@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { TextButton } from '../../../components/controls/TextButton';
-import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { createPercentSchema } from '../../../domain/recipeNumbers';
 import { isTotalValid, scaleToHundred, sumPercents } from '../../../domain/recipes';
@@ -48,16 +48,16 @@ export function TotalBar(): ReactNode {
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <View className="shrink flex-row items-center gap-2">
           <Icon icon={icon} color={color} />
-          <AppText variant="bodyStrong" color={color} className="shrink" isNumeric>
+          <ThemedText variant="bodyStrong" color={color} className="shrink" isNumeric>
             {`Total ${formatPercent(total)}`}
-          </AppText>
+          </ThemedText>
         </View>
         {total > 0 && total !== 100 && <TextButton label="Scale to 100" onPress={scaleRows} />}
       </View>
       {status === 'refused' && (
-        <AppText variant="caption" color="danger" role="alert">
+        <ThemedText variant="caption" color="danger" role="alert">
           {getCodeMessage('RECIPE_TOTAL_OUT_OF_RANGE')}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

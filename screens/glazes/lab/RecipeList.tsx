@@ -7,7 +7,7 @@ import { GroupedList } from '../../../components/display/GroupedList';
 import { SearchField } from '../../../components/fields/SearchField';
 import { describeRecipe } from '../../../components/glazes/describeRecipe';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import type { RecipeKind } from '../../../domain/recipeSchemas';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { RecipeSummary } from '../../../services/glazes/listRecipes';
@@ -67,7 +67,7 @@ export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
   if (recipes.length === 0) {
     return (
       <ScreenBody>
-        <EmptyState
+        <EmptyView
           illustration="glazeJars"
           title="No glazes yet"
           message="Keep each recipe with its versions, batch weights and test tiles."
@@ -114,13 +114,13 @@ export function RecipeList({ recipes, onAdd }: RecipeListProps): ReactNode {
         paddingBottom={paddingBottom}
         emptyState={
           searchText.trim() === '' ? (
-            <EmptyState
+            <EmptyView
               title={category.emptyTitle}
               message={category.emptyMessage}
               action={addAction}
             />
           ) : (
-            <EmptyState
+            <EmptyView
               title="No glazes match"
               message="Try another name, brand, cone or material."
               action={{ label: 'Show all glazes', variant: 'secondary', onPress: clearFilters }}

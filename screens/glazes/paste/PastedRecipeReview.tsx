@@ -1,11 +1,11 @@
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { CheckMark } from '../../../components/display/CheckMark';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { ThemedText } from '../../../components/display/ThemedText';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { formatPlainNumber } from '../../../domain/recipeNumbers';
 import { calculateTotal, isTotalValid, type RecipeRow } from '../../../domain/recipes';
@@ -42,7 +42,7 @@ export function PastedRecipeReview(props: PastedRecipeReviewProps): ReactNode {
     <View className="gap-4">
       {options.length > 1 && (
         <View>
-          <SectionHeader title={`The amounts add up to ${writtenTotal}`} />
+          <SectionHeading title={`The amounts add up to ${writtenTotal}`} />
           <RowGroup>
             {options.map(option => (
               <ListRow
@@ -58,7 +58,7 @@ export function PastedRecipeReview(props: PastedRecipeReviewProps): ReactNode {
         </View>
       )}
       <View>
-        <SectionHeader title="Ingredients" action={{ label: 'Edit text', onPress: onEditText }} />
+        <SectionHeading title="Ingredients" action={{ label: 'Edit text', onPress: onEditText }} />
         <RowGroup>
           {ingredients.map(renderRow)}
           <AmountRow label="Total" amount={formatAmount(total)} isTotal />
@@ -66,7 +66,7 @@ export function PastedRecipeReview(props: PastedRecipeReviewProps): ReactNode {
       </View>
       {additions.length > 0 && (
         <View>
-          <SectionHeader title="Additions" />
+          <SectionHeading title="Additions" />
           <RowGroup>{additions.map(renderRow)}</RowGroup>
         </View>
       )}
@@ -109,12 +109,12 @@ function AmountRow({ label, amount, isTotal = false }: AmountRowProps): ReactNod
       aria-label={`${label}, ${amount}`}
       className="flex-row items-center gap-3 py-3"
     >
-      <AppText variant={isTotal ? 'bodyStrong' : 'body'} className="flex-1">
+      <ThemedText variant={isTotal ? 'bodyStrong' : 'body'} className="flex-1">
         {label}
-      </AppText>
-      <AppText variant="bodyStrong" isNumeric>
+      </ThemedText>
+      <ThemedText variant="bodyStrong" isNumeric>
         {amount}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }
@@ -123,17 +123,17 @@ function IgnoredLines({ lines }: { lines: readonly string[] }): ReactNode {
   const hiddenCount = lines.length - MAX_SHOWN_IGNORED_LINES;
   return (
     <View>
-      <SectionHeader title="Not read as materials" />
+      <SectionHeading title="Not read as materials" />
       <View className="gap-1.5 rounded-card bg-surfaceMuted p-4">
         {lines.slice(0, MAX_SHOWN_IGNORED_LINES).map((line, index) => (
-          <AppText key={index} variant="caption" color="textMuted" numberOfLines={3}>
+          <ThemedText key={index} variant="caption" color="textMuted" numberOfLines={3}>
             {line}
-          </AppText>
+          </ThemedText>
         ))}
         {hiddenCount > 0 && (
-          <AppText variant="captionStrong" color="textMuted">
+          <ThemedText variant="captionStrong" color="textMuted">
             and {hiddenCount} more {pluralize('line', hiddenCount)}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </View>

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextButton } from '../../../components/controls/TextButton';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { Divider } from '../../../components/display/Divider';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { QueryView } from '../../../components/states/QueryView';
 import { calculateBatch, type BatchRow } from '../../../domain/recipes';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
@@ -68,22 +68,22 @@ function WeighingChecklist({ version, initialWeighing }: WeighingChecklistProps)
       <Divider />
       {ingredients.map(renderRow)}
       {additions.length > 0 && (
-        <AppText variant="overline" color="textMuted" className="pt-3">
+        <ThemedText variant="overline" color="textMuted" className="pt-3">
           Additions
-        </AppText>
+        </ThemedText>
       )}
       {additions.map(renderRow)}
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         {weighedKeys.length === 0 ? (
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             Tick as you weigh
-          </AppText>
+          </ThemedText>
         ) : (
           <TextButton label="Clear ticks" onPress={() => updateWeighing({ weighedRowKeys: [] })} />
         )}
-        <AppText variant="caption" color="textMuted" isNumeric>
+        <ThemedText variant="caption" color="textMuted" isNumeric>
           {formatWeight(totalGrams)} in all
-        </AppText>
+        </ThemedText>
       </View>
     </Card>
   );

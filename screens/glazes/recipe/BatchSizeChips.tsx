@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
 import { usePickValue } from '../../../hooks/usePickValue';
 import { BatchSizeSheet } from './BatchSizeSheet';
@@ -32,9 +32,9 @@ export function BatchSizeChips({ batchGrams, onChange }: BatchSizeChipsProps): R
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1">
-      <AppText variant="overline" color="textMuted" className="py-1">
+      <ThemedText variant="overline" color="textMuted" className="py-1">
         Batch
-      </AppText>
+      </ThemedText>
       <View className="shrink flex-row flex-wrap gap-x-1">
         {PRESET_SIZES.map(({ label, grams }) => (
           <Chip

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { FormTextField } from '../../../components/fields/FormTextField';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { usePlatform } from '../../../contexts/PlatformContext';
@@ -37,7 +37,7 @@ export function BatchSizeSheet({ initialGrams, onDone }: BatchSizeSheetProps): R
         inputMode="decimal"
         autoFocus
         selectTextOnFocus
-        trailing={<AppText color="textMuted">g</AppText>}
+        trailing={<ThemedText color="textMuted">g</ThemedText>}
         onSubmitEditing={() => void submitForm()}
       />
     </FormSheet>

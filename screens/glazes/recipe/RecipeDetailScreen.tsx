@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { formatCone } from '../../../domain/cones';
 import { useRecipeQuery } from '../../../hooks/glazes/useRecipeQueries';
@@ -26,9 +26,9 @@ export function RecipeDetailScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={recipe?.name ?? 'Glaze'} subtitle={recipe && summarizeRecipe(recipe)}>
+      <StackHeader title={recipe?.name ?? 'Glaze'} subtitle={recipe && summarizeRecipe(recipe)}>
         {recipe && <RecipeActions recipe={recipe} version={selectVersion(recipe, versionId)} />}
-      </ScreenHeader>
+      </StackHeader>
       <QueryView query={query}>
         {data =>
           data.kind === 'commercial' ? (

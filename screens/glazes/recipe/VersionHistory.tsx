@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CheckMark } from '../../../components/display/CheckMark';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import { joinDetails } from '../../../utils/text';
 import { describeUsage } from './describeUsage';
@@ -17,7 +17,7 @@ export function VersionHistory({
   const { formatDate } = useDateFormatter();
   return (
     <View>
-      <SectionHeader title="Version history" />
+      <SectionHeading title="Version history" />
       <RowGroup>
         {recipe.versions.map(({ id, versionNumber, createdAt, usage }) => (
           <ListRow

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { GroupedList } from '../../../components/display/GroupedList';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { PieceGroupRow } from '../../../components/pieces/PieceGroupRow';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useVersionPiecesQuery } from '../../../hooks/glazes/useRecipeQueries';
 import { useVersionLabel } from '../../../hooks/glazes/useVersionLabel';
@@ -20,7 +20,7 @@ export function VersionPiecesScreen({
 
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         title={useVersionLabel(versionId) ?? 'Glaze'}
         subtitle="Pieces with this glaze"
       />
@@ -31,7 +31,7 @@ export function VersionPiecesScreen({
             paddingBottom={paddingBottom}
             onEndReached={query.loadNextPage}
             emptyState={
-              <EmptyState
+              <EmptyView
                 illustration="pots"
                 title="Not on any piece"
                 message="Choose this glaze on a piece and it’s listed here."

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { CheckMark } from '../../../components/display/CheckMark';
+import { ThemedText } from '../../../components/display/ThemedText';
 import type { BatchRow } from '../../../domain/recipes';
 import { useRecipeFormatter } from '../../../hooks/glazes/useRecipeFormatter';
 
@@ -30,20 +30,20 @@ export function WeighingRow({ row, isWeighed, onPress }: WeighingRowProps): Reac
     >
       <CheckMark isChecked={isWeighed} tone="success" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText
+        <ThemedText
           color={isWeighed ? 'textMuted' : 'text'}
           className="grow"
           style={{ flexBasis: MIN_MATERIAL_WIDTH * fontScale }}
         >
           {row.material}
-        </AppText>
+        </ThemedText>
         <View className="ml-auto flex-row items-center gap-2">
-          <AppText variant="caption" color="textMuted" isNumeric>
+          <ThemedText variant="caption" color="textMuted" isNumeric>
             {percent}
-          </AppText>
-          <AppText variant="bodyStrong" className="min-w-[64px] text-right" isNumeric>
+          </ThemedText>
+          <ThemedText variant="bodyStrong" className="min-w-[64px] text-right" isNumeric>
             {weight}
-          </AppText>
+          </ThemedText>
         </View>
       </View>
     </Pressable>

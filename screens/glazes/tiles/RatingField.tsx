@@ -2,9 +2,9 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { TextButton } from '../../../components/controls/TextButton';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { Icon } from '../../../components/display/Icon';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { describeRating } from '../../../components/glazes/RatingBadge';
 import { TILE_RATINGS } from '../../../services/glazes/saveTile';
 
@@ -17,9 +17,9 @@ export function RatingField({ rating, onChange }: RatingFieldProps): ReactNode {
   return (
     <Card className="px-4 pb-2">
       <View className="min-h-11 flex-row items-center justify-between gap-3">
-        <AppText variant="captionStrong" color="textMuted" className="shrink">
+        <ThemedText variant="captionStrong" color="textMuted" className="shrink">
           {rating === null ? 'Rate it once it’s fired' : describeRating(rating)}
-        </AppText>
+        </ThemedText>
         {rating !== null && (
           <TextButton
             label="Clear"

@@ -8,7 +8,7 @@ import { Chip } from '../../../components/controls/Chip';
 import { ChipRow } from '../../../components/controls/ChipRow';
 import { FilterChip } from '../../../components/controls/FilterChip';
 import { RecipeSheet } from '../../../components/glazes/RecipeSheet';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useCatalogName } from '../../../hooks/catalog/useCatalogQuery';
 import { useRecipeName } from '../../../hooks/glazes/useRecipeName';
@@ -36,13 +36,13 @@ export function TileBrowser({ scope }: TileBrowserProps): ReactNode {
   const isFiltered = Object.values(filter).some(value => value !== undefined);
 
   const emptyState = isFiltered ? (
-    <EmptyState
+    <EmptyView
       title="No tiles match"
       message="None of your test tiles fits these filters."
       action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setFilter({}) }}
     />
   ) : (
-    <EmptyState
+    <EmptyView
       illustration="tiles"
       title="No test tiles yet"
       message="Note a tile when you dip it, and rate it when it comes out of the kiln."

@@ -9,7 +9,7 @@ import { ValueRow } from '../../../components/display/ValueRow';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { useDateFormatter } from '../../../contexts/TodayContext';
@@ -42,14 +42,14 @@ export function TileDetailScreen({ route, navigation }: RootScreenProps<'TileDet
 
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         title={tile ? `Tile ${tile.tileCode}` : 'Test tile'}
         subtitle={tile && `Added ${formatDate(tile.createdAt)}`}
       >
         {tile && (
           <IconButton icon={Trash} label="Delete tile" onPress={() => void confirmDeletion(tile)} />
         )}
-      </ScreenHeader>
+      </StackHeader>
       <QueryView query={query}>{data => <TileContent tile={data} />}</QueryView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useNextTileCodeQuery, useTileQuery } from '../../../hooks/glazes/useTileQueries';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -11,10 +11,7 @@ export function TileEditorScreen({ route }: RootScreenProps<'TileEditor'>): Reac
   const { tileId, versionId = '', firingId = null } = route.params ?? {};
   return (
     <Screen>
-      <ScreenHeader
-        exit="close"
-        title={tileId === undefined ? 'New test tile' : 'Edit test tile'}
-      />
+      <StackHeader exit="close" title={tileId === undefined ? 'New test tile' : 'Edit test tile'} />
       {tileId === undefined ? (
         <NewTileForm recipeVersionId={versionId} firingId={firingId} />
       ) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Photo } from '../../../components/display/Photo';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { usePhotoViewer } from '../../../components/photos/usePhotoViewer';
 import type { PhotoFile } from '../../../services/photos/photoRows';
 
@@ -28,9 +28,9 @@ export function TilePhotos({ photos, onAdd }: TilePhotosProps): ReactNode {
           silhouette="tile"
           className="h-44 items-center justify-end rounded-card pb-3"
         >
-          <AppText variant="captionStrong" maxFontSizeMultiplier={1.5}>
+          <ThemedText variant="captionStrong" maxFontSizeMultiplier={1.5}>
             Add a photo
-          </AppText>
+          </ThemedText>
         </Photo>
       </Pressable>
     );

@@ -2,9 +2,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/display/Banner';
 import { Card } from '../../../components/display/Card';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 
 export interface DocumentCardState {
@@ -31,13 +31,13 @@ export function DocumentCard(props: DocumentCardProps): ReactNode {
           {props.miniature}
         </View>
         <View className="shrink gap-1.5">
-          <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+          <ThemedText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
             {title}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
+          </ThemedText>
+          <ThemedText variant="caption" color="textMuted">
             {props.description}
-          </AppText>
-          <AppText variant="captionStrong">{props.detail}</AppText>
+          </ThemedText>
+          <ThemedText variant="captionStrong">{props.detail}</ThemedText>
         </View>
       </View>
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}

@@ -4,7 +4,7 @@ import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/display/Banner';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import type { MarketEventRow } from '../../../database/tables/markets';
@@ -39,7 +39,7 @@ function NoStock({ event }: { event: MarketEventRow }): ReactNode {
   const navigation = useNavigation();
   if (event.status === 'closed') {
     return (
-      <EmptyState
+      <EmptyView
         illustration="crate"
         title="Nothing left to pack"
         message="This event is closed, and its unsold pieces are back in the studio."
@@ -47,7 +47,7 @@ function NoStock({ event }: { event: MarketEventRow }): ReactNode {
     );
   }
   return (
-    <EmptyState
+    <EmptyView
       illustration="crate"
       title="Nothing to print yet"
       message="Add stock, and its packing list and price cards will be ready here."

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
-import { AppText } from '../../../components/display/AppText';
 import { ListRow } from '../../../components/display/ListRow';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useDateFormatter, useToday } from '../../../contexts/TodayContext';
 import { getYearStart } from '../../../domain/salesPeriods';
@@ -29,14 +29,14 @@ export function ClosedEventRow({ event, onPress }: ClosedEventRowProps): ReactNo
       accessibilityLabel={`${event.name}, ${formatDate(event.date)}, ${countText}, ${totalText}`}
       leading={<DateTile date={event.date} tone="neutral" />}
       trailing={
-        <AppText
+        <ThemedText
           variant="bodyStrong"
           isNumeric
           maxFontSizeMultiplier={1.5}
           className="max-w-[40%] text-right"
         >
           {totalText}
-        </AppText>
+        </ThemedText>
       }
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { TONE_STYLES, type Tone } from '../../../components/display/tones';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import { parseLocalDate, type LocalDate } from '../../../utils/localDate';
@@ -15,12 +15,12 @@ export function DateTile({ date, tone }: { date: LocalDate; tone: Tone }): React
       aria-hidden
       className={clsx('min-h-12 min-w-12 items-center justify-center rounded-xl p-1', fillClass)}
     >
-      <AppText variant="overline" color={color} maxFontSizeMultiplier={1.2}>
+      <ThemedText variant="overline" color={color} maxFontSizeMultiplier={1.2}>
         {formatDateParts(date, { month: 'short' })}
-      </AppText>
-      <AppText variant="heading" color={color} maxFontSizeMultiplier={1.2}>
+      </ThemedText>
+      <ThemedText variant="heading" color={color} maxFontSizeMultiplier={1.2}>
         {parseLocalDate(date).getDate()}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { Photo } from '../../../components/display/Photo';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { describeEvent } from '../../../components/sales/describeEvent';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useDateFormatter } from '../../../contexts/TodayContext';
@@ -39,12 +39,12 @@ export function EventCard({ event, onPress }: EventCardProps): ReactNode {
         <View className="flex-row items-center gap-3">
           <DateTile date={event.date} tone="primary" />
           <View className="flex-1">
-            <AppText variant="heading" numberOfLines={2}>
+            <ThemedText variant="heading" numberOfLines={2}>
               {event.name}
-            </AppText>
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            </ThemedText>
+            <ThemedText variant="caption" color="textMuted" numberOfLines={2}>
               {description}
-            </AppText>
+            </ThemedText>
           </View>
           <EventStatusBadge status={event.status} />
         </View>
@@ -58,9 +58,9 @@ export function EventCard({ event, onPress }: EventCardProps): ReactNode {
           </View>
         )}
         {isEmpty ? (
-          <AppText variant="captionStrong" color="primary">
+          <ThemedText variant="captionStrong" color="primary">
             Choose the pieces to take
-          </AppText>
+          </ThemedText>
         ) : (
           overview && <StatRow stats={createStats(overview, money)} />
         )}

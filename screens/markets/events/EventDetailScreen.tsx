@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { describeEvent } from '../../../components/sales/describeEvent';
 import { QueryView } from '../../../components/states/QueryView';
 import { useDateFormatter, useToday } from '../../../contexts/TodayContext';
@@ -61,7 +61,7 @@ export function EventDetailScreen({
 
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         title={event?.name ?? 'Event'}
         subtitle={event && describeEvent(event, dateFormatter)}
       >
@@ -73,7 +73,7 @@ export function EventDetailScreen({
             )}
           </View>
         )}
-      </ScreenHeader>
+      </StackHeader>
       <QueryView query={eventQuery}>{loadedEvent => <EventTabs event={loadedEvent} />}</QueryView>
       {closedBar}
     </Screen>

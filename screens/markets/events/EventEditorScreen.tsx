@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useToday } from '../../../contexts/TodayContext';
@@ -19,7 +19,7 @@ export function EventEditorScreen({
   const eventId = route.params?.eventId;
   return (
     <Screen>
-      <ScreenHeader title={eventId === undefined ? 'New event' : 'Edit event'} exit="close" />
+      <StackHeader title={eventId === undefined ? 'New event' : 'Edit event'} exit="close" />
       {eventId === undefined ? (
         <EventForm
           initialValues={{ ...BLANK_VALUES, date: today }}

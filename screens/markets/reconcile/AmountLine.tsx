@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 
 interface AmountLineProps {
@@ -14,17 +14,17 @@ export function AmountLine({ label, amount, isTotal = false }: AmountLineProps):
   const { formatAmount } = useMoneyFormatter();
   return (
     <View accessible className="flex-row flex-wrap justify-between gap-x-3">
-      <AppText variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
+      <ThemedText variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
         {label}
-      </AppText>
-      <AppText
+      </ThemedText>
+      <ThemedText
         variant="bodyStrong"
         color={amount === null ? 'textMuted' : 'text'}
         isNumeric
         className="ml-auto"
       >
         {amount === null ? 'Not counted' : formatAmount(amount)}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -4,13 +4,13 @@ import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/display/Card';
 import { IconTile } from '../../../components/display/IconTile';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useBackupStatusQuery } from '../../../hooks/backup/useBackupQueries';
@@ -32,7 +32,7 @@ export function EventSummaryScreen({
   const hasBackupDirectory = !!useBackupStatusQuery().data?.directoryName;
   return (
     <Screen>
-      <ScreenHeader title="Summary" subtitle={eventQuery.data?.name} exit="close" />
+      <StackHeader title="Summary" subtitle={eventQuery.data?.name} exit="close" />
       <QueryView query={eventQuery}>
         {event => (
           <>
@@ -76,15 +76,15 @@ function ResultCard({ event }: { event: EventOverview }): ReactNode {
       <View className="flex-row items-center gap-3">
         <IconTile icon={Lock} tone="success" />
         <View className="flex-1">
-          <AppText variant="heading" role="heading">
+          <ThemedText variant="heading" role="heading">
             Event closed
-          </AppText>
-          <AppText variant="caption" color="textMuted">
+          </ThemedText>
+          <ThemedText variant="caption" color="textMuted">
             {joinDetails([
               pluralize('sale', event.saleCount, true),
               returnedCount > 0 && `${pluralize('piece', returnedCount, true)} returned`,
             ])}
-          </AppText>
+          </ThemedText>
         </View>
       </View>
       <StatRow stats={createSalesStats(event, useMoneyFormatter())} />

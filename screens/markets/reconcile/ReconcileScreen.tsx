@@ -7,7 +7,7 @@ import { Button } from '../../../components/controls/Button';
 import { ErrorBanner } from '../../../components/display/ErrorBanner';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useConfirm } from '../../../contexts/ConfirmationContext';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
@@ -38,7 +38,7 @@ export function ReconcileScreen({ navigation, route }: RootScreenProps<'Reconcil
   const showSummary = (): void => navigation.replace('EventSummary', { eventId });
   return (
     <Screen>
-      <ScreenHeader title="Reconcile" subtitle={eventQuery.data?.name} />
+      <StackHeader title="Reconcile" subtitle={eventQuery.data?.name} />
       <QueryView query={eventQuery} keepsDataOnError>
         {event => (
           <QueryView query={stockQuery} keepsDataOnError>

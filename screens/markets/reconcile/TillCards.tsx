@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
 import { Card } from '../../../components/display/Card';
 import { Divider } from '../../../components/display/Divider';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import {
   calculateDifference,
@@ -68,9 +68,9 @@ function TitledCard({ title, differenceAmount, children }: TitledCardProps): Rea
         aria-live="polite"
         className="min-h-7 flex-row flex-wrap content-center items-center justify-between gap-x-3"
       >
-        <AppText variant="heading" role="heading">
+        <ThemedText variant="heading" role="heading">
           {title}
-        </AppText>
+        </ThemedText>
         {differenceAmount !== null && <DifferenceBadge differenceAmount={differenceAmount} />}
       </View>
       {children}

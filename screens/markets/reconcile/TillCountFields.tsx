@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import {
@@ -34,9 +34,9 @@ export function TillCountFields(props: TillCountFieldsProps): ReactNode {
     return (
       <FieldFrame label={label} isLabelHidden error={error}>
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <AppText variant="bodyStrong" aria-hidden>
+          <ThemedText variant="bodyStrong" aria-hidden>
             {label}
-          </AppText>
+          </ThemedText>
           <LiveAmountField
             className={isLargeText ? 'w-full' : 'ml-auto w-[52%] max-w-[200px]'}
             label={label}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useUnclosedEventsQuery } from '../../../hooks/markets/useEventQueries';
 import { usePieceMarketStatesQuery } from '../../../hooks/markets/useSaleQueries';
@@ -12,7 +12,7 @@ export function RecordSaleScreen({ navigation, route }: RootScreenProps<'RecordS
   const eventsQuery = useUnclosedEventsQuery();
   return (
     <Screen>
-      <ScreenHeader title="Record sale" exit="close" />
+      <StackHeader title="Record sale" exit="close" />
       <QueryView query={piecesQuery} keepsDataOnError>
         {pieces => (
           <QueryView query={eventsQuery} keepsDataOnError>

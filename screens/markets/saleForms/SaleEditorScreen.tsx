@@ -5,7 +5,7 @@ import { RowGroup } from '../../../components/display/RowGroup';
 import { ValueRow } from '../../../components/display/ValueRow';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { PAYMENT_METHOD_DISPLAY } from '../../../components/sales/paymentMethods';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
@@ -22,7 +22,7 @@ export function SaleEditorScreen({ navigation, route }: RootScreenProps<'SaleEdi
 
   return (
     <Screen>
-      <ScreenHeader title="Sale" subtitle={saleQuery.data?.eventName ?? undefined} exit="close" />
+      <StackHeader title="Sale" subtitle={saleQuery.data?.eventName ?? undefined} exit="close" />
       <QueryView query={saleQuery} keepsDataOnError>
         {sale =>
           sale.eventStatus === 'closed' ? (

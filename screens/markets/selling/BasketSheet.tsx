@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextButton } from '../../../components/controls/TextButton';
-import { AppText } from '../../../components/display/AppText';
 import { ListRow } from '../../../components/display/ListRow';
 import { RowGroup } from '../../../components/display/RowGroup';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCurrentSheet } from '../../../contexts/SheetContext';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
@@ -115,15 +115,15 @@ function AmountDue(props: { total: number; cashReceived: number | null }): React
       aria-live="polite"
       className="flex-row flex-wrap items-center justify-between gap-x-3"
     >
-      <AppText variant="bodyStrong">{hasChange ? 'Change due' : unpaidLabel}</AppText>
-      <AppText
+      <ThemedText variant="bodyStrong">{hasChange ? 'Change due' : unpaidLabel}</ThemedText>
+      <ThemedText
         variant="display"
         color={hasChange ? 'success' : 'text'}
         isNumeric
         maxFontSizeMultiplier={1.3}
       >
         {formatAmount(Math.abs(balance))}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

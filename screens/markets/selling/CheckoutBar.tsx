@@ -2,7 +2,7 @@ import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { PAYMENT_METHOD_DISPLAY } from '../../../components/sales/paymentMethods';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { calculateBasketTotal, calculateSubtotal } from '../../../domain/basket';
@@ -60,16 +60,16 @@ function BasketTotal({ checkout: { basket, showBasket } }: { checkout: Checkout 
       className="min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-3 active:opacity-60"
     >
       <View className="max-w-full">
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+        <ThemedText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
           {joinDetails([countText, basket.adjustedTotal !== null && `was ${subtotalText}`])}
-        </AppText>
-        <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
+        </ThemedText>
+        <ThemedText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
           {isCompact ? 'Adjust price' : 'Adjust price · Change due'}
-        </AppText>
+        </ThemedText>
       </View>
-      <AppText variant="display" isNumeric maxFontSizeMultiplier={1.3} className="max-w-full">
+      <ThemedText variant="display" isNumeric maxFontSizeMultiplier={1.3} className="max-w-full">
         {totalText}
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }
@@ -78,9 +78,9 @@ function LastSale({ checkout: { lastSale, undoLastSale } }: { checkout: Checkout
   const { formatShortAmount } = useMoneyFormatter();
   if (!lastSale) {
     return (
-      <AppText color="textMuted" maxFontSizeMultiplier={1.4} className="min-w-[100px] flex-1">
+      <ThemedText color="textMuted" maxFontSizeMultiplier={1.4} className="min-w-[100px] flex-1">
         Tap a piece to sell
-      </AppText>
+      </ThemedText>
     );
   }
   const methodLabel = PAYMENT_METHOD_DISPLAY[lastSale.method].label;
@@ -91,12 +91,12 @@ function LastSale({ checkout: { lastSale, undoLastSale } }: { checkout: Checkout
       onPress={undoLastSale}
       className="min-h-[52px] min-w-[100px] flex-1 justify-center active:opacity-60"
     >
-      <AppText variant="bodyStrong" color="success" maxFontSizeMultiplier={1.4}>
+      <ThemedText variant="bodyStrong" color="success" maxFontSizeMultiplier={1.4}>
         {joinDetails([`Sold ${formatShortAmount(lastSale.total)}`, methodLabel])}
-      </AppText>
-      <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
+      </ThemedText>
+      <ThemedText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
         Undo
-      </AppText>
+      </ThemedText>
     </Pressable>
   );
 }

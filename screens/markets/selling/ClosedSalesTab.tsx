@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/display/Card';
 import { useEditSale } from '../../../components/sales/useEditSale';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useEventSalesQuery } from '../../../hooks/markets/useSaleQueries';
@@ -26,7 +26,7 @@ export function ClosedSalesTab({ event }: { event: EventOverview }): ReactNode {
             </Card>
           }
           ListEmptyComponent={
-            <EmptyState
+            <EmptyView
               illustration="stall"
               title="No sales recorded"
               message="Reopen the event to add one you forgot."

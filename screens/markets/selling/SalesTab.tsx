@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Card } from '../../../components/display/Card';
 import { SearchField } from '../../../components/fields/SearchField';
 import { useEditSale } from '../../../components/sales/useEditSale';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import type { Basket } from '../../../domain/basket';
@@ -136,7 +136,7 @@ function CustomItemButton({ onPress }: { onPress: () => void }): ReactNode {
 
 function NoMatches({ onAddCustomItem }: { onAddCustomItem: () => void }): ReactNode {
   return (
-    <EmptyState
+    <EmptyView
       title="No pieces match"
       message="Check the name or number. Only finished, unsold pieces are listed."
       action={{ label: 'Sell a custom item', variant: 'secondary', onPress: onAddCustomItem }}
@@ -149,7 +149,7 @@ function NoStock({ event }: { event: EventOverview }): ReactNode {
   const isSoldOut = event.stockCount > 0;
   const isUnused = !isSoldOut && event.saleCount === 0;
   return (
-    <EmptyState
+    <EmptyView
       illustration={isUnused ? 'stall' : undefined}
       title={isSoldOut ? 'Nothing left on the table' : 'Nothing on the table yet'}
       message="Add pieces to the stock, or search for any finished piece."

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { describePieceGroup } from '../../../components/pieces/describePieceGroup';
 import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
@@ -37,17 +37,17 @@ export function SellingTile({ group, basketCount, onAdd, onRemove }: SellingTile
       >
         <PiecePhoto piece={group} className="mb-1.5 aspect-[10/9] w-full rounded-2xl">
           <View className="absolute bottom-0 right-0 rounded-tl-xl bg-background pb-1 pl-2 pr-2.5 pt-0.5">
-            <AppText variant="overline" color="textMuted" maxFontSizeMultiplier={1.5}>
+            <ThemedText variant="overline" color="textMuted" maxFontSizeMultiplier={1.5}>
               {isBatch ? `${group.pieceIds.length - basketCount} left` : describePieceGroup(group)}
-            </AppText>
+            </ThemedText>
           </View>
           {isInBasket && (
             <View className="absolute inset-0 items-end rounded-2xl border-[3px] border-primary p-1">
               <View className="min-h-[26px] min-w-[26px] items-center justify-center rounded-full bg-primary px-1">
                 {isBatch ? (
-                  <AppText variant="captionStrong" color="onPrimary" isNumeric>
+                  <ThemedText variant="captionStrong" color="onPrimary" isNumeric>
                     {basketCount}
-                  </AppText>
+                  </ThemedText>
                 ) : (
                   <Icon icon={Check} color="onPrimary" size={16} />
                 )}
@@ -55,10 +55,10 @@ export function SellingTile({ group, basketCount, onAdd, onRemove }: SellingTile
             </View>
           )}
         </PiecePhoto>
-        <AppText variant="caption" numberOfLines={isLargeText ? 2 : 1}>
+        <ThemedText variant="caption" numberOfLines={isLargeText ? 2 : 1}>
           {group.name}
-        </AppText>
-        <AppText
+        </ThemedText>
+        <ThemedText
           variant="bodyStrong"
           color={group.price === null ? 'warning' : 'text'}
           isNumeric
@@ -66,7 +66,7 @@ export function SellingTile({ group, basketCount, onAdd, onRemove }: SellingTile
           adjustsFontSizeToFit
         >
           {priceText}
-        </AppText>
+        </ThemedText>
       </Pressable>
       {isBatch && isInBasket && (
         <Pressable

@@ -6,10 +6,10 @@ import { Button } from '../../../components/controls/Button';
 import { BottomBar } from '../../../components/layout/BottomBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { PieceFilterBar } from '../../../components/pieces/PieceFilterBar';
 import { PieceGroupSelectRow } from '../../../components/pieces/PieceGroupSelectRow';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useEventQuery } from '../../../hooks/markets/useEventQueries';
@@ -70,13 +70,13 @@ export function AddStockScreen({ navigation, route }: RootScreenProps<'AddStock'
     addStock.mutate({ eventId, pieceIds: [...selectedIds] }, { onSuccess: leaveScreen });
   }
 
-  const header = <ScreenHeader title="Add pieces" subtitle={event?.name} exit="close" />;
+  const header = <StackHeader title="Add pieces" subtitle={event?.name} exit="close" />;
   if (isNoneAvailable && addStock.isIdle) {
     return (
       <Screen>
         {header}
         <ScreenBody>
-          <EmptyState
+          <EmptyView
             illustration="pots"
             title="No pieces available"
             message="A piece shows here once it’s finished, as long as it isn’t sold or already going to an event."
@@ -92,7 +92,7 @@ export function AddStockScreen({ navigation, route }: RootScreenProps<'AddStock'
   }
 
   const emptyState = (
-    <EmptyState
+    <EmptyView
       title="No pieces match"
       message="Only finished pieces that aren’t sold or going to an event are listed."
       action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setFilter({}) }}

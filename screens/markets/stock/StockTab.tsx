@@ -8,7 +8,7 @@ import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/display/Banner';
 import { Card } from '../../../components/display/Card';
 import { BottomBar } from '../../../components/layout/BottomBar';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { useEventStockQuery } from '../../../hooks/markets/useStockQueries';
@@ -92,7 +92,7 @@ export function StockTab({ event }: { event: EventOverview }): ReactNode {
               entries={createEntries(stock)}
               ListHeaderComponent={<>{event.pendingCount > 0 && renderSummary(stock)}</>}
               ListEmptyComponent={
-                <EmptyState
+                <EmptyView
                   illustration="crate"
                   title={isClosed ? 'No stock was taken' : 'Nothing to pack yet'}
                   message={

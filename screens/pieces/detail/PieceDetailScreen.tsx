@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { usePieceDetailQuery } from '../../../hooks/pieces/usePieceDetailQuery';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -11,7 +11,7 @@ export function PieceDetailScreen({ route }: RootScreenProps<'PieceDetail'>): Re
   const isLoaded = query.data !== undefined && query.error === null;
   return (
     <Screen isUnderStatusBar={isLoaded}>
-      {!isLoaded && <ScreenHeader title="Piece" />}
+      {!isLoaded && <StackHeader title="Piece" />}
       <QueryView query={query}>
         {piece => <PieceDetailView key={piece.id} piece={piece} />}
       </QueryView>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { RowGroup } from '../../../components/display/RowGroup';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { ValueRow } from '../../../components/display/ValueRow';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PieceGlaze } from '../../../services/glazes/pieceGlazes';
@@ -25,8 +25,8 @@ export function PieceFacts({ piece }: { piece: PieceDetail }): ReactNode {
       <ValueRow label="Location" value={piece.locationName} />
       {piece.notes !== '' && (
         <View className="gap-1 py-3.5">
-          <AppText color="textMuted">Notes</AppText>
-          <AppText selectable>{piece.notes}</AppText>
+          <ThemedText color="textMuted">Notes</ThemedText>
+          <ThemedText selectable>{piece.notes}</ThemedText>
         </View>
       )}
     </RowGroup>
@@ -47,13 +47,13 @@ function GlazeRow({ label, glaze }: { label: string; glaze: PieceGlaze }): React
         }
       />
       {applicationNotes !== '' && (
-        <AppText
+        <ThemedText
           variant="caption"
           color="textMuted"
           className={clsx('-mt-3 pb-3 pr-6', !isLargeText && 'text-right')}
         >
           {applicationNotes}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PieceChecksSection } from '../../../components/checks/PieceChecksSection';
-import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/display/Banner';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { ThemedText } from '../../../components/display/ThemedText';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { PieceSaleSection } from '../../../components/sales/PieceSaleSection';
 import { useMoneyFormatter } from '../../../contexts/StudioSetupContext';
 import { formatSerialNumber } from '../../../domain/serialNumbers';
@@ -31,17 +31,17 @@ export function PieceSummary({ piece, actions }: PieceSummaryProps): ReactNode {
     <View className="-mt-6 gap-4 rounded-t-sheet bg-background px-5 pb-1 pt-5">
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <View className="shrink grow basis-44">
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+          <ThemedText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
             {piece.name}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
+          </ThemedText>
+          <ThemedText variant="caption" color="textMuted">
             {details}
-          </AppText>
+          </ThemedText>
         </View>
         {piece.price !== null && (
-          <AppText variant="title" isNumeric maxFontSizeMultiplier={1.5} className="shrink">
+          <ThemedText variant="title" isNumeric maxFontSizeMultiplier={1.5} className="shrink">
             {formatShortAmount(piece.price)}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <StageProgress
@@ -57,7 +57,7 @@ export function PieceSummary({ piece, actions }: PieceSummaryProps): ReactNode {
       <PieceFacts piece={piece} />
       <PieceSaleSection pieceId={piece.id} />
       <PieceChecksSection pieceId={piece.id} />
-      <SectionHeader title="Journal" />
+      <SectionHeading title="Journal" />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/controls/IconButton';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useThemeColors } from '../../../theme/useThemeColors';
 import type { PieceActions } from './usePieceActions';
 
@@ -40,14 +40,14 @@ export function PieceTopBar({ title, isCollapsed, actions }: PieceTopBarProps): 
         style={[styles.gradient, { height: topInset + TOP_BAR_HEIGHT / 2 }]}
       />
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
-      <AppText
+      <ThemedText
         variant="heading"
         numberOfLines={1}
         maxFontSizeMultiplier={1.5}
         className="flex-1 pl-1"
       >
         {isCollapsed && title}
-      </AppText>
+      </ThemedText>
       <IconButton icon={Pencil} label="Edit piece" onPress={actions.editPiece} />
       <IconButton icon={Ellipsis} label="More actions" onPress={actions.showMenu} />
     </View>

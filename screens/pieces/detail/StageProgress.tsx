@@ -3,8 +3,8 @@ import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextButton } from '../../../components/controls/TextButton';
-import { AppText } from '../../../components/display/AppText';
 import { ColorDot } from '../../../components/display/ColorDot';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useStage, useStages } from '../../../contexts/StudioSetupContext';
 import { useToday } from '../../../contexts/TodayContext';
 import type { PieceDetail } from '../../../services/pieces/getPieceDetail';
@@ -40,13 +40,13 @@ export function StageProgress({ piece, onChangeStage }: StageProgressProps): Rea
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink flex-row items-center gap-2">
           <ColorDot color={stage.color} />
-          <AppText variant="bodyStrong" className="shrink">
+          <ThemedText variant="bodyStrong" className="shrink">
             {stage.name}
-          </AppText>
+          </ThemedText>
           {stage.kind === 'active' && dayCount > 0 && (
-            <AppText variant="caption" color="textMuted">
+            <ThemedText variant="caption" color="textMuted">
               for {pluralize('day', dayCount, true)}
-            </AppText>
+            </ThemedText>
           )}
         </View>
         {onChangeStage && <TextButton label="Change stage" onPress={onChangeStage} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useEditorStateQuery } from '../../../hooks/drafts/useEditorSession';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -13,7 +13,7 @@ export function PieceEditorScreen({ route }: RootScreenProps<'PieceEditor'>): Re
   // Once loaded, the form draws the header, which then shows the state of the draft.
   return (
     <Screen>
-      {query.data === undefined && <ScreenHeader title="Piece" exit="close" />}
+      {query.data === undefined && <StackHeader title="Piece" exit="close" />}
       <QueryView query={query} keepsDataOnError>
         {state => <PieceForm loadedState={state} />}
       </QueryView>

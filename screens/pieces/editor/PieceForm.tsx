@@ -4,7 +4,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { IconButton } from '../../../components/controls/IconButton';
 import { FormTextField } from '../../../components/fields/FormTextField';
 import { FormBody } from '../../../components/layout/FormBody';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { PhotoStripField } from '../../../components/photos/PhotoStripField';
 import { MAX_PHOTOS_PER_PIECE } from '../../../domain/limits';
 import { formatSerialNumber } from '../../../domain/serialNumbers';
@@ -35,7 +35,7 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
 
   return (
     <>
-      <ScreenHeader
+      <StackHeader
         exit="close"
         title={source ? 'Edit piece' : 'New piece'}
         subtitle={joinDetails([
@@ -50,7 +50,7 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
             onPress={() => void editor.confirmDiscard()}
           />
         )}
-      </ScreenHeader>
+      </StackHeader>
       <FormBody
         error={editor.saveError}
         submitButton={{

@@ -4,7 +4,7 @@ import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'reac
 import { useWindowDimensions } from 'react-native';
 import { ScreenBody } from '../../../components/layout/ScreenBody';
 import type { PieceSelection } from '../../../components/selection/usePieceSelection';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { EmptyView } from '../../../components/states/EmptyView';
 import { QueryView } from '../../../components/states/QueryView';
 import { usePiecesQuery } from '../../../hooks/board/usePieceListQueries';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -62,7 +62,7 @@ export const PieceGrid = memo(function PieceGrid(props: PieceGridProps): ReactNo
         pieces.length === 0 ? (
           // Not ListEmptyComponent: a FlashList that empties while covered can stay blank.
           <ScreenBody>
-            <EmptyState
+            <EmptyView
               title="No pieces match"
               message="Try fewer words or filters. A piece’s number works too."
               action={{ label: 'Show all pieces', variant: 'secondary', onPress: onClearFilter }}

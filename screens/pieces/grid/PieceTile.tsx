@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { CheckMark } from '../../../components/display/CheckMark';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { PiecePhoto } from '../../../components/pieces/PiecePhoto';
 import { StageLabel } from '../../../components/pieces/StageLabel';
 import { useMoneyFormatter, useStage } from '../../../contexts/StudioSetupContext';
@@ -46,13 +46,13 @@ export function PieceTile({ piece, isSelected, onPress, onLongPress }: PieceTile
         )}
       </PiecePhoto>
       <View className="flex-row flex-wrap justify-between gap-x-2 pt-2">
-        <AppText variant="bodyStrong" numberOfLines={2} className="min-w-[55%] flex-1">
+        <ThemedText variant="bodyStrong" numberOfLines={2} className="min-w-[55%] flex-1">
           {piece.name}
-        </AppText>
+        </ThemedText>
         {price !== null && (
-          <AppText variant="bodyStrong" numberOfLines={1} isNumeric>
+          <ThemedText variant="bodyStrong" numberOfLines={1} isNumeric>
             {price}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <StageLabel stageId={piece.stageId} detail={serialNumber} />

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { useDateFormatter } from '../../../contexts/TodayContext';
 import { joinDetails } from '../../../utils/text';
 
@@ -19,10 +19,10 @@ export function EntryHeading({ title, occurredAt, action }: EntryHeadingProps): 
   const content = (
     <View className="min-h-11 flex-row items-center gap-3">
       <View className="flex-1">
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="bodyStrong">{title}</ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {time}
-        </AppText>
+        </ThemedText>
       </View>
       {action && <Icon icon={action.icon} color="textMuted" size={16} />}
     </View>

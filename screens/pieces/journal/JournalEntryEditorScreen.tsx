@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { StackHeader } from '../../../components/layout/StackHeader';
 import { QueryView } from '../../../components/states/QueryView';
 import { useJournalEntryValuesQuery } from '../../../hooks/journal/useJournalQueries';
 import { usePieceDetailQuery } from '../../../hooks/pieces/usePieceDetailQuery';
@@ -15,7 +15,7 @@ export function JournalEntryEditorScreen({
   const pieceName = usePieceDetailQuery(pieceId).data?.name;
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         exit="close"
         title={entryId === undefined ? 'New entry' : 'Edit entry'}
         subtitle={pieceName}

@@ -6,7 +6,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { AppText } from '../../../components/display/AppText';
+import { ThemedText } from '../../../components/display/ThemedText';
 import { isEditableEntry } from '../../../services/journal/journalEntries';
 import type { JournalEntry } from '../../../services/journal/listJournalPage';
 import { EntryHeading } from './EntryHeading';
@@ -44,7 +44,9 @@ export function JournalEntryRow({ entry }: { entry: JournalEntry }): ReactNode {
         occurredAt={entry.occurredAt}
         action={isEditableEntry(entry) ? editAction : firingAction}
       />
-      {entry.kind !== 'firing' && entry.text !== '' && <AppText selectable>{entry.text}</AppText>}
+      {entry.kind !== 'firing' && entry.text !== '' && (
+        <ThemedText selectable>{entry.text}</ThemedText>
+      )}
       {entry.photos.length > 0 && <EntryPhotos photos={entry.photos} />}
     </TimelineRow>
   );

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextButton, type TextButtonProps } from '../controls/TextButton';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 
-interface SectionHeaderProps {
+interface SectionHeadingProps {
   title: string;
   action?: TextButtonProps;
 }
 
-export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
+export function SectionHeading({ title, action }: SectionHeadingProps): ReactNode {
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-      <AppText variant="heading" role="heading" className="shrink py-1.5">
+      <ThemedText variant="heading" role="heading" className="shrink py-1.5">
         {title}
-      </AppText>
+      </ThemedText>
       {action && <TextButton {...action} />}
     </View>
   );

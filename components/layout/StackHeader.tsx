@@ -10,13 +10,13 @@ const EXIT_BUTTONS = {
   close: { icon: X, label: 'Close' },
 };
 
-interface ScreenHeaderProps extends Omit<HeaderBarProps, 'exitButton'> {
+interface StackHeaderProps extends Omit<HeaderBarProps, 'exitButton'> {
   /** `close` is for forms. */
   exit?: keyof typeof EXIT_BUTTONS;
 }
 
 /** The header of a pushed screen. Keep it outside `QueryView`, so that Back is always there. */
-export function ScreenHeader({ exit = 'back', ...props }: ScreenHeaderProps): ReactNode {
+export function StackHeader({ exit = 'back', ...props }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
     <HeaderBar

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../controls/Button';
-import { AppText } from '../display/AppText';
+import { ThemedText } from '../display/ThemedText';
 import { Illustration, type IllustrationSubject } from './Illustration';
 
-interface EmptyStateProps {
+interface EmptyViewProps {
   /** Omit it for "no matches" and other states that are not a first visit. */
   illustration?: IllustrationSubject;
   title: string;
@@ -13,22 +13,22 @@ interface EmptyStateProps {
 }
 
 /** It does not scroll by itself: put it in a `ScreenBody` or a list's `ListEmptyComponent`. */
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyView({ illustration, title, message, action }: EmptyViewProps): ReactNode {
   return (
     <View className="items-center gap-4 px-3 py-8">
       {illustration && <Illustration subject={illustration} />}
       <View className="max-w-[320px] gap-1.5">
-        <AppText
+        <ThemedText
           variant={illustration ? 'title' : 'heading'}
           role="heading"
           maxFontSizeMultiplier={1.5}
           className="text-center"
         >
           {title}
-        </AppText>
-        <AppText color="textMuted" className="text-center">
+        </ThemedText>
+        <ThemedText color="textMuted" className="text-center">
           {message}
-        </AppText>
+        </ThemedText>
       </View>
       {action && <Button {...action} />}
     </View>

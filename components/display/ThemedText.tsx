@@ -30,7 +30,7 @@ const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-interface AppTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: TextColor;
   /** Uses figures of equal width, for amounts and counts. */
@@ -39,7 +39,7 @@ interface AppTextProps extends TextProps {
   maxFontSizeMultiplier?: (typeof FONT_SCALE_CAPS)[number];
 }
 
-export function AppText({
+export function ThemedText({
   variant = 'body',
   color = 'text',
   isNumeric = false,
@@ -47,7 +47,7 @@ export function AppText({
   className,
   style,
   ...props
-}: AppTextProps): ReactNode {
+}: ThemedTextProps): ReactNode {
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
