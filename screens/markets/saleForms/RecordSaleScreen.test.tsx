@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getPieceSaleState } from '../../../services/sales/saleQueries';
 import { insertEvent, insertStock } from '../../../test/builders/markets';
-import { getStageName, insertPiece } from '../../../test/builders/pieces';
+import { getStageName, insertBatch, insertPiece } from '../../../test/builders/pieces';
 import { advanceTime } from '../../../test/interactions';
 import { createTestContext } from '../../../test/testContext';
-import { fillField, pressButton } from '../../../test/ui/controls';
+import { fillField, launchOnTab, pressButton } from '../../../test/ui/controls';
 import { openFirstPiece } from '../../../test/ui/pieces';
 
 let context;
@@ -77,4 +77,18 @@ test('Undo works after the form has closed', async () => {
   await advanceTime(0);
 
   expect(await getStageName(context, pieceId)).toBe('Finished');
+});
+
+test('the total of several pieces follows the typed price', async () => {
+  await insertBatch(context, 3, { stageName: 'Finished', price: 3800 });
+  const app = await launchOnTab(context, 'Pieces');
+  await pressButton(app, 'Select pieces');
+  await pressButton(app, 'Select all');
+  await pressButton(app, 'Move selection');
+  await app.user.press(await screen.findByRole('radio', { name: 'Sold' }));
+  await pressButton(app, 'Record sale');
+
+  await fillField(app, 'Price each', '10');
+
+  expect(screen.getByLabelText('Total')).toHaveProp('placeholder', '30.00');
 });
