@@ -45,7 +45,7 @@ describeOnBothSystems(() => {
   ])('turns %d x %d into %d x %d', async (sourceWidth, sourceHeight, width, height) => {
     mockSourceImage(sourceWidth, sourceHeight);
 
-    expect(await imageResizer.resizeToJpeg('/tmp/a.heic', OPTIONS)).toEqual({
+    expect(await imageResizer.resizeToJpeg('/cache/a.heic', OPTIONS)).toEqual({
       temporaryPath: '/app/cache/output.jpg',
       width,
       height,
@@ -55,7 +55,7 @@ describeOnBothSystems(() => {
   test('encodes JPEG at the requested quality', async () => {
     const { saveAsync } = mockSourceImage(800, 600);
 
-    await imageResizer.resizeToJpeg('/tmp/a.png', OPTIONS);
+    await imageResizer.resizeToJpeg('/cache/a.png', OPTIONS);
 
     expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8, base64: false });
   });
@@ -64,14 +64,14 @@ describeOnBothSystems(() => {
     const { release, saveAsync } = mockSourceImage(4096, 3072);
     saveAsync.mockRejectedValue(new Error('Disk full'));
 
-    await expect(imageResizer.resizeToJpeg('/tmp/a.jpg', OPTIONS)).rejects.toThrow('Disk full');
+    await expect(imageResizer.resizeToJpeg('/cache/a.jpg', OPTIONS)).rejects.toThrow('Disk full');
     expect(release).toHaveBeenCalledTimes(3);
   });
 
   test('creates a data URI and leaves no file', async () => {
     mockSourceImage(800, 600);
 
-    expect(await imageResizer.createDataUri('/tmp/a.jpg', OPTIONS)).toBe(
+    expect(await imageResizer.createDataUri('/cache/a.jpg', OPTIONS)).toBe(
       'data:image/jpeg;base64,AAAA',
     );
     expect(files.size).toBe(0);

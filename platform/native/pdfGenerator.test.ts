@@ -20,8 +20,8 @@ beforeEach(() => {
   resetFiles();
   // As on iOS, every conversion writes to the same temporary path.
   generatePDF.mockImplementation(async ({ html }) => {
-    addFile('/app/tmp/document.pdf', html);
-    return { filePath: '/app/tmp/document.pdf' };
+    addFile('/app/temporary/document.pdf', html);
+    return { filePath: '/app/temporary/document.pdf' };
   });
 });
 

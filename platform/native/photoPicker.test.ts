@@ -17,22 +17,22 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 beforeEach(() => {
   resetFiles();
   jest.clearAllMocks();
-  launchCamera.mockResolvedValue({ assets: [{ uri: 'file:///tmp/camera.jpg' }] });
-  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///tmp/my%20mug.jpg' }] });
+  launchCamera.mockResolvedValue({ assets: [{ uri: 'file:///cache/camera.jpg' }] });
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///cache/my%20mug.jpg' }] });
 });
 
 describeOnBothSystems(() => {
   test('returns decoded paths from the library', async () => {
     expect(await photoPicker.pickPhotos('library', 5)).toEqual({
       status: 'picked',
-      temporaryPaths: ['/tmp/my mug.jpg'],
+      temporaryPaths: ['/cache/my mug.jpg'],
     });
   });
 
   test('returns the photo from the camera', async () => {
     expect(await photoPicker.pickPhotos('camera', 1)).toEqual({
       status: 'picked',
-      temporaryPaths: ['/tmp/camera.jpg'],
+      temporaryPaths: ['/cache/camera.jpg'],
     });
   });
 

@@ -33,7 +33,8 @@ function createBundle(platform, bundlePath) {
 
 /** Uses the flags of a release build, which moves debug information to a source map. */
 function compileBytecode(bundlePath, bytecodePath) {
-  const packagePath = createRequire(import.meta.url).resolve('hermes-compiler/package.json');
+  const require = createRequire(import.meta.url);
+  const packagePath = require.resolve('hermes-compiler/package.json');
   const hermesc = path.join(path.dirname(packagePath), 'hermesc', HERMESC_PATHS[process.platform]);
   const flags = ['-w', '-O', '-output-source-map', '-emit-binary', '-out', bytecodePath];
   execFileSync(hermesc, [...flags, bundlePath], { encoding: 'utf8' });
