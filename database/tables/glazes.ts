@@ -89,7 +89,7 @@ export const GLAZE_STATEMENTS = [
     result TEXT NOT NULL,
     createdAt INTEGER NOT NULL
   ) STRICT`,
-  `CREATE INDEX testTilesByVersion ON testTiles (recipeVersionId)`,
+  `CREATE INDEX testTilesByVersion ON testTiles (recipeVersionId, rating, createdAt, id)`,
   `CREATE INDEX testTilesByClayBody ON testTiles (clayBodyId, createdAt)`,
   `CREATE INDEX testTilesByFiring ON testTiles (firingId)`,
   `CREATE INDEX testTilesByCreation ON testTiles (createdAt)`,

@@ -40,7 +40,8 @@ export const PHOTO_STATEMENTS = [
   `CREATE INDEX photosByPiece ON photos (pieceId, sortIndex) WHERE pieceId IS NOT NULL`,
   `CREATE INDEX photosByJournalEntry ON photos (journalEntryId, sortIndex)
     WHERE journalEntryId IS NOT NULL`,
-  `CREATE INDEX photosByTestTile ON photos (testTileId, sortIndex) WHERE testTileId IS NOT NULL`,
+  `CREATE INDEX photosByTestTile ON photos (testTileId, sortIndex, fileName)
+    WHERE testTileId IS NOT NULL`,
   `CREATE INDEX photosByFileName ON photos (fileName)`,
   `CREATE TABLE photoCleanupQueue (
     fileName TEXT PRIMARY KEY,

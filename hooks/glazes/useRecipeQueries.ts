@@ -1,7 +1,9 @@
 import { getRecipe, type Recipe } from '../../services/glazes/getRecipe';
 import {
+  listLabRecipes,
   listRecipes,
   listVersions,
+  type LabRecipe,
   type RecipeSummary,
   type VersionSummary,
 } from '../../services/glazes/listRecipes';
@@ -17,6 +19,10 @@ import {
 
 export function useRecipesQuery(): QueryState<RecipeSummary[]> {
   return useServiceQuery(['recipes'], ({ database }) => listRecipes(database));
+}
+
+export function useLabRecipesQuery(): QueryState<LabRecipe[]> {
+  return useServiceQuery(['recipes', 'lab'], ({ database }) => listLabRecipes(database));
 }
 
 export function useRecipeQuery(recipeId: string): QueryState<Recipe> {

@@ -14,8 +14,8 @@ import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { QueryView } from '../../components/states/QueryView';
 import { useShowSheet } from '../../contexts/SheetContext';
 import type { RecipeKind } from '../../domain/recipeSchemas';
-import { useRecipesQuery } from '../../hooks/glazes/useRecipeQueries';
-import type { RecipeSummary } from '../../services/glazes/listRecipes';
+import { useLabRecipesQuery } from '../../hooks/glazes/useRecipeQueries';
+import type { LabRecipe } from '../../services/glazes/listRecipes';
 import { joinDetails } from '../../utils/text';
 import { RecipeList } from './lab/RecipeList';
 import { TileBrowser } from './tiles/TileBrowser';
@@ -25,7 +25,7 @@ const LAB_TABS = [
   { value: 'tiles', label: 'Test tiles' },
 ] as const;
 
-function describeLab(recipes: readonly RecipeSummary[] = []): string {
+function describeLab(recipes: readonly LabRecipe[] = []): string {
   if (recipes.length === 0) return 'Recipes and tests';
   const glazeCount = recipes.filter(recipe => !recipe.isArchived).length;
   const tileCount = recipes.reduce((sum, recipe) => sum + recipe.tileCount, 0);
@@ -35,7 +35,7 @@ function describeLab(recipes: readonly RecipeSummary[] = []): string {
 export function GlazeLabScreen(): ReactNode {
   const navigation = useNavigation();
   const showSheet = useShowSheet();
-  const query = useRecipesQuery();
+  const query = useLabRecipesQuery();
   const [tab, setTab] = useState<(typeof LAB_TABS)[number]['value']>('recipes');
 
   function addRecipe(kind: RecipeKind): void {

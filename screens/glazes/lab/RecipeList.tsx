@@ -10,13 +10,13 @@ import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { EmptyView } from '../../../components/states/EmptyView';
 import type { RecipeKind } from '../../../domain/recipeSchemas';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import type { RecipeSummary } from '../../../services/glazes/listRecipes';
+import type { LabRecipe } from '../../../services/glazes/listRecipes';
 import { matchesSearch } from '../../../utils/text';
 import { RecipeListRow } from './RecipeListRow';
 
 interface RecipeCategory {
   label: string;
-  includes: (recipe: RecipeSummary) => boolean;
+  includes: (recipe: LabRecipe) => boolean;
   emptyTitle: string;
   emptyMessage: string;
   /** The kind that the empty state offers to add. */
@@ -55,7 +55,7 @@ const CATEGORIES: RecipeCategory[] = [
 ];
 
 interface RecipeListProps {
-  recipes: readonly RecipeSummary[];
+  recipes: readonly LabRecipe[];
   onAdd: (kind: RecipeKind) => void;
 }
 

@@ -7,10 +7,10 @@ import { Photo } from '../../../components/display/Photo';
 import { describeRecipe } from '../../../components/glazes/describeRecipe';
 import { describeRating, RatingBadge } from '../../../components/glazes/RatingBadge';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import type { RecipeSummary } from '../../../services/glazes/listRecipes';
+import type { LabRecipe } from '../../../services/glazes/listRecipes';
 import { joinDetails } from '../../../utils/text';
 
-export function RecipeListRow({ recipe }: { recipe: RecipeSummary }): ReactNode {
+export function RecipeListRow({ recipe }: { recipe: LabRecipe }): ReactNode {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { id, name, tileCount, bestRating, coverFileName } = recipe;
