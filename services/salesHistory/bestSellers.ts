@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { SqlExecutor } from '../../database/database';
+import { JOIN_RECIPE } from '../glazes/versionColumns';
 import { matchSalesFilter, type SalesFilter } from './salesFilter';
 
 export type BestSellerKind = 'glazes' | 'clays';
@@ -12,6 +13,13 @@ export interface BestSeller {
 }
 
 const MAX_BEST_SELLER_COUNT = 5;
+
+/** A condition on `pieceGlazes`: no lower layer of the piece uses the same recipe. */
+const IS_FIRST_LAYER_OF_RECIPE = sql`(pieceGlazes.layer = 1 OR NOT EXISTS (
+  SELECT 1 FROM pieceGlazes AS earlier
+    CROSS JOIN recipeVersions ON recipeVersions.id = earlier.recipeVersionId
+  WHERE earlier.pieceId = pieceGlazes.pieceId AND earlier.layer < pieceGlazes.layer
+    AND recipeId = (SELECT recipeId FROM recipeVersions WHERE id = pieceGlazes.recipeVersionId)))`;
 
 /** Most pieces sold first. A sale counts once for each recipe on its piece, in any version. */
 export function listBestSellers(
@@ -26,21 +34,16 @@ export function listBestSellers(
   );
 }
 
-/** Totals each combination of layers first, which leaves few rows to join to their recipes. */
+/** Totals each version first, which leaves few rows to join to their recipes. */
 function selectGlazeTotals(isMatch: Sql): Sql {
+  // CROSS JOIN makes the planner start from the sales, which the filter narrows.
   return sql`
-    WITH combinations AS (
-      SELECT
-        (SELECT json_group_array(recipeVersionId) FROM pieceGlazes WHERE pieceId = sales.pieceId)
-          AS versionIds,
-        count(*) AS saleCount, sum(price) AS revenue
-      FROM sales WHERE ${isMatch} GROUP BY versionIds)
     SELECT glazeRecipes.id, name, sum(saleCount) AS saleCount, sum(revenue) AS revenue
     FROM (
-      SELECT DISTINCT versionIds, recipeId, saleCount, revenue
-      FROM combinations, json_each(versionIds) AS layers
-        JOIN recipeVersions ON recipeVersions.id = layers.value)
-    JOIN glazeRecipes ON glazeRecipes.id = recipeId
+      SELECT recipeVersionId, count(*) AS saleCount, sum(price) AS revenue
+      FROM sales CROSS JOIN pieceGlazes ON pieceGlazes.pieceId = sales.pieceId
+      WHERE ${isMatch} AND ${IS_FIRST_LAYER_OF_RECIPE} GROUP BY recipeVersionId)
+    JOIN recipeVersions ON recipeVersions.id = recipeVersionId ${JOIN_RECIPE}
     GROUP BY glazeRecipes.id`;
 }
 
