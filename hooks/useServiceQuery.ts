@@ -23,6 +23,8 @@ export interface QueryState<Data> {
 }
 
 export interface PagedQueryState<Item> extends QueryState<Item[]> {
+  /** See `Page`. */
+  totalCount?: number;
   /** For a list's `onEndReached`. */
   loadNextPage: () => void;
 }
@@ -66,7 +68,8 @@ export function usePagedServiceQuery<Item, Cursor = number>(
   });
 
   return {
-    data: query.data,
+    data: query.data?.items,
+    totalCount: query.data?.totalCount,
     error: query.error,
     refetch: query.refetch,
     loadNextPage: () => {
@@ -76,6 +79,8 @@ export function usePagedServiceQuery<Item, Cursor = number>(
   };
 }
 
-function joinPages<Item, Cursor>(data: InfiniteData<Page<Item, Cursor>>): Item[] {
-  return data.pages.flatMap(page => page.items);
+function joinPages<Item, Cursor>({
+  pages,
+}: InfiniteData<Page<Item, Cursor>>): Pick<Page<Item>, 'items' | 'totalCount'> {
+  return { items: pages.flatMap(page => page.items), totalCount: pages[0]?.totalCount };
 }

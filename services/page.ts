@@ -2,6 +2,8 @@
 export interface Page<Item, Cursor = number> {
   items: Item[];
   nextCursor: Cursor | null;
+  /** The length of the whole list, on the first page of a list that counts as it reads. */
+  totalCount?: number;
 }
 
 export const PAGE_SIZE = 40;

@@ -25,14 +25,19 @@ export function usePieceGroupsQuery(filter: PieceFilter): PagedQueryState<PieceG
   );
 }
 
-export function usePieceCountQuery(filter: PieceFilter): QueryState<number> {
-  return useServiceQuery(
+export function useTotalPieceCountQuery(): QueryState<number> {
+  return useServiceQuery(['pieceListCount', {}], ({ database }) => countPieces(database, {}));
+}
+
+/** A search brings its count with its first page. Any other filter is counted separately. */
+export function useMatchingPieceCount(filter: PieceFilter): number | undefined {
+  const { totalCount } = usePiecesQuery(filter);
+  const countQuery = useServiceQuery(
     ['pieceListCount', filter],
     ({ database }) => countPieces(database, filter),
-    {
-      keepsPreviousData: true,
-    },
+    { isEnabled: !filter.searchText, keepsPreviousData: true },
   );
+  return totalCount ?? countQuery.data;
 }
 
 export function usePiecesByIdQuery(pieceIds: readonly string[]): QueryState<PieceSummary[]> {

@@ -15,7 +15,10 @@ import { SelectionHeader } from '../../components/selection/SelectionHeader';
 import { usePieceSelection } from '../../components/selection/usePieceSelection';
 import { EmptyView } from '../../components/states/EmptyView';
 import { QueryView } from '../../components/states/QueryView';
-import { usePieceCountQuery } from '../../hooks/board/usePieceListQueries';
+import {
+  useMatchingPieceCount,
+  useTotalPieceCountQuery,
+} from '../../hooks/board/usePieceListQueries';
 import type { PieceFilter } from '../../services/pieces/pieceFilter';
 import { PieceGrid } from './grid/PieceGrid';
 
@@ -28,9 +31,9 @@ export function PiecesScreen(): ReactNode {
   const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
   // The grid follows at a lower priority than the search field, so that typing never waits for it.
   const appliedFilter = useDeferredValue(filter);
-  const totalQuery = usePieceCountQuery(NO_FILTER);
+  const totalQuery = useTotalPieceCountQuery();
   const totalCount = totalQuery.data ?? 0;
-  const matchCount = usePieceCountQuery(appliedFilter).data ?? totalCount;
+  const matchCount = useMatchingPieceCount(appliedFilter) ?? totalCount;
   const eyebrow = describeCounts(matchCount, totalCount);
   const addPiece = (): void => navigation.navigate('PieceEditor');
 

@@ -41,6 +41,18 @@ test('counts the saved pieces that match', async () => {
   expect(await countPieces(context.database, { searchText: 'mug' })).toBe(3);
 });
 
+test.each([3, PAGE_SIZE, PAGE_SIZE + 3])(
+  'the first page of a search counts all %i matches',
+  async matchCount => {
+    await insertPiece(context, { name: 'Jar' });
+    await insertBatch(context, matchCount, { name: 'Mug' });
+
+    const page = await listPieces(context.database, { searchText: 'mug' }, null);
+
+    expect(page.totalCount).toBe(matchCount);
+  },
+);
+
 test('leaves pieces with a sale out of the unsold ids', async () => {
   const soldId = await insertPiece(context);
   const unsoldId = await insertPiece(context);

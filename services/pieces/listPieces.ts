@@ -16,7 +16,10 @@ export interface PieceSummary {
 
 const SUMMARY_COLUMNS = sql`id, serialNumber, name, stageId, price, ${COVER_FILE_NAME} AS coverFileName`;
 
-/** One page of the pieces that match `filter`, newest first. `cursor` is a serial number. */
+/**
+ * One page of the pieces that match `filter`, newest first. `cursor` is a serial number. The first
+ * page of a search has `totalCount`, since a separate count would search the same text again.
+ */
 export async function listPieces(
   executor: SqlExecutor,
   filter: PieceFilter,
@@ -27,7 +30,24 @@ export async function listPieces(
     SELECT ${SUMMARY_COLUMNS} FROM pieces
     WHERE ${isMatch} AND serialNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
     ORDER BY serialNumber DESC LIMIT ${PAGE_SIZE}`);
-  return createPage(pieces, piece => piece.serialNumber);
+  const page = createPage(pieces, piece => piece.serialNumber);
+  if (cursor !== null || !filter.searchText) return page;
+
+  const olderCount =
+    page.nextCursor === null ? 0 : await countOlderPieces(executor, filter, page.nextCursor);
+  return { ...page, totalCount: pieces.length + olderCount };
+}
+
+function countOlderPieces(
+  executor: SqlExecutor,
+  filter: PieceFilter,
+  serialNumber: number,
+): Promise<number> {
+  // The unary plus avoids the index on serialNumber, which is slower than reading the table.
+  return countRows(
+    executor,
+    sql`pieces WHERE +serialNumber < ${serialNumber} AND ${matchPieceFilter(filter)}`,
+  );
 }
 
 export function listPiecesById(

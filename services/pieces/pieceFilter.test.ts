@@ -38,6 +38,13 @@ describe('search', () => {
     expect(await listMatches({ searchText })).toEqual([pieceId]);
   });
 
+  test.each(['*', '?', '[m]', '['])('treats the wildcard %s as text', async searchText => {
+    const pieceId = await insertPiece(context, { name: `Jar ${searchText}` });
+    await insertPiece(context, { name: 'Mug' });
+
+    expect(await listMatches({ searchText })).toEqual([pieceId]);
+  });
+
   test.each(['77', '#77', 'No. 77', 'no.77'])(
     'finds a serial number typed as %s',
     async searchText => {

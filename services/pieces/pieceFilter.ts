@@ -63,16 +63,17 @@ function listLinkSources({ tagId, recipeId }: PieceFilter): Sql[] {
   ].filter(links => links !== false);
 }
 
-/** Uses instr, not LIKE, so that `%` and `_` are text. */
 function matchSearchWord(word: string): Sql {
-  const tagIds = sql`(SELECT id FROM tags WHERE instr(tags.searchText, ${word}) > 0)`;
+  // GLOB reads long notes faster than instr. Brackets make its wildcards literal.
+  const pattern = `*${word.replace(/[*?[]/g, '[$&]')}*`;
+  const tagIds = sql`(SELECT id FROM tags WHERE tags.searchText GLOB ${pattern})`;
   // One letter is in most tags and most names, so checking the few other pieces reads less.
   const hasTag =
     word.length === 1
       ? sql`EXISTS (SELECT 1 FROM pieceTags WHERE pieceId = pieces.id AND +tagId IN ${tagIds})`
       : sql`pieces.id IN (SELECT pieceId FROM pieceTags WHERE tagId IN ${tagIds})`;
   return sql`
-    instr(pieces.searchText, ${word}) > 0
+    pieces.searchText GLOB ${pattern}
     OR pieces.serialNumber = ${parseSerialNumber(word)}
     OR (EXISTS ${tagIds} AND ${hasTag})`;
 }
