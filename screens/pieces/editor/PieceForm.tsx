@@ -1,9 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { IconButton } from '../../../components/controls/IconButton';
 import { FormTextField } from '../../../components/fields/FormTextField';
-import { FormBody } from '../../../components/layout/FormBody';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { PhotoStripField } from '../../../components/photos/PhotoStripField';
 import { MAX_PHOTOS_PER_PIECE } from '../../../domain/limits';
@@ -11,9 +10,9 @@ import { formatSerialNumber } from '../../../domain/serialNumbers';
 import type { DraftStatus } from '../../../hooks/drafts/useDraftAutosave';
 import { useIsImportingPhotos } from '../../../hooks/photos/useImportPhotosMutation';
 import type { EditorState } from '../../../services/drafts/editorState';
-import { batchSizeSchema } from '../../../services/pieces/pieceValues';
 import { joinDetails } from '../../../utils/text';
 import { PieceChoiceRows } from './PieceChoiceRows';
+import { PieceFormBody } from './PieceFormBody';
 import { PriceAndQuantityFields } from './PriceAndQuantityFields';
 import { StageField } from './StageField';
 import { usePieceEditor } from './usePieceEditor';
@@ -30,8 +29,6 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
   const { source } = state;
   const { control, ...editor } = usePieceEditor(state);
   const isImportingPhotos = useIsImportingPhotos();
-  const quantity = batchSizeSchema.safeParse(useWatch({ control, name: 'quantity' })).data ?? 1;
-  const createLabel = quantity > 1 ? `Save ${quantity} pieces` : 'Save piece';
 
   return (
     <>
@@ -51,10 +48,11 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
           />
         )}
       </StackHeader>
-      <FormBody
+      <PieceFormBody
+        control={control}
+        isNewPiece={source === null}
         error={editor.saveError}
         submitButton={{
-          label: source ? 'Save changes' : createLabel,
           isBusy: editor.isSaving,
           isDisabled: isImportingPhotos,
           onPress: editor.submitForm,
@@ -89,7 +87,7 @@ export function PieceForm({ loadedState }: { loadedState: EditorState }): ReactN
           placeholder="Weight of clay, size, what to try next time"
           multiline
         />
-      </FormBody>
+      </PieceFormBody>
     </>
   );
 }
