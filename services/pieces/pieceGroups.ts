@@ -6,6 +6,10 @@ import { COVER_FILE_NAME } from './pieceColumns';
 /** Fewer than the rows on a page of another list, because each batch holds several pieces. */
 export const BATCHES_PER_PAGE = 20;
 
+/** Tells the pieces of a batch apart by their layers. A single piece is a group of its own. */
+const BATCH_GLAZE_KEY = sql`iif(pieces.batchId IS NULL, NULL,
+  (SELECT group_concat(recipeVersionId ORDER BY layer) FROM pieceGlazes WHERE pieceId = pieces.id))`;
+
 /** A single piece, or the pieces of one batch that are still identical. */
 export interface PieceGroup {
   /** The first of `pieceIds`. */
@@ -23,10 +27,12 @@ export interface PieceGroup {
   coverFileName: string | null;
 }
 
-interface PieceGroupRow extends Omit<PieceGroup, 'pieceIds' | 'serialNumbers'> {
+type Member = [serialNumber: number, id: string];
+
+interface PieceGroupRow extends Omit<PieceGroup, 'id' | 'pieceIds' | 'serialNumbers'> {
   groupNumber: number;
-  pieceIdsJson: string;
-  serialNumbersJson: string;
+  /** JSON: `[[serialNumber, id]]`, in any order. An ordered aggregate is slower than a sort here. */
+  membersJson: string;
 }
 
 /** Every group of the saved pieces that meet `condition`, newest first. For bounded sets only. */
@@ -87,22 +93,22 @@ function queryGroupRows(executor: SqlExecutor, condition: Sql): Promise<PieceGro
       pieces.locationId,
       min(pieces.stageChangedAt) AS stageChangedAt,
       max(${COVER_FILE_NAME}) AS coverFileName,
-      json_group_array(pieces.id ORDER BY pieces.serialNumber) ->> 0 AS id,
-      json_group_array(pieces.id ORDER BY pieces.serialNumber) AS pieceIdsJson,
-      json_group_array(pieces.serialNumber ORDER BY pieces.serialNumber) AS serialNumbersJson
+      json_group_array(json_array(pieces.serialNumber, pieces.id)) AS membersJson
     FROM pieces
     WHERE pieces.isDraft = 0 AND (${condition})
     GROUP BY
       pieces.groupNumber, pieces.name, pieces.stageId, pieces.price, pieces.clayBodyId,
-      pieces.locationId,
-      (SELECT group_concat(recipeVersionId ORDER BY layer) FROM pieceGlazes WHERE pieceId = pieces.id)
+      pieces.locationId, ${BATCH_GLAZE_KEY}
     ORDER BY pieces.groupNumber DESC, min(pieces.serialNumber)`);
 }
 
-function toPieceGroup({ pieceIdsJson, serialNumbersJson, ...row }: PieceGroupRow): PieceGroup {
+function toPieceGroup({ membersJson, ...row }: PieceGroupRow): PieceGroup {
+  const members = JSON.parse(membersJson) as [Member, ...Member[]];
+  members.sort(([first], [second]) => first - second);
   return {
     ...row,
-    pieceIds: JSON.parse(pieceIdsJson) as string[],
-    serialNumbers: JSON.parse(serialNumbersJson) as number[],
+    id: members[0][1],
+    pieceIds: members.map(([, id]) => id),
+    serialNumbers: members.map(([serialNumber]) => serialNumber),
   };
 }
