@@ -27,6 +27,23 @@ test('acceptance 4: a touch drag carries a piece to a column that starts off scr
   await expect(page.getByText('Leather hard → Bisqued')).toBeVisible();
 });
 
+test('the Board settles on a column after a drag has scrolled it', async ({ page }) => {
+  const dryColumn = getColumn(page, 'Dry');
+  const restingX = (await getCenter(getColumn(page, 'Leather hard'))).x;
+  const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
+  await drag.moveTo({ x: 350, y: 450 });
+  await expect
+    .poll(async () => (await getCenter(dryColumn)).x, { intervals: [20] })
+    .toBeLessThan(350);
+
+  await drag.release();
+
+  const columns = await page.getByTestId(/^board-column-/).all();
+  await expect
+    .poll(async () => (await Promise.all(columns.map(getCenter))).map(({ x }) => x))
+    .toContain(restingX);
+});
+
 test('a stage chip takes a drop', async ({ page }) => {
   const drag = await TouchDrag.liftCard(page, getCard(page, 'Leather hard', 'Salad bowl'));
   await drag.moveTo(await getCenter(getChip(page, 'Dry')));

@@ -43,7 +43,12 @@ export function Board({ pieceCounts, selection }: BoardProps): ReactNode {
     void actions.moveGroup(group, stage);
   });
   const { rightEdges } = drag.columnRow;
-  const focus = useColumnFocus(drag.columnRow, layout.scrollInterval, pieceCounts);
+  const focus = useColumnFocus(
+    drag.columnRow,
+    layout.scrollInterval,
+    pieceCounts,
+    liftedGroup !== null,
+  );
 
   useEffect(() => {
     const widths = stages.map(() => layout.columnWidth);

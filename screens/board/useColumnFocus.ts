@@ -5,7 +5,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStages } from '../../contexts/StudioSetupContext';
@@ -25,6 +25,7 @@ export function useColumnFocus(
   { scrollRef, scrollOffset }: DropRow,
   scrollInterval: number,
   pieceCounts: Record<string, number>,
+  isDragging: boolean,
 ): ColumnFocus {
   const navigation = useNavigation<NavigationProp<TabParamList, 'Board'>>();
   const requestedStageId = useRoute<RouteProp<TabParamList, 'Board'>>().params?.stageId;
@@ -53,6 +54,12 @@ export function useColumnFocus(
       }
     },
   );
+
+  // A drag's edge scrolling ends between two columns, and only a swipe snaps by itself.
+  useEffect(() => {
+    if (!isDragging) return;
+    return () => scrollToColumn(Math.round(scrollOffset.get() / scrollInterval));
+  }, [isDragging, scrollOffset, scrollInterval, scrollToColumn]);
 
   useFocusEffect(
     useCallback(() => {
