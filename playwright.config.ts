@@ -26,6 +26,8 @@ export default defineConfig<VariantOptions>({
   outputDir: 'dist/e2e-results',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  // Touch gestures run in real time, which a stalled CI machine can break. A retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 15_000 },
