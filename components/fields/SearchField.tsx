@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
 import { TextField } from './TextField';
@@ -10,16 +11,24 @@ import { TextField } from './TextField';
 interface SearchFieldProps {
   /** Also the accessible name. */
   placeholder: string;
+  /** Shown in place of a long `placeholder` on a narrow phone or with large text. */
+  compactPlaceholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   className?: string;
 }
 
-export function SearchField(props: SearchFieldProps): ReactNode {
+export function SearchField({
+  placeholder,
+  compactPlaceholder = placeholder,
+  ...props
+}: SearchFieldProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <TextField
       {...props}
-      label={props.placeholder}
+      label={placeholder}
+      placeholder={isCompact ? compactPlaceholder : placeholder}
       isLabelHidden
       autoCapitalize="none"
       autoCorrect={false}

@@ -36,6 +36,7 @@ export function PieceFilterBar(props: PieceFilterBarProps): ReactNode {
     <View className="gap-2 px-5 pb-2">
       <SearchField
         placeholder="Search name, notes or tags"
+        compactPlaceholder="Search pieces"
         value={filter.searchText ?? ''}
         onChangeText={searchText => onChange({ ...filter, searchText })}
       />
@@ -61,6 +62,7 @@ function createCatalogSheetRenderer(kind: CatalogKind): FilterField['renderSheet
   return onSelect => <CatalogSheet kind={kind} canCreate={false} onSelect={onSelect} />;
 }
 
+/** In this order the last chip is partly visible at 390 pt, which shows that the row scrolls. */
 function useFilterFields(filter: PieceFilter): FilterField[] {
   return [
     {
@@ -82,16 +84,16 @@ function useFilterFields(filter: PieceFilter): FilterField[] {
       renderSheet: createCatalogSheetRenderer('clayBodies'),
     },
     {
-      key: 'locationId',
-      label: 'Location',
-      valueName: useCatalogName('locations', filter.locationId),
-      renderSheet: createCatalogSheetRenderer('locations'),
-    },
-    {
       key: 'recipeId',
       label: 'Glaze',
       valueName: useRecipeName(filter.recipeId),
       renderSheet: onSelect => <RecipeSheet onSelect={onSelect} />,
+    },
+    {
+      key: 'locationId',
+      label: 'Location',
+      valueName: useCatalogName('locations', filter.locationId),
+      renderSheet: createCatalogSheetRenderer('locations'),
     },
   ];
 }
