@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextButton } from '../../../components/controls/TextButton';
 import { ListRow } from '../../../components/display/ListRow';
+import { Photo } from '../../../components/display/Photo';
 import { RowGroup } from '../../../components/display/RowGroup';
 import { ThemedText } from '../../../components/display/ThemedText';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -18,6 +19,7 @@ import {
 } from '../../../domain/basket';
 import { formatFieldAmount, formatPlainAmount } from '../../../domain/money';
 import type { PaymentMethod } from '../../../domain/sales';
+import { usePiecesByIdQuery } from '../../../hooks/board/usePieceListQueries';
 import { LiveAmountField, parseLiveAmount } from '../LiveAmountField';
 import { PaymentButtons } from './PaymentButtons';
 
@@ -35,10 +37,17 @@ export function BasketSheet({ initialBasket, onChange, onPay }: BasketSheetProps
   const [basket, setBasket] = useState(initialBasket);
   const [totalText, setTotalText] = useState(formatFieldAmount(basket.adjustedTotal, money));
   const [cashText, setCashText] = useState('');
+  const { data: pieces } = usePiecesByIdQuery(
+    initialBasket.items.flatMap(item => item.pieceId ?? []),
+  );
   const subtotal = calculateSubtotal(basket.items);
   const total = calculateBasketTotal(basket);
   const isTotalValid = parseLiveAmount(totalText, money).error === undefined;
   const cashReceived = parseLiveAmount(cashText, money).amount;
+
+  function findCoverFileName(pieceId: string | null): string | null {
+    return pieces?.find(piece => piece.id === pieceId)?.coverFileName ?? null;
+  }
 
   function changeBasket(nextBasket: Basket, nextTotalText = ''): void {
     setBasket(nextBasket);
@@ -82,6 +91,12 @@ export function BasketSheet({ initialBasket, onChange, onPay }: BasketSheetProps
               key={index}
               title={item.description}
               subtitle={money.formatAmount(item.price)}
+              leading={
+                <Photo
+                  fileName={findCoverFileName(item.pieceId)}
+                  className="h-11 w-11 rounded-xl"
+                />
+              }
               trailing={
                 <View className="-mr-3">
                   <IconButton
