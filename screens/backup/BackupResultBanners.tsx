@@ -47,7 +47,7 @@ export function BackupResultBanners(props: BackupResultBannersProps): ReactNode 
         <Banner
           tone="warning"
           title={describeMissingPhotos(missingPhotoCount)}
-          message="Their files are no longer on this phone. Everything else is in the backup."
+          message="Everything that is still on this phone is in the backup."
         />
       )}
     </>

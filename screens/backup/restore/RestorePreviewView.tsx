@@ -63,7 +63,7 @@ export function RestorePreviewView(props: RestorePreviewViewProps): ReactNode {
           <Banner
             tone="warning"
             title={describeMissingPhotos(missingPhotoCount)}
-            message="The phone had already lost them when this backup was made. Everything else is here."
+            message="The loss happened before this backup was made. Everything else is here."
           />
         )}
         <Banner

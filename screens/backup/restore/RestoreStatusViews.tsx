@@ -84,7 +84,7 @@ export function RestoreResultView({ result, onDone }: RestoreResultViewProps): R
           <Banner
             tone="warning"
             title={describeMissingPhotos(missingPhotoCount)}
-            message="Their records are back, with a placeholder for the picture."
+            message="Every record is back, with a placeholder for a missing picture."
           />
         )}
         <Banner
