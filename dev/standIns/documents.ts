@@ -49,6 +49,8 @@ export function createDocumentStandIns(files: MemoryFileSystem): DocumentStandIn
     },
     pdfGenerator: {
       async generatePdf({ html, paperSize, marginPoints, outputPath }) {
+        if (isFaultEnabled('failWrites'))
+          throw new Error(`outputPath ${outputPath} is not writable`);
         const pageRule = `@page { size: ${paperSize}; margin: ${marginPoints}pt }`;
         files.writeBytes(outputPath, strToU8(`${html}<style>${pageRule}</style>`));
       },

@@ -1,4 +1,8 @@
 import { expect } from '@playwright/test';
+import { getPhotoPath } from '../../services/photos/photoPaths';
+import { createPieces } from '../../services/pieces/createPieces';
+import { importTestPhoto } from '../../test/builders/photos';
+import { createTestContext } from '../../test/testContext';
 import { DAY_MS } from '../../test/time';
 import { getTopButton } from '../support/controls';
 import { test } from '../support/test';
@@ -15,12 +19,17 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   await getTopButton(page, 'Back up now').click();
   await expect(page.getByText('Packing your photos')).toBeVisible();
   await captureScreen('backup-running');
+  await getTopButton(page, 'Back').click();
+  await captureScreen('backup-stop');
+  await getTopButton(page, 'Keep going').click();
   await app.setFault('stalledArchiver', false);
   await expect(page.getByText('Saved on this phone only')).toBeVisible();
   await captureScreen('backup-local');
   await getTopButton(page, /Backup on this phone/).click();
   await captureScreen('backup-local-menu');
-  await getTopButton(page, 'Close').click();
+  await getTopButton(page, 'Delete').click();
+  await captureScreen('backup-local-delete');
+  await getTopButton(page, 'Cancel').click();
 
   await getTopButton(page, /^Choose a backup folder/).click();
   await app.setFault('unreachableBackupDirectory');
@@ -83,12 +92,22 @@ test('backup and restore', async ({ app, page, captureScreen }, testInfo) => {
   await captureScreen('backup-startup-preview');
 });
 
-test('empty and waiting states', async ({ app, page, captureScreen }) => {
-  await app.open();
+test('empty, missing-photo and waiting states', async ({ app, page, captureScreen }) => {
+  const context = await createTestContext();
+  const photo = await importTestPhoto(context);
+  await createPieces(context, { name: 'Jug', photos: [photo] });
+  context.device.files.remove(getPhotoPath(context.device.fileStore, photo.fileName));
+  await app.openFiles(context.device.files);
   await getTopButton(page, 'Settings').click();
   await getTopButton(page, /^Recovery copies/).click();
   await expect(page.getByText('No recovery copies yet')).toBeVisible();
   await captureScreen('backup-recovery-empty');
+  await getTopButton(page, 'Back').click();
+
+  await getTopButton(page, /^Back up, /).click();
+  await getTopButton(page, 'Back up now').click();
+  await page.getByText('1 photo is missing').scrollIntoViewIfNeeded();
+  await captureScreen('backup-missing-photo');
   await getTopButton(page, 'Back').click();
 
   await Promise.all([

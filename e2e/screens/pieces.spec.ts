@@ -43,6 +43,9 @@ test('piece editor', async ({ app, page, captureScreen }) => {
   await page.getByRole('checkbox', { name: 'mugs' }).click();
   await captureScreen('pieces-editor-tags-sheet');
   await getButton(page, 'Done').click();
+  await app.chooseFiles(getButton(page, 'Library'), ['package.json']);
+  await page.getByText('1 photo couldn’t be added').scrollIntoViewIfNeeded();
+  await captureScreen('pieces-editor-import-failed');
   await app.choosePhotos(getButton(page, 'Library'), ['mug-wet']);
   await expect(page.getByText('Cover', { exact: true })).toBeVisible();
   await captureScreen('pieces-editor-filled');
@@ -89,6 +92,8 @@ test('piece detail and journal', async ({ app, page, captureScreen }) => {
   await getButton(page, 'Make cover').click();
   await getButton(page, 'Close').click();
   await page.clock.fastForward(5000);
+  await getButton(page, 'Continue editing').scrollIntoViewIfNeeded();
+  await captureScreen('pieces-detail-unsaved-edit');
 
   const journalHeading = page.getByRole('heading', { name: 'Journal' });
   await journalHeading.evaluate(heading => heading.scrollIntoView({ block: 'center' }));
@@ -100,6 +105,9 @@ test('piece detail and journal', async ({ app, page, captureScreen }) => {
   await getButton(page, /^Edit entry, Photo/).click();
   await expect(getButton(page, 'Delete entry')).toBeVisible();
   await captureScreen('pieces-entry-edit');
+  await getButton(page, 'Delete entry').click();
+  await captureScreen('pieces-entry-delete');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Close').click();
   await getButton(page, 'Add entry').click();
   await getButton(page, 'Save entry').click();

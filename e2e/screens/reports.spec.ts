@@ -92,6 +92,10 @@ test('documents', async ({ app, page, captureScreen }) => {
   await openDocuments(page, 'Spring Makers Fair');
   await expect(getLabelledButton(page, 'Share packing list')).toBeVisible();
   await captureScreen('reports-documents');
+  await app.setFault('failWrites');
+  await getLabelledButton(page, 'Share packing list').click();
+  await page.getByText(/^The PDF couldn’t be made/).scrollIntoViewIfNeeded();
+  await captureScreen('reports-documents-pdf-failed');
   await app.setFault('failReads');
   await getLabelledButton(page, 'Share packing list').click();
   await expect(getLabelledButton(page, 'Retry')).toBeVisible();

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { insertPiece } from '../../test/builders/pieces';
+import { createTestContext } from '../../test/testContext';
 import { getTopButton } from '../support/controls';
 import { test } from '../support/test';
 
@@ -58,8 +60,10 @@ test('clay bodies', async ({ app, page, captureScreen }) => {
   await captureScreen('settings-clay-body-delete');
 });
 
-test('empty and failed lists', async ({ app, page, captureScreen }) => {
-  await app.open();
+test('empty, failed and refused states', async ({ app, page, captureScreen }) => {
+  const context = await createTestContext();
+  await insertPiece(context, { name: 'Jug', price: 3850 });
+  await app.openFiles(context.device.files);
   await getTopButton(page, 'Settings').click();
   await getTopButton(page, /^Locations/).click();
   await expect(page.getByText('No locations yet')).toBeVisible();
@@ -71,6 +75,13 @@ test('empty and failed lists', async ({ app, page, captureScreen }) => {
   await captureScreen('settings-location-invalid');
   await getTopButton(page, 'Close').click();
   await getTopButton(page, 'Back').click();
+
+  await getTopButton(page, /^Currency/).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('yen');
+  await page.getByRole('radio', { name: 'Japanese yen' }).click();
+  await expect(page.getByText(/^JPY has fewer decimals/)).toBeVisible();
+  await captureScreen('settings-currency-refused');
+  await page.clock.fastForward(10_000);
 
   await app.setFault('failReads');
   await getTopButton(page, /^Tags/).click();

@@ -38,7 +38,13 @@ test('first launch and the first check', async ({ app, page, captureScreen }) =>
   await expect(getButton(page, 'Allow in system settings')).toBeVisible();
   await captureScreen('check-editor-denied');
 
+  await getButton(page, /^Date/).click();
+  await app.pickDateTime('2026-03-09');
+  await page.getByText(/^This time has passed/).scrollIntoViewIfNeeded();
+  await captureScreen('check-editor-past-time');
+
   await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
   await getButton(page, 'All checks').click();
   await page.getByRole('tab', { name: 'Done' }).click();
   await expect(page.getByText('Nothing done yet')).toBeVisible();
