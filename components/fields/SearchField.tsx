@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -18,15 +18,27 @@ interface SearchFieldProps {
   className?: string;
 }
 
+/** Shows a keystroke at once. The owner of `value` renders in a transition, which typing interrupts. */
 export function SearchField({
   placeholder,
   compactPlaceholder = placeholder,
   ...props
 }: SearchFieldProps): ReactNode {
   const isCompact = useIsCompact();
+  const [text, setText] = useOptimistic(props.value);
+
+  function changeText(newText: string): void {
+    startTransition(() => {
+      setText(newText);
+      props.onChangeText(newText);
+    });
+  }
+
   return (
     <TextField
       {...props}
+      value={text}
+      onChangeText={changeText}
       label={placeholder}
       placeholder={isCompact ? compactPlaceholder : placeholder}
       isLabelHidden
@@ -36,13 +48,13 @@ export function SearchField({
       returnKeyType="search"
       leading={<Icon icon={Search} color="textMuted" />}
       trailing={
-        props.value !== '' && (
+        text !== '' && (
           <View className="-mr-3">
             <IconButton
               icon={X}
               label="Clear search"
               variant="plain"
-              onPress={() => props.onChangeText('')}
+              onPress={() => changeText('')}
             />
           </View>
         )

@@ -3,7 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import pluralize from 'pluralize';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Chip } from '../../components/controls/Chip';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -29,11 +29,9 @@ export function PiecesScreen(): ReactNode {
   const selection = usePieceSelection();
   const [filter, setFilter] = useState(NO_FILTER);
   const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
-  // The grid follows at a lower priority than the search field, so that typing never waits for it.
-  const appliedFilter = useDeferredValue(filter);
   const totalQuery = useTotalPieceCountQuery();
   const totalCount = totalQuery.data ?? 0;
-  const matchCount = useMatchingPieceCount(appliedFilter) ?? totalCount;
+  const matchCount = useMatchingPieceCount(filter) ?? totalCount;
   const eyebrow = describeCounts(matchCount, totalCount);
   const addPiece = (): void => navigation.navigate('PieceEditor');
 
@@ -71,7 +69,7 @@ export function PiecesScreen(): ReactNode {
           ) : (
             <>
               <PieceFilterBar filter={filter} onChange={setFilter} />
-              <PieceGrid filter={appliedFilter} selection={selection} onClearFilter={clearFilter} />
+              <PieceGrid filter={filter} selection={selection} onClearFilter={clearFilter} />
             </>
           )
         }
