@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { getCard, getCenter, getChip, getColumn, TouchDrag } from '../support/boardDrag';
 import { test } from '../support/test';
 
+const FINGER_REST_MS = 200;
+
 test.beforeEach(async ({ app, page }) => {
   await app.open({ sample: true });
   await page.getByRole('tab', { name: 'Board' }).tap();
@@ -21,6 +23,8 @@ test('acceptance 4: a touch drag carries a piece to a column that starts off scr
     .poll(async () => (await getCenter(bisquedColumn)).x, { intervals: [20] })
     .toBeLessThan(350);
   await drag.moveTo({ x: 250, y: 450 });
+  // Chromium treats a release in motion as a fling, and the next tap only stops that fling.
+  await page.waitForTimeout(FINGER_REST_MS);
   await drag.release();
 
   await getCard(page, 'Bisqued', 'Salad bowl').tap();
