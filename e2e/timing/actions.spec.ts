@@ -73,6 +73,7 @@ for (const pieceCount of [SMALL_PIECE_COUNT, LARGE_PIECE_COUNT]) {
     await page.getByRole('tab', { name: 'Board' }).tap();
     await repeatSamples(timeBoardDrop);
     await openEvent(page, `Market ${rows.marketEvents.length}`);
+    await timer.waitUntilIdle();
     await repeatSamples(timeSale);
 
     console.log(`${pieceCount} pieces, ${elementCount} elements in five tabs. Medians in ms:`);
